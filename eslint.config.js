@@ -1,0 +1,60 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier/flat');
+
+const modes = ['technician', 'dispatcher', 'manager'];
+
+/** Imports run one way: dev, test and bench, then apps, then packages. */
+const layers = [
+  { target: './packages', from: ['./apps', './dev', './test', './bench'] },
+  { target: './packages/domain', from: ['./packages/contract', './packages/planner'] },
+  { target: './packages/planner', from: ['./packages/contract', './packages/domain'] },
+  { target: './apps', from: ['./dev', './test', './bench'] },
+  { target: './apps/api', from: './apps/mobile' },
+  { target: './apps/mobile', from: './apps/api' },
+  { target: './apps/api/src/platform', from: './apps/api/src/features' },
+  ...modes.map((mode) => ({
+    target: `./apps/mobile/src/modes/${mode}`,
+    from: './apps/mobile/src/modes',
+    except: [`./${mode}`],
+  })),
+];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist', '**/dist-native', '**/.expo', '**/.cache', 'test/results'] },
+  expo,
+  prettier,
+  {
+    settings: {
+      'import/resolver': { typescript: { project: './tsconfig.json' } },
+      'import/ignore': ['node_modules'],
+    },
+    rules: {
+      // The compiler makes these checks, and much faster.
+      'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/order': ['error', { alphabetize: { order: 'asc' }, 'newlines-between': 'never' }],
+    },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+    },
+  },
+  {
+    files: ['{apps,packages,dev,bench}/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'import/no-restricted-paths': ['error', { zones: layers }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'max-lines': ['error', 300],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

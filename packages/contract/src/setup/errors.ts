@@ -1,0 +1,3 @@
+import type { ErrorEntries } from '../error-entry';
+
+export const setupErrors = {} satisfies ErrorEntries;

@@ -1,0 +1,99 @@
+import { Temporal } from 'temporal-polyfill';
+
+/** A moment in UTC, as `Date#toISOString` writes it, so that two of them compare as text. */
+export type Instant = string;
+/** A calendar day, `YYYY-MM-DD`. */
+export type LocalDate = string;
+/** A wall-clock time, `HH:MM`. */
+export type TimeOfDay = string;
+
+export const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+export function toInstant(moment: number | string | Date): Instant {
+  return new Date(moment).toISOString();
+}
+
+export function addMinutes(instant: Instant, minutes: number): Instant {
+  return toInstant(Date.parse(instant) + minutes * MINUTE_MS);
+}
+
+/** Elapsed time, to the nearest whole minute. */
+export function minutesBetween(from: Instant, to: Instant): number {
+  return Math.round((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
+}
+
+function wallClock(instant: Instant, timeZone: string): string {
+  const ms = Date.parse(instant);
+  const { offsetNanoseconds } = Temporal.Instant.fromEpochMilliseconds(ms).toZonedDateTimeISO(timeZone);
+  return toInstant(ms + offsetNanoseconds / 1e6);
+}
+
+export function dateIn(instant: Instant, timeZone: string): LocalDate {
+  return wallClock(instant, timeZone).slice(0, 10);
+}
+
+export function timeIn(instant: Instant, timeZone: string): TimeOfDay {
+  return wallClock(instant, timeZone).slice(11, 16);
+}
+
+/** A time that the clocks skip moves forward; one that they repeat means its first passing. */
+export function atTime(date: LocalDate, time: TimeOfDay, timeZone: string): Instant {
+  return toInstant(
+    Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds,
+  );
+}
+
+export function startOfDay(date: LocalDate, timeZone: string): Instant {
+  return atTime(date, '00:00', timeZone);
+}
+
+/** The first moment that no longer belongs to the day. */
+export function endOfDay(date: LocalDate, timeZone: string): Instant {
+  return startOfDay(addDays(date, 1), timeZone);
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return toInstant(Date.parse(date) + days * DAY_MS).slice(0, 10);
+}
+
+/** The 31st becomes a shorter month's last day. */
+export function addMonths(date: LocalDate, months: number): LocalDate {
+  return Temporal.PlainDate.from(date).add({ months }).toString();
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Both ends included. */
+export function datesBetween(from: LocalDate, to: LocalDate): LocalDate[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => addDays(from, index));
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(date: LocalDate): number {
+  return new Date(date).getUTCDay() || 7;
+}
+
+export function startOfWeek(date: LocalDate): LocalDate {
+  return addDays(date, 1 - weekdayOf(date));
+}
+
+export function startOfMonth(date: LocalDate): LocalDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function endOfMonth(date: LocalDate): LocalDate {
+  return addDays(addMonths(startOfMonth(date), 1), -1);
+}
+
+/** The zone's IANA spelling, or null. A bare offset is no zone: it knows nothing of summer time. */
+export function canonicalTimeZone(name: string): string | null {
+  if (!/^[a-z]/i.test(name)) return null;
+  try {
+    return Temporal.Now.zonedDateTimeISO(name).timeZoneId;
+  } catch {
+    return null;
+  }
+}

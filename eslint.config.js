@@ -33,6 +33,7 @@ module.exports = defineConfig([
       // The compiler makes these checks, and much faster.
       'import/namespace': 'off',
       'import/named': 'off',
+      'import/export': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',

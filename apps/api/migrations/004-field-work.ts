@@ -1,0 +1,100 @@
+import { ID, isolate } from './company-owned';
+
+export const fieldWork = `
+  -- status is how far the visit got, and outcome how it ended. An open visit has no outcome.
+  create table visits (
+    ${ID},
+    intervention_id uuid not null,
+    technician_id uuid not null,
+    status text not null default 'assigned'
+      check (status in ('assigned', 'travelling', 'onsite', 'working', 'done')),
+    outcome text check (outcome in ('done', 'failed', 'cancelled', 'reassigned')),
+    failure_reason text check (failure_reason in ('customerAbsent', 'noAccess', 'partMissing', 'other')),
+    failure_note text not null default '',
+    assigned_at timestamptz not null,
+    opened_at timestamptz,
+    travelling_at timestamptz,
+    onsite_at timestamptz check (onsite_at >= travelling_at),
+    working_at timestamptz check (working_at >= onsite_at),
+    ended_at timestamptz check (ended_at >= coalesce(working_at, onsite_at, travelling_at)),
+    work_date date,
+    clock_suspect boolean not null default false,
+    foreign key (company_id, intervention_id) references interventions,
+    foreign key (company_id, technician_id) references users,
+    check ((outcome is null) = (ended_at is null)),
+    check ((work_date is null) = (travelling_at is null))
+  );
+  create unique index visits_open_key on visits (company_id, intervention_id) where outcome is null;
+  create index on visits (company_id, technician_id) where outcome is null;
+  create index on visits (company_id, intervention_id);
+  create index on visits (company_id, technician_id, work_date);
+
+  create table status_events (
+    ${ID},
+    sequence bigint generated always as identity,
+    intervention_id uuid not null,
+    visit_id uuid,
+    status text not null check (status in
+      ('draft', 'planned', 'assigned', 'travelling', 'onsite', 'working', 'done', 'cancelled', 'failed')),
+    at timestamptz not null,
+    received_at timestamptz not null default now(),
+    by_user_id uuid,
+    lat latitude,
+    lng longitude,
+    foreign key (company_id, intervention_id) references interventions on delete cascade,
+    foreign key (company_id, visit_id) references visits,
+    foreign key (company_id, by_user_id) references users,
+    check ((lat is null) = (lng is null))
+  );
+  create index on status_events (company_id, intervention_id);
+
+  create table reports (
+    ${ID},
+    visit_id uuid not null,
+    intervention_id uuid not null,
+    template_id uuid,
+    template_version integer,
+    "values" jsonb not null default '{}',
+    notes text not null default '',
+    status text not null check (status in ('draft', 'submitted', 'validated')),
+    revision integer not null default 1,
+    submitted_at timestamptz,
+    validated_at timestamptz,
+    validated_by uuid,
+    -- Set while a manager has sent the report back, which makes it a draft again.
+    return_comment text,
+    unique (company_id, visit_id),
+    foreign key (company_id, visit_id) references visits,
+    foreign key (company_id, intervention_id) references interventions,
+    foreign key (company_id, template_id, template_version) references template_versions,
+    foreign key (company_id, validated_by) references users,
+    check ((template_id is null) = (template_version is null)),
+    check (status = 'draft' or submitted_at is not null),
+    check ((status = 'validated') = (validated_at is not null))
+  );
+  create index on reports (company_id, submitted_at) where status = 'submitted';
+
+  create table files (
+    ${ID},
+    uploaded_by uuid not null,
+    content_type text not null,
+    bytes bytea not null,
+    created_at timestamptz not null,
+    foreign key (company_id, uploaded_by) references users
+  );
+  alter table files alter bytes set storage external;
+
+  -- An attachment shares its id with its file, and is pending until that file arrives.
+  create table attachments (
+    ${ID},
+    visit_id uuid not null,
+    kind text not null check (kind in ('photo', 'signature', 'failurePhoto')),
+    field_key text check ((field_key is null) = (kind = 'failurePhoto')),
+    signer_name text not null default '',
+    position integer not null default 0,
+    foreign key (company_id, visit_id) references visits
+  );
+  create index on attachments (company_id, visit_id);
+
+  ${isolate('visits', 'status_events', 'reports', 'files', 'attachments')}
+`;

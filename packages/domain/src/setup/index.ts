@@ -1,1 +1,4 @@
-export {};
+export { parseCoordinate } from './coordinate';
+export { isMapLink } from './map-link';
+export * from './position';
+export * from './template-resolution';

@@ -1,0 +1,42 @@
+import { minutesBetween, type Instant } from '../company-time';
+
+export const VISIT_MOMENTS = ['travellingAt', 'onsiteAt', 'workingAt', 'endedAt'] as const;
+export type VisitMoment = (typeof VISIT_MOMENTS)[number];
+export type VisitMoments = Record<VisitMoment, Instant | null>;
+
+/** A visit that was cut short lacks the steps it never reached. */
+export interface EndedVisitMoments extends VisitMoments {
+  travellingAt: Instant;
+  endedAt: Instant;
+}
+
+export interface VisitDurations {
+  travelMin: number;
+  workMin: number;
+  onsiteMin: number;
+}
+
+export function visitDurations({ travellingAt, onsiteAt, workingAt, endedAt }: EndedVisitMoments): VisitDurations {
+  return {
+    travelMin: minutesBetween(travellingAt, onsiteAt ?? endedAt),
+    workMin: minutesBetween(workingAt ?? endedAt, endedAt),
+    onsiteMin: minutesBetween(onsiteAt ?? endedAt, endedAt),
+  };
+}
+
+export interface MomentProblem {
+  moment: VisitMoment;
+  problem: 'missing' | 'beforePrevious' | 'inFuture';
+}
+
+/** What is wrong with the times that a manager gives a visit. A finished visit has all four. */
+export function checkVisitMoments(moments: VisitMoments, finished: boolean, now: Instant): MomentProblem[] {
+  const needed = { travellingAt: true, onsiteAt: finished || moments.workingAt !== null, workingAt: finished, endedAt: true };
+  return VISIT_MOMENTS.flatMap((moment, index): MomentProblem[] => {
+    const at = moments[moment];
+    if (at === null) return needed[moment] ? [{ moment, problem: 'missing' }] : [];
+    if (at > now) return [{ moment, problem: 'inFuture' }];
+    const previous = VISIT_MOMENTS.slice(0, index).map((earlier) => moments[earlier]).findLast(Boolean);
+    return previous && at < previous ? [{ moment, problem: 'beforePrevious' }] : [];
+  });
+}

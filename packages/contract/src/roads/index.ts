@@ -1,1 +1,2 @@
-export const roadsEndpoints = {};
+export * from './legs';
+export * from './map';

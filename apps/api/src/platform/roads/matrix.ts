@@ -1,0 +1,78 @@
+import type { Position } from '@roundbook/domain';
+import { type Engine, toLocation } from './engine';
+import { snapToRoads } from './snap';
+
+/** A matrix's value for a pair that no road joins. */
+export const NO_ROUTE = -1;
+
+/** A row for each source: the trip from source `s` to target `t` is at `s * targets.length + t`. */
+export interface RoadMatrix {
+  seconds: Int32Array;
+  metres: Int32Array;
+}
+
+interface Table {
+  durations: (number | null)[][];
+  distances: (number | null)[][];
+}
+
+// Small enough to parse without holding up requests, and to stop soon when asked.
+const PAIRS_PER_CALL = 100_000;
+
+export function emptyMatrix(pairs: number): RoadMatrix {
+  return { seconds: new Int32Array(pairs).fill(NO_ROUTE), metres: new Int32Array(pairs).fill(NO_ROUTE) };
+}
+
+/** One point off the roads would fail a whole call, so those are left out. */
+async function indexesOnRoads(engine: Engine, positions: readonly Position[]): Promise<number[]> {
+  return (await snapToRoads(engine, positions)).flatMap((snapped, index) => (snapped ? [index] : []));
+}
+
+function slices(indexes: number[], size: number): number[][] {
+  return Array.from({ length: Math.ceil(indexes.length / size) }, (_, slice) =>
+    indexes.slice(slice * size, (slice + 1) * size),
+  );
+}
+
+/** Valhalla runs one search for each point of the shorter side, so that is the side to split. */
+function blocksOf(rows: number[], columns: number[]): [number[], number[]][] {
+  const size = Math.ceil(PAIRS_PER_CALL / Math.max(rows.length, columns.length, 1));
+  return rows.length <= columns.length
+    ? slices(rows, size).map((slice) => [slice, columns])
+    : slices(columns, size).map((slice) => [rows, slice]);
+}
+
+export async function findMatrix(
+  engine: Engine,
+  sources: readonly Position[],
+  targets: readonly Position[],
+  signal?: AbortSignal,
+): Promise<RoadMatrix> {
+  const matrix = emptyMatrix(sources.length * targets.length);
+
+  async function fill([rows, columns]: [number[], number[]]): Promise<void> {
+    const reply = await engine.bulk((actor) => {
+      signal?.throwIfAborted();
+      return actor.matrix({
+        sources: rows.map((row) => toLocation(sources[row])),
+        targets: columns.map((column) => toLocation(targets[column])),
+        costing: 'auto',
+        verbose: false,
+      });
+    });
+    const { durations, distances }: Table = reply.sources_to_targets;
+    rows.forEach((source, row) =>
+      columns.forEach((target, column) => {
+        const seconds = durations[row][column];
+        const km = distances[row][column];
+        if (seconds === null || km === null) return;
+        matrix.seconds[source * targets.length + target] = seconds;
+        matrix.metres[source * targets.length + target] = Math.round(km * 1000);
+      }),
+    );
+  }
+
+  const blocks = blocksOf(await indexesOnRoads(engine, sources), await indexesOnRoads(engine, targets));
+  await Promise.all(blocks.map(fill));
+  return matrix;
+}

@@ -84,6 +84,7 @@ export const companiesAndUsers = `
     ${COMPANY_ID},
     user_id uuid not null,
     last_sync_at timestamptz not null,
+    language text not null,
     primary key (company_id, user_id),
     foreign key (company_id, user_id) references users on delete cascade
   );
@@ -102,7 +103,7 @@ export const companiesAndUsers = `
     user_id uuid not null,
     operation_id uuid not null,
     endpoint text not null,
-    reply json,
+    reply json not null,
     created_at timestamptz not null,
     primary key (company_id, user_id, operation_id),
     foreign key (company_id, user_id) references users on delete cascade

@@ -1,0 +1,18 @@
+import { buffer } from 'node:stream/consumers';
+import { csvStream } from '../csv';
+
+const written = async (language, rows) => (await buffer(csvStream(language, rows))).toString();
+
+it('writes commas and points in English, semicolons and commas in French, after a byte-order mark', async () => {
+  const rows = [['Café; bar', 1.5, { decimal: '-43.80' }, null]];
+  expect(await written('en', rows)).toBe('\uFEFF"Café; bar",1.5,-43.80,\r\n');
+  expect(await written('fr', rows)).toBe('\uFEFF"Café; bar";1,5;-43,80;\r\n');
+});
+
+it.each(['=1+1', '+33 1', '-2+3', '@SUM(A1)'])('keeps %s as text', async (text) => {
+  expect(await written('en', [[text]])).toBe(`\uFEFF'${text}\r\n`);
+});
+
+it('keeps a line break inside its cell', async () => {
+  expect(await written('en', [['a\n=b']])).toBe('\uFEFF"a\n=b"\r\n');
+});

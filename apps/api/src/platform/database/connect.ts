@@ -1,0 +1,72 @@
+import knex, { type Knex } from 'knex';
+import { TypeOverrides, types } from 'pg';
+import type { Logger } from 'pino';
+import { OperatorError } from '../operator-error';
+import { renameKeys, toCamelCase, toSnakeCase } from './naming';
+
+const OLDEST_POSTGRESQL = 15;
+export const CONNECT_TIMEOUT_MS = 5000;
+
+/** Columns arrive as the API sends them: dates and instants as text, counts as numbers. */
+function columnParsers(): TypeOverrides {
+  const { DATE, INT8, TIMESTAMPTZ } = types.builtins;
+  const parseTimestamp: (text: string) => Date = types.getTypeParser(TIMESTAMPTZ);
+  const parsers = new TypeOverrides();
+  parsers.setTypeParser(DATE, String);
+  parsers.setTypeParser(INT8, Number);
+  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  return parsers;
+}
+
+function camelCaseRow(row: unknown): unknown {
+  return row?.constructor === Object ? renameKeys(row, toCamelCase) : row;
+}
+
+async function checkServer(pool: Knex): Promise<void> {
+  const { rows } = await pool
+    .raw(
+      `select current_setting('server_version_num')::int / 10000 as version,
+        pg_has_role('pg_database_owner', 'member') as owns, getdatabaseencoding() as encoding`,
+    )
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        `Cannot connect to PostgreSQL (${error.message || error.code}): set DATABASE_URL to its address, such as postgres://user:password@localhost:5432/roundbook.`,
+      );
+    });
+  const [{ version, owns, encoding }] = rows;
+  if (version < OLDEST_POSTGRESQL || !owns || encoding !== 'UTF8') {
+    throw new OperatorError(
+      `Set DATABASE_URL to a UTF-8 database that its user owns, on PostgreSQL ${OLDEST_POSTGRESQL} or later.`,
+    );
+  }
+}
+
+export async function connectDatabase(url: string, poolSize: number, log: Logger): Promise<Knex> {
+  const pool = knex({
+    client: 'pg',
+    connection: {
+      connectionString: url,
+      application_name: 'roundbook',
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true,
+      // Compiling a query takes longer than running any of ours.
+      options: '-c jit=off -c timezone=UTC',
+      types: columnParsers() as Knex.PgCustomTypesConfig,
+    },
+    pool: { min: 0, max: poolSize },
+    acquireConnectionTimeout: 15_000,
+    // Otherwise a failed query's values, positions among them, would reach the log.
+    compileSqlOnError: false,
+    wrapIdentifier: (name, wrap) => wrap(toSnakeCase(name)),
+    postProcessResponse: (result: unknown) =>
+      Array.isArray(result) ? result.map(camelCaseRow) : camelCaseRow(result),
+    log: { warn: (message: string) => log.debug(message), error: (message: string) => log.error(message) },
+  });
+  try {
+    await checkServer(pool);
+  } catch (error) {
+    await pool.destroy();
+    throw error;
+  }
+  return pool;
+}

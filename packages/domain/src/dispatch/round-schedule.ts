@@ -1,0 +1,113 @@
+import {
+  atTime,
+  dateIn,
+  endOfDay,
+  MINUTE_MS,
+  startOfDay,
+  toInstant,
+  type Instant,
+  type LocalDate,
+  type TimeOfDay,
+} from '../company-time';
+import type { InterventionStatus } from '../vocabulary';
+import { hasSetOut } from './stages';
+
+/** `window`: it is expected to start after its window. `deadline`: it is expected to miss its SLA. */
+export const LATE_RISKS = ['window', 'deadline'] as const;
+export type LateRisk = (typeof LATE_RISKS)[number];
+
+export interface RoundDay {
+  date: LocalDate;
+  start: Instant;
+  end: Instant;
+  shiftStart: Instant;
+}
+
+export interface SchedulableStop {
+  status: InterventionStatus;
+  plannedStart: Instant;
+  plannedEnd: Instant;
+  slaDueAt: Instant;
+  estimatedDurationMin: number;
+  /** From the previous stop. */
+  travelMinEst: number;
+  /** A time that the dispatcher chose on the board. */
+  notBefore?: Instant | null;
+  travellingAt?: Instant | null;
+  onsiteAt?: Instant | null;
+  workingAt?: Instant | null;
+  doneAt?: Instant | null;
+}
+
+export interface StopTiming {
+  expectedArrival: Instant;
+  expectedStart: Instant;
+  expectedEnd: Instant;
+  lateRisks: LateRisk[];
+}
+
+export function roundDay(date: LocalDate, shiftStart: TimeOfDay, timeZone: string): RoundDay {
+  return {
+    date,
+    start: startOfDay(date, timeZone),
+    end: endOfDay(date, timeZone),
+    shiftStart: atTime(date, shiftStart, timeZone),
+  };
+}
+
+/** The day on which work goes when nobody chooses one. */
+export function earliestWorkDate(plannedStart: Instant, now: Instant, timeZone: string): LocalDate {
+  return dateIn(plannedStart > now ? plannedStart : now, timeZone);
+}
+
+/** Technicians may take their stops in any order: what they have begun comes first, as it happened. */
+export function inOrderTaken<Stop extends SchedulableStop>(stops: readonly Stop[]): Stop[] {
+  const begun = stops.filter((stop) => hasSetOut(stop.status));
+  begun.sort((a, b) => (a.travellingAt ?? '').localeCompare(b.travellingAt ?? ''));
+  return [...begun, ...stops.filter((stop) => !hasSetOut(stop.status))];
+}
+
+const ms = Date.parse;
+
+/** Work that a dispatcher brought forward to a day before its window does not wait for the window. */
+function opening(stop: SchedulableStop, day: RoundDay): number {
+  const windowOpens = stop.plannedStart < day.end ? stop.plannedStart : day.start;
+  return Math.max(ms(windowOpens), ms(stop.notBefore ?? day.start));
+}
+
+/** A technician sets out before the shift only for a first stop that they would otherwise miss. */
+function firstDeparture(stop: SchedulableStop, day: RoundDay): number {
+  const travel = stop.travelMinEst * MINUTE_MS;
+  const latestStart = ms(stop.notBefore ?? stop.plannedEnd);
+  const wouldMissIt = latestStart >= ms(day.start) && latestStart < ms(day.shiftStart) + travel;
+  return wouldMissIt ? opening(stop, day) - travel : ms(day.shiftStart);
+}
+
+function lateRisksOf(stop: SchedulableStop, start: number, end: number): LateRisk[] {
+  if (stop.status === 'done') return [];
+  const applies = { window: start > ms(stop.plannedEnd), deadline: end >= ms(stop.slaDueAt) };
+  return LATE_RISKS.filter((risk) => applies[risk]);
+}
+
+/** When each stop is reached, begun and finished: as it happened, and from there as expected. */
+export function scheduleRound(stops: readonly SchedulableStop[], day: RoundDay, now: Instant): StopTiming[] {
+  const present = Math.ceil(ms(now) / MINUTE_MS) * MINUTE_MS;
+  let freeAt: number | undefined;
+  return stops.map((stop) => {
+    const departure = stop.travellingAt
+      ? ms(stop.travellingAt)
+      : Math.max(freeAt ?? firstDeparture(stop, day), present);
+    const arrival = stop.onsiteAt
+      ? ms(stop.onsiteAt)
+      : Math.max(departure + stop.travelMinEst * MINUTE_MS, present);
+    const start = stop.workingAt ? ms(stop.workingAt) : Math.max(arrival, opening(stop, day), present);
+    const end = stop.doneAt ? ms(stop.doneAt) : Math.max(start + stop.estimatedDurationMin * MINUTE_MS, present);
+    freeAt = Math.max(freeAt ?? end, end);
+    return {
+      expectedArrival: toInstant(arrival),
+      expectedStart: toInstant(start),
+      expectedEnd: toInstant(end),
+      lateRisks: lateRisksOf(stop, start, end),
+    };
+  });
+}

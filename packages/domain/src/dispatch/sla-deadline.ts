@@ -1,0 +1,29 @@
+import { addMinutes, type Instant } from '../company-time';
+
+export interface SlaTerms {
+  createdAt: Instant;
+  slaHours: number;
+  bookedAhead: boolean;
+  /** The intervention's first window: rescheduling never moves a deadline. */
+  plannedStart: Instant;
+  plannedEnd: Instant;
+}
+
+export function slaDueAt({ createdAt, slaHours, bookedAhead, plannedStart, plannedEnd }: SlaTerms): Instant {
+  const slaMin = Math.round(slaHours * 60);
+  if (!bookedAhead) return addMinutes(createdAt, slaMin);
+  const afterOpening = addMinutes(plannedStart, slaMin);
+  return afterOpening > plannedEnd ? afterOpening : plannedEnd;
+}
+
+/** How much of a window is too late for work that starts in it to be done before the deadline. */
+export function windowPastDeadline(work: {
+  plannedStart: Instant;
+  plannedEnd: Instant;
+  estimatedDurationMin: number;
+  slaDueAt: Instant;
+}): 'none' | 'part' | 'all' {
+  const misses = (start: Instant): boolean => addMinutes(start, work.estimatedDurationMin) >= work.slaDueAt;
+  if (misses(work.plannedStart)) return 'all';
+  return misses(work.plannedEnd) ? 'part' : 'none';
+}

@@ -8,7 +8,12 @@ import {
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { byId, id, instant, localDate, pageOf, position, searchQuery, version } from '../primitives';
-import { interventionCancellation, interventionEdit, interventionInput, interventionReschedule } from './intervention-input';
+import {
+  interventionCancellation,
+  interventionEdit,
+  interventionInput,
+  interventionReschedule,
+} from './intervention-input';
 import { timelineEntry } from './timeline';
 
 /** What every list, block and pin shows of an intervention. */
@@ -105,6 +110,7 @@ export const interventionEndpoints = {
       /** `open` is anything neither draft, done nor cancelled. */
       stage: z.enum(['draft', 'open', 'done', 'cancelled']).optional(),
       siteId: id.optional(),
+      rolloutId: id.optional(),
     }),
     response: pageOf(interventionSummary),
     reads: INTERVENTION_TOPICS,

@@ -1,4 +1,4 @@
-import { OFFICE } from '@roundbook/domain';
+import { LIMITS, OFFICE } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { position } from '../primitives';
@@ -29,6 +29,14 @@ export const roadsEndpoints = {
     roles: OFFICE,
     body: position,
     response: z.object({ reach: z.enum(['onRoad', 'offRoad', 'noRoadData']) }),
+  }),
+  traceRoute: endpoint({
+    method: 'POST',
+    path: '/roads/trace',
+    summary: 'The line that each leg between these stops follows; empty for a leg that cannot be routed',
+    roles: OFFICE,
+    body: z.object({ stops: z.array(position).max(LIMITS.stopsPerRound + 1) }),
+    response: z.object({ legs: z.array(z.array(position)) }),
   }),
   getRoadTile: endpoint({
     method: 'GET',

@@ -1,4 +1,6 @@
 import type { roadsEndpoints } from '@roundbook/contract';
 import type { Area } from '../../platform/http/handlers';
+import { forgetStaleTravel } from './forget-travel';
+import { mapHandlers } from './map-handlers';
 
-export const roadsArea = { handlers: {} } as Area<typeof roadsEndpoints>;
+export const roadsArea: Area<typeof roadsEndpoints> = { handlers: mapHandlers, jobs: [forgetStaleTravel] };

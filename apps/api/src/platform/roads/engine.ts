@@ -16,8 +16,9 @@ export interface Engine {
 
 // Valhalla runs on libuv's threads, which passwords, images and compression need too: one stays free.
 const poolThreads = Number(process.env.UV_THREADPOOL_SIZE) || 4;
-const quickLane = createLane(1);
-const bulkLane = createLane(Math.max(1, Math.min(poolThreads - 2, availableParallelism())));
+const quickLane = createLane(Math.max(1, poolThreads - 1));
+const bulkShare = createLane(Math.max(1, Math.min(poolThreads - 2, availableParallelism())));
+const bulkLane: Lane = (task) => bulkShare(() => quickLane(task));
 
 // The addon keys its threads' state by an actor's address, so a collected actor's would pass to the next.
 const actors = new Map<string, Promise<Actor>>();

@@ -77,12 +77,18 @@ export const setup = `
     contact_phone text not null default '',
     access_notes text not null default '',
     search_text text generated always as (fold(label || ' ' || address || ' ' || reference)) stored,
+    -- Numbers are padded, so that "Store 2" comes before "Store 10".
+    sort_key text collate "C" generated always as (
+      regexp_replace(regexp_replace(fold(label), '[0-9]+', '00000\\&', 'g'), '0*([0-9]{6,})', '\\1', 'g')
+    ) stored,
     archived boolean not null default false,
     version integer not null default 1,
     unique (company_id, client_id, id),
     foreign key (company_id, client_id) references clients,
     check ((lat is null) = (lng is null))
   );
+  create index on sites (company_id, sort_key, id);
+  create index on sites (company_id, client_id, sort_key, id);
 
   create table report_templates (
     ${ID},
@@ -119,7 +125,9 @@ export const setup = `
     end_date date not null check (end_date >= start_date),
     status text not null check (status in ('requested', 'approved', 'rejected')),
     created_at timestamptz not null default now(),
-    foreign key (company_id, user_id) references users
+    created_by uuid,
+    foreign key (company_id, user_id) references users,
+    foreign key (company_id, created_by) references users
   );
   create index on absences (company_id, user_id, end_date);
   create index on absences (company_id, end_date);

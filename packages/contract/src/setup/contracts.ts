@@ -1,6 +1,8 @@
-import { LIMITS } from '@roundbook/domain';
+import { LIMITS, MANAGERS } from '@roundbook/domain';
 import { z } from 'zod';
-import { id, instant, localDate, money, moneyInput, requiredText, typedNumber } from '../primitives';
+import { endpoint } from '../endpoint';
+import { repricing } from '../month-end/repricing';
+import { byId, id, instant, localDate, money, moneyInput, requiredText, typedNumber } from '../primitives';
 import { says } from '../validation';
 import { ENDS_BEFORE_START } from './date-order';
 import { rateChange } from './rate-change';

@@ -26,4 +26,14 @@ export const setupErrors = {
     en: '“{{name}}” has taken its place. Change or archive that one first',
     fr: '« {{name}} » a pris sa place. Modifiez ou archivez d’abord cet élément',
   },
+  restoreClientFirst: {
+    status: 409,
+    en: 'Its client is archived. Restore the client first',
+    fr: 'Son client est archivé. Restaurez d’abord le client',
+  },
+  templateScopeTaken: {
+    status: 409,
+    en: '“{{name}}” already applies to the same work. Choose another client, contract or service, or edit that template',
+    fr: '« {{name}} » s’applique déjà aux mêmes interventions. Changez de client, de contrat ou de prestation, ou modifiez ce modèle',
+  },
 } satisfies ErrorEntries;

@@ -1,6 +1,7 @@
 import { EMPLOYMENTS, LIMITS, MANAGERS, OFFICE, unique } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
+import { repricing } from '../month-end/repricing';
 import {
   byId,
   id,

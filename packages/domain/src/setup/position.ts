@@ -24,7 +24,7 @@ function readPair(typed: string): Position | null {
     separator ? null : readHalves(text.slice(0, index), text.slice(index)),
   ]);
   const [first, ...others] = readings.filter((reading) => reading !== null);
-  return first && others.every(({ lat, lng }) => lat === first.lat && lng === first.lng) ? first : null;
+  return first && others.every((other) => isSamePosition(first, other)) ? first : null;
 }
 
 /**
@@ -42,4 +42,8 @@ export function formatPosition({ lat, lng }: Position): string {
 
 export function positionOf({ lat, lng }: { lat: number | null; lng: number | null }): Position | null {
   return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function isSamePosition(a: Position | null, b: Position | null): boolean {
+  return a?.lat === b?.lat && a?.lng === b?.lng;
 }

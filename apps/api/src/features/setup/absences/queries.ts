@@ -1,0 +1,37 @@
+import type { Absence } from '@roundbook/contract';
+import { MANAGERS, type LocalDate } from '@roundbook/domain';
+import type { Knex } from 'knex';
+import { found } from '../../../platform/app-error';
+import type { Context } from '../../../platform/context';
+
+/** Absences as `a`. Why someone is away is read only for that person and for managers. */
+export function selectAbsences({ db, actor }: Context): Knex.QueryBuilder {
+  return db
+    .table('absences as a')
+    .join('users as u', { 'u.companyId': 'a.companyId', 'u.id': 'a.userId' })
+    .select('a.id', 'a.userId', 'u.displayName as userName', 'a.startDate as start', 'a.endDate as end')
+    .select('a.status', 'a.createdAt')
+    .select(
+      db.raw('case when ? or a.user_id = ? then a.type end as type', [
+        MANAGERS.includes(actor.role),
+        actor.id,
+      ]),
+    );
+}
+
+export async function loadAbsence(context: Context, id: string): Promise<Absence> {
+  return found<Absence>(await selectAbsences(context).where('a.id', id).first());
+}
+
+export function selectAbsencesOf(context: Context, userId: string): Knex.QueryBuilder {
+  return selectAbsences(context).where('a.userId', userId).orderByRaw('a.start_date desc, a.id');
+}
+
+/** One person's absences that end on or after a day, latest first. */
+export async function absencesOf(
+  context: Context,
+  userId: string,
+  { from }: { from: LocalDate },
+): Promise<Absence[]> {
+  return selectAbsencesOf(context, userId).where('a.endDate', '>=', from);
+}

@@ -1,0 +1,63 @@
+import type { companyEndpoints, CompanySettings, Wording } from '@roundbook/contract';
+import { isSamePosition, positionOf } from '@roundbook/domain';
+import { checkVersion, invalidField } from '../../../platform/app-error';
+import { audit } from '../../../platform/audit';
+import type { CompanyDb } from '../../../platform/database/company-db';
+import type { Handlers } from '../../../platform/http/handlers';
+import { openRounds } from '../open-work/open-rounds';
+import { lockRecord, saveNextVersion } from '../records/writing';
+import { announceToTechnicians } from '../technicians/queries';
+import { setupProgress } from './progress';
+
+const ZONE_IN_USE: Wording = {
+  en: 'The time zone cannot change while technicians have work scheduled',
+  fr: 'Le fuseau ne peut pas changer tant que des techniciens ont des interventions prévues',
+};
+const CURRENCY_IN_USE: Wording = {
+  en: 'The currency cannot change once a month is closed',
+  fr: 'La devise ne peut plus changer après la clôture d’un mois',
+};
+
+async function loadSettings(db: CompanyDb): Promise<CompanySettings> {
+  const { depotLat, depotLng, ...company } = await db.table('companies').first();
+  return { ...company, depot: positionOf({ lat: depotLat, lng: depotLng }) };
+}
+
+async function hasScheduledWork(db: CompanyDb): Promise<boolean> {
+  return Boolean(
+    await db
+      .table('interventions')
+      .whereNotNull('technicianId')
+      .whereRaw(`status not in ('done', 'cancelled')`)
+      .first('id'),
+  );
+}
+
+export const companyHandlers: Handlers<typeof companyEndpoints> = {
+  getCompany: ({ db }) => loadSettings(db),
+
+  getSetupProgress: ({ db }) => setupProgress(db),
+
+  async updateCompany(context, { body: { depot, ...settings } }) {
+    const { db } = context;
+    await lockRecord(db, 'companies', db.companyId);
+    const before = await loadSettings(db);
+    checkVersion(before, settings.version);
+    if (settings.timeZone !== before.timeZone && (await hasScheduledWork(db))) {
+      throw invalidField('timeZone', ZONE_IN_USE);
+    }
+    if (settings.currency !== before.currency && (await db.table('closed_months').first())) {
+      throw invalidField('currency', CURRENCY_IN_USE);
+    }
+
+    await saveNextVersion(db, 'companies', before.id, {
+      ...settings,
+      depotLat: depot?.lat ?? null,
+      depotLng: depot?.lng ?? null,
+    });
+    const after = await loadSettings(db);
+    await audit(context, [{ action: 'company.changed', subjectId: before.id, details: { before, after } }]);
+    await announceToTechnicians(context, 'company');
+    return after;
+  },
+};

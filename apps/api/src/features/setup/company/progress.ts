@@ -1,0 +1,27 @@
+import type { SetupProgress } from '@roundbook/contract';
+import type { CompanyDb } from '../../../platform/database/company-db';
+
+const OF_CURRENT_CLIENT = `not archived
+  and client_id not in (select id from clients where company_id = :companyId and archived)`;
+
+function count(table: string, condition = 'not archived'): string {
+  return `(select count(*) from ${table} where company_id = :companyId and ${condition})`;
+}
+
+export async function setupProgress(db: CompanyDb): Promise<SetupProgress> {
+  const [progress] = await db.rows<SetupProgress>(
+    `select depot_lat is not null as has_depot,
+       ${count('skills')} as skills,
+       ${count('services')} as services,
+       ${count('clients')} as clients,
+       ${count('contracts', OF_CURRENT_CLIENT)} as contracts,
+       ${count('sites', OF_CURRENT_CLIENT)} as sites,
+       ${count('sites', `lat is null and ${OF_CURRENT_CLIENT}`)} as sites_without_position,
+       ${count('report_templates')} as templates,
+       ${count('users', `active and role = 'technician'`)} as technicians,
+       ${count('users', 'active')} as users,
+       ${count('absences', `status = 'requested'`)} as requested_absences
+     from companies where id = :companyId`,
+  );
+  return progress;
+}

@@ -40,3 +40,8 @@ export function checkVisitMoments(moments: VisitMoments, finished: boolean, now:
     return previous && at < previous ? [{ moment, problem: 'beforePrevious' }] : [];
   });
 }
+
+/** Done exactly at the deadline is a miss. */
+export function meetsSla(doneAt: Instant, slaDueAt: Instant): boolean {
+  return doneAt < slaDueAt;
+}

@@ -1,0 +1,29 @@
+import type { LocalDate, Money } from '@roundbook/domain';
+import type { CompanyContext } from '../../../platform/context';
+import type { CompanyDb } from '../../../platform/database/company-db';
+
+export interface LateVisit {
+  month: LocalDate;
+  visitId: string;
+  billable: Money;
+  overtimeMin: number;
+}
+
+export async function closedMonths(db: CompanyDb): Promise<Set<LocalDate>> {
+  return new Set(await db.table('closed_months').pluck('month'));
+}
+
+/** The closed months, which stay so until the transaction ends. Take it after the technicians' locks. */
+export async function holdClosedMonths(db: CompanyDb, mode: 'shared' | 'exclusive'): Promise<Set<LocalDate>> {
+  await db.lock('time entries', mode);
+  return closedMonths(db);
+}
+
+export function recordLateArrivals({ db, now }: CompanyContext, visits: LateVisit[]): Promise<void> {
+  return db.insertMany(
+    'late_arrivals',
+    visits.map((visit) => ({ ...visit, receivedAt: now })),
+    `on conflict (company_id, month, visit_id)
+     do update set billable = excluded.billable, overtime_min = excluded.overtime_min`,
+  );
+}

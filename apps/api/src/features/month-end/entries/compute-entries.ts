@@ -1,0 +1,46 @@
+import { billingRatesAt, dateIn, groupBy, meetsSla, priceWorkDay, reviewFlagsOf, unique, visitDurations, workingTermsAt, type VisitPrice } from '@roundbook/domain';
+import type { CompanyContext } from '../../../platform/context';
+import { billedLegs } from './billed-legs';
+import { contractHistories, technicianHistories, type EndedVisit } from './queries';
+import type { StoredEntry } from './stored-entry';
+
+type UnpricedEntry = Omit<StoredEntry, keyof VisitPrice | 'overtimeMin' | 'flags'>;
+
+/** What the affected visits' time entries should be, keeping whatever managers decided about them. */
+export async function computeEntries(context: CompanyContext, visits: EndedVisit[], stored: Map<string, StoredEntry>): Promise<StoredEntry[]> {
+  const { db, company } = context;
+  const affected = visits.filter((visit) => visit.affected);
+  const days = [...groupBy(affected, (visit) => visit.technicianId + visit.workDate).values()];
+  // A failed visit stays with its contract if the intervention later moves to another.
+  const billedTo = (visit: EndedVisit): Pick<StoredEntry, 'clientId' | 'contractId'> => stored.get(visit.id) ?? visit;
+
+  const legs = await billedLegs(context, days, stored);
+  const contractRates = await contractHistories(db, unique(affected.map((visit) => billedTo(visit).contractId)));
+  const technicianTerms = await technicianHistories(db, unique(affected.map((visit) => visit.technicianId)));
+
+  function unpriced(visit: EndedVisit): UnpricedEntry {
+    const { id, interventionId, technicianId, outcome, travellingAt, endedAt, workDate } = visit;
+    const { clientId, contractId } = billedTo(visit);
+    const known = stored.get(id);
+    const copiedRates = known?.endedAt === endedAt ? [{ ...known, effectiveFrom: endedAt }] : undefined;
+    return {
+      id, interventionId, userId: technicianId, clientId, contractId, outcome, travellingAt, endedAt, workDate,
+      endedDate: dateIn(endedAt, company.timeZone),
+      slaMet: outcome === 'done' ? meetsSla(endedAt, visit.slaDueAt) : null,
+      billed: outcome === 'done' ? true : (known?.billed ?? null),
+      acceptedFlags: known?.acceptedFlags ?? [],
+      ...visitDurations(visit),
+      ...legs.get(id)!,
+      ...billingRatesAt(copiedRates ?? contractRates.get(contractId)!, endedAt),
+      ...workingTermsAt(copiedRates ?? technicianTerms.get(technicianId)!, endedAt),
+    };
+  }
+
+  const byTechnician = groupBy(visits, (visit) => visit.technicianId);
+  return days.flatMap((day) =>
+    priceWorkDay(day.map((visit) => ({ visit, ...unpriced(visit) }))).map(({ visit, ...entry }) => ({
+      ...entry,
+      flags: reviewFlagsOf({ ...visit, ...entry }, byTechnician.get(entry.userId)!),
+    })),
+  );
+}

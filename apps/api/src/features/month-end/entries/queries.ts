@@ -1,0 +1,90 @@
+import { groupBy, type BillingRates, type EndedVisitMoments, type Instant, type LocalDate, type Position, type RateHistory, type ReportStatus, type VisitOutcome, type WorkingTerms } from '@roundbook/domain';
+import type { CompanyContext } from '../../../platform/context';
+import type { CompanyDb } from '../../../platform/database/company-db';
+import { ENTRY_COLUMNS, type StoredEntry } from './stored-entry';
+
+export interface EndedVisit extends EndedVisitMoments {
+  id: string;
+  interventionId: string;
+  technicianId: string;
+  outcome: VisitOutcome;
+  workDate: LocalDate;
+  clockSuspect: boolean;
+  reportStatus: ReportStatus;
+  clientId: string;
+  contractId: string;
+  siteId: string;
+  slaDueAt: Instant;
+  estimatedDurationMin: number;
+  site: Position | null;
+  base: Position | null;
+  /** False for a visit that is here only because it might overlap one that is. */
+  affected: boolean;
+}
+
+function positionJson(lat: string, lng: string): string {
+  return `case when ${lat} is not null then json_build_object('lat', ${lat}, 'lng', ${lng}) end`;
+}
+
+/** Every ended visit of the days that these visits touch, or touched before their times changed. */
+export function visitsAround({ db, company }: CompanyContext, visitIds: readonly string[]): Promise<EndedVisit[]> {
+  return db.rows(
+    `with changed as (
+       select v.technician_id, min(least(v.travelling_at, e.travelling_at)) as since,
+         max(greatest(v.ended_at, e.ended_at)) as until
+       from visits v left join time_entries e using (company_id, id)
+       where v.company_id = :companyId and v.id = any(:visitIds)
+         and v.ended_at is not null and v.travelling_at is not null
+       group by v.technician_id
+     ), days as materialized (
+       select technician_id, date(until at time zone :timeZone) as last_day,
+         least(date(since at time zone :timeZone), (
+           select min(date(earlier.travelling_at at time zone :timeZone)) from visits earlier
+           where earlier.company_id = :companyId and earlier.technician_id = changed.technician_id
+             and earlier.ended_at > since and earlier.travelling_at is not null
+         )) as first_day
+       from changed
+     )
+     select v.id, v.intervention_id, v.technician_id, v.outcome, v.work_date, v.clock_suspect,
+       v.travelling_at, v.onsite_at, v.working_at, v.ended_at, coalesce(v.report_status, 'draft') as report_status,
+       i.client_id, i.contract_id, i.site_id, i.sla_due_at, i.estimated_duration_min,
+       ${positionJson('s.lat', 's.lng')} as site, ${positionJson('u.base_lat', 'u.base_lng')} as base,
+       v.work_date between first_day and last_day as affected
+     from days
+     join visits v on v.company_id = :companyId and v.technician_id = days.technician_id
+       and v.travelling_at is not null and v.ended_at >= cast(first_day as timestamp) at time zone :timeZone
+     join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
+     join sites s on s.company_id = i.company_id and s.id = i.site_id
+     join users u on u.company_id = v.company_id and u.id = v.technician_id`,
+    { visitIds, timeZone: company.timeZone },
+  );
+}
+
+export function techniciansOfVisits(db: CompanyDb, visitIds: readonly string[]): Promise<string[]> {
+  return db.table('visits').whereRaw('id = any(?)', [[...visitIds]]).distinct().pluck('technicianId');
+}
+
+/** `condition` is SQL on `time_entries e`. */
+export function entriesWhere(db: CompanyDb, condition: string, bindings: Record<string, unknown>): Promise<StoredEntry[]> {
+  return db.rows(`select ${ENTRY_COLUMNS} from time_entries e where e.company_id = :companyId and ${condition}`, bindings);
+}
+
+export function entriesOf(db: CompanyDb, visitIds: readonly string[]): Promise<StoredEntry[]> {
+  return entriesWhere(db, 'e.id = any(:visitIds)', { visitIds });
+}
+
+async function historiesIn<Rates>(db: CompanyDb, table: string, owner: string, ids: string[]): Promise<Map<string, RateHistory<Rates>>> {
+  const rows = await db.rows<Rates & { ownerId: string; effectiveFrom: Instant }>(
+    `select *, ${owner} as owner_id from ${table} where company_id = :companyId and ${owner} = any(:ids)`,
+    { ids },
+  );
+  return groupBy(rows, ({ ownerId }) => ownerId);
+}
+
+export function contractHistories(db: CompanyDb, ids: string[]): Promise<Map<string, RateHistory<BillingRates>>> {
+  return historiesIn(db, 'contract_rates', 'contract_id', ids);
+}
+
+export function technicianHistories(db: CompanyDb, ids: string[]): Promise<Map<string, RateHistory<WorkingTerms>>> {
+  return historiesIn(db, 'technician_rates', 'user_id', ids);
+}

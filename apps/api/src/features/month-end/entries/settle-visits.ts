@@ -1,0 +1,46 @@
+import { isDeepStrictEqual } from 'node:util';
+import { indexById, startOfMonth, unique, type LocalDate } from '@roundbook/domain';
+import type { CompanyContext } from '../../../platform/context';
+import { lockTechnicians } from '../../../platform/database/technician-locks';
+import { holdClosedMonths, recordLateArrivals, type LateVisit } from '../closing/closed-months';
+import { computeEntries } from './compute-entries';
+import { entriesOf, techniciansOfVisits, visitsAround } from './queries';
+import { haveSameFigures, type StoredEntry } from './stored-entry';
+
+function monthsChangedBy(entry: StoredEntry, known: StoredEntry | undefined): LocalDate[] {
+  if (known && haveSameFigures(known, entry)) return [];
+  return unique([entry, known ?? entry].map(({ endedDate }) => startOfMonth(endedDate)));
+}
+
+/**
+ * Prices these visits and recomputes their technicians' days; those not started or not ended are
+ * passed over. What would change a closed month is listed as a late arrival instead.
+ */
+export async function settleVisits(context: CompanyContext, visitIds: readonly string[]): Promise<void> {
+  if (visitIds.length === 0) return;
+  const { db } = context;
+  await lockTechnicians(db, await techniciansOfVisits(db, visitIds));
+  const visits = await visitsAround(context, visitIds);
+  if (visits.length === 0) return;
+
+  const closed = await holdClosedMonths(db, 'shared');
+  const stored = indexById(await entriesOf(db, visits.map(({ id }) => id)));
+  const late: LateVisit[] = [];
+  const kept: StoredEntry[] = [];
+  for (const entry of await computeEntries(context, visits, stored)) {
+    const known = stored.get(entry.id);
+    const frozen = monthsChangedBy(entry, known).filter((month) => closed.has(month));
+    late.push(...frozen.map((month) => ({ month, visitId: entry.id, billable: entry.billable, overtimeMin: entry.overtimeMin })));
+    if (frozen.length === 0) kept.push(entry);
+    else if (known) kept.push({ ...known, flags: entry.flags });
+  }
+
+  const visitsById = indexById(visits);
+  await db.insertMany(
+    'time_entries',
+    kept.filter(({ id }) => !stored.has(id)).map((entry) => ({ ...entry, reportStatus: visitsById.get(entry.id)!.reportStatus })),
+  );
+  await db.updateMany('time_entries', kept.filter((entry) => stored.has(entry.id) && !isDeepStrictEqual(stored.get(entry.id), entry)));
+  await recordLateArrivals(context, late);
+  context.announce(['billing']);
+}

@@ -1,4 +1,15 @@
-import { groupBy, type BillingRates, type EndedVisitMoments, type Instant, type LocalDate, type Position, type RateHistory, type ReportStatus, type VisitOutcome, type WorkingTerms } from '@roundbook/domain';
+import {
+  groupBy,
+  type BillingRates,
+  type EndedVisitMoments,
+  type Instant,
+  type LocalDate,
+  type Position,
+  type RateHistory,
+  type ReportStatus,
+  type VisitOutcome,
+  type WorkingTerms,
+} from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import { ENTRY_COLUMNS, type StoredEntry } from './stored-entry';
@@ -27,19 +38,23 @@ function positionJson(lat: string, lng: string): string {
 }
 
 /** Every ended visit of the days that these visits touch, or touched before their times changed. */
-export function visitsAround({ db, company }: CompanyContext, visitIds: readonly string[]): Promise<EndedVisit[]> {
+export function visitsAround(
+  { db, company }: CompanyContext,
+  visitIds: readonly string[],
+): Promise<EndedVisit[]> {
   return db.rows(
     `with changed as (
        select v.technician_id, min(least(v.travelling_at, e.travelling_at)) as since,
-         max(greatest(v.ended_at, e.ended_at)) as until
+         min(least(v.work_date, e.work_date)) as own_first_day,
+         max(greatest(v.work_date, date(v.ended_at at time zone :timeZone), e.ended_date)) as last_day
        from visits v left join time_entries e using (company_id, id)
        where v.company_id = :companyId and v.id = any(:visitIds)
          and v.ended_at is not null and v.travelling_at is not null
        group by v.technician_id
      ), days as materialized (
-       select technician_id, date(until at time zone :timeZone) as last_day,
-         least(date(since at time zone :timeZone), (
-           select min(date(earlier.travelling_at at time zone :timeZone)) from visits earlier
+       select technician_id, last_day,
+         least(own_first_day, (
+           select min(earlier.work_date) from visits earlier
            where earlier.company_id = :companyId and earlier.technician_id = changed.technician_id
              and earlier.ended_at > since and earlier.travelling_at is not null
          )) as first_day
@@ -61,19 +76,35 @@ export function visitsAround({ db, company }: CompanyContext, visitIds: readonly
 }
 
 export function techniciansOfVisits(db: CompanyDb, visitIds: readonly string[]): Promise<string[]> {
-  return db.table('visits').whereRaw('id = any(?)', [[...visitIds]]).distinct().pluck('technicianId');
+  return db
+    .table('visits')
+    .whereRaw('id = any(?)', [[...visitIds]])
+    .distinct()
+    .pluck('technician_id');
 }
 
 /** `condition` is SQL on `time_entries e`. */
-export function entriesWhere(db: CompanyDb, condition: string, bindings: Record<string, unknown>): Promise<StoredEntry[]> {
-  return db.rows(`select ${ENTRY_COLUMNS} from time_entries e where e.company_id = :companyId and ${condition}`, bindings);
+export function entriesWhere(
+  db: CompanyDb,
+  condition: string,
+  bindings: Record<string, unknown>,
+): Promise<StoredEntry[]> {
+  return db.rows(
+    `select ${ENTRY_COLUMNS} from time_entries e where e.company_id = :companyId and ${condition}`,
+    bindings,
+  );
 }
 
 export function entriesOf(db: CompanyDb, visitIds: readonly string[]): Promise<StoredEntry[]> {
   return entriesWhere(db, 'e.id = any(:visitIds)', { visitIds });
 }
 
-async function historiesIn<Rates>(db: CompanyDb, table: string, owner: string, ids: string[]): Promise<Map<string, RateHistory<Rates>>> {
+async function historiesIn<Rates>(
+  db: CompanyDb,
+  table: string,
+  owner: string,
+  ids: string[],
+): Promise<Map<string, RateHistory<Rates>>> {
   const rows = await db.rows<Rates & { ownerId: string; effectiveFrom: Instant }>(
     `select *, ${owner} as owner_id from ${table} where company_id = :companyId and ${owner} = any(:ids)`,
     { ids },
@@ -81,10 +112,16 @@ async function historiesIn<Rates>(db: CompanyDb, table: string, owner: string, i
   return groupBy(rows, ({ ownerId }) => ownerId);
 }
 
-export function contractHistories(db: CompanyDb, ids: string[]): Promise<Map<string, RateHistory<BillingRates>>> {
+export function contractHistories(
+  db: CompanyDb,
+  ids: string[],
+): Promise<Map<string, RateHistory<BillingRates>>> {
   return historiesIn(db, 'contract_rates', 'contract_id', ids);
 }
 
-export function technicianHistories(db: CompanyDb, ids: string[]): Promise<Map<string, RateHistory<WorkingTerms>>> {
+export function technicianHistories(
+  db: CompanyDb,
+  ids: string[],
+): Promise<Map<string, RateHistory<WorkingTerms>>> {
   return historiesIn(db, 'technician_rates', 'user_id', ids);
 }

@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+exports.metroConfigFor = (projectRoot) =>
+  withNativeWind(getDefaultConfig(projectRoot), {
+    input: path.join(__dirname, 'global.css'),
+    configPath: path.join(projectRoot, 'tailwind.config.js'),
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });

@@ -1,0 +1,3 @@
+const { metroConfigFor } = require('./metro.base');
+
+module.exports = metroConfigFor(__dirname);

@@ -1,0 +1,58 @@
+import type { AnyRequest, ApiReply, ApiRequest, EndpointName, Page } from '@roundbook/contract';
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useApi } from './api-context';
+import { callEndpoint } from './call-endpoint';
+
+export type PagedEndpoint = {
+  [Name in EndpointName]: ApiReply<Name> extends Page<unknown> ? Name : never;
+}[EndpointName];
+export type PagedItem<Name extends PagedEndpoint> = ApiReply<Name> extends Page<infer Item> ? Item : never;
+
+export interface PagedQuery<Item, FirstPage = unknown> {
+  /** Every item loaded so far. */
+  data: Item[] | undefined;
+  /** For whatever an endpoint sends beside its items, such as a total. */
+  firstPage: FirstPage | undefined;
+  error: Error | null;
+  /** The items still belong to the previous request. */
+  isPlaceholderData: boolean;
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore(): void;
+  refetch(): Promise<unknown>;
+}
+
+/** A list that loads page by page. While a new search loads, the previous one stays on screen. */
+export function usePagedQuery<Name extends PagedEndpoint>(
+  name: Name,
+  request: ApiRequest<Name>,
+  options?: { enabled?: boolean },
+): PagedQuery<PagedItem<Name>, ApiReply<Name>> {
+  const api = useApi();
+  const query = useInfiniteQuery({
+    queryKey: [name, request, 'paged'],
+    queryFn: async ({ pageParam: offset, signal }) => {
+      const page = { ...request, query: { ...(request as AnyRequest).query, offset } };
+      return (await callEndpoint(api, name, page, { signal })) as Page<PagedItem<Name>>;
+    },
+    initialPageParam: 0,
+    getNextPageParam: (page) => page.nextOffset,
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+  const pages = query.data?.pages;
+
+  return {
+    data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    firstPage: pages?.[0] as ApiReply<Name> | undefined,
+    error: query.error,
+    isPlaceholderData: query.isPlaceholderData,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => {
+      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+    refetch: query.refetch,
+  };
+}

@@ -1,0 +1,54 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon, type IconName } from '../content/icon';
+import { Text } from '../content/text';
+import { Touchable } from './touchable';
+import { colors } from '@/theme';
+
+interface FilterChipProps {
+  label: string;
+  selected: boolean;
+  onPress(): void;
+  icon?: IconName;
+  count?: number;
+  disabled?: boolean;
+}
+
+export function FilterChip({ label, selected, onPress, icon, count, disabled }: FilterChipProps): ReactNode {
+  const color = selected ? colors.white : colors.ink.body;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={selected}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className="min-h-[44px] max-w-full justify-center rounded-full active:opacity-70"
+    >
+      <View
+        className={clsx(
+          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          selected ? 'border-primary bg-primary' : 'border-line-strong bg-card web:hover:bg-muted',
+        )}
+      >
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="label" className="shrink font-medium" style={{ color }}>
+          {label}
+        </Text>
+        {count !== undefined && (
+          <Text tabular variant="label" className="font-bold" style={{ color }}>
+            {count}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <View role="group" aria-label={label} className="max-w-full flex-row flex-wrap items-center gap-x-2">
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,3 @@
+import type { dispatch as en } from '../en/dispatch';
+
+export const dispatch: typeof en = {};

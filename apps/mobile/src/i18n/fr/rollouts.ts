@@ -1,0 +1,3 @@
+import type { rollouts as en } from '../en/rollouts';
+
+export const rollouts: typeof en = {};

@@ -1,0 +1,3 @@
+import type { technician as en } from '../en/technician';
+
+export const technician: typeof en = {};

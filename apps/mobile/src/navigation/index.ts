@@ -1,0 +1,2 @@
+export { ScreenHeader } from './screen-header';
+export { useAppNavigation, useParams } from './use-navigation';

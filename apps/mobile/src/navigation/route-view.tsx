@@ -1,0 +1,42 @@
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { Suspense, use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LazyScreen } from './screen-loader';
+import { SiteMapContext } from './site-map';
+import { slots } from './slots';
+import { BottomInset, ErrorBoundary, Screen, SkeletonCards } from '@/components/kit';
+import { useIsDesk } from '@/hooks';
+import { useIdentity } from '@/stores/session';
+
+/** Any route's screen, with what surrounds them all. */
+export function RouteView(): ReactNode {
+  const { name } = useRoute();
+  const { tabs, pushed } = use(SiteMapContext);
+  const { user } = useIdentity();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isDesk = useIsDesk();
+  const tab = tabs.find((route) => route.name === name);
+  const route = tab ?? pushed.find((other) => other.name === name);
+
+  return (
+    <View className="flex-1 bg-page">
+      {isFocused && <slots.OfflineStrip />}
+      {isFocused && user.role === 'technician' && slots.RunningJobBar && <slots.RunningJobBar />}
+      <BottomInset value={tab && !isDesk ? 0 : insets.bottom}>
+        <ErrorBoundary>
+          <Suspense
+            fallback={
+              <Screen>
+                <SkeletonCards />
+              </Screen>
+            }
+          >
+            {route && <LazyScreen load={route.load} />}
+          </Suspense>
+        </ErrorBoundary>
+      </BottomInset>
+    </View>
+  );
+}

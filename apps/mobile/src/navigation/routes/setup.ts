@@ -1,0 +1,11 @@
+import type { Routes } from '../route';
+
+export type SetupParams = {
+  Configuration: undefined;
+  Sites: undefined;
+  Site: { id: string };
+  Accounts: undefined;
+  AbsenceApprovals: undefined;
+};
+
+export const setupRoutes: Routes<SetupParams> = {};

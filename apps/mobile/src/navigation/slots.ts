@@ -1,0 +1,13 @@
+import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { OfflineStrip } from './offline-strip';
+
+interface Slots {
+  /** Wraps the navigator, and is mounted afresh for each person who signs in. */
+  Provider: ComponentType<{ children: ReactNode }>;
+  OfflineStrip: ComponentType;
+  /** Shown to technicians, under the header of the screen in view. */
+  RunningJobBar?: ComponentType;
+  countPendingWork?(): number;
+}
+
+export const slots: Slots = { Provider: Fragment, OfflineStrip };

@@ -1,0 +1,72 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { SessionCompany, SessionUser } from '@roundbook/contract';
+import { create } from 'zustand';
+import { tokenStorage } from '@/device/token-storage';
+
+const IDENTITY_KEY = 'roundbook.identity';
+
+export interface Identity {
+  user: SessionUser;
+  company: SessionCompany;
+}
+
+interface Session extends Identity {
+  token: string;
+}
+
+interface SessionEnd extends Identity {
+  reason: 'signedOut' | 'expired' | 'deactivated';
+}
+
+type SessionEndListener = (end: SessionEnd) => void | Promise<void>;
+
+const endListeners = new Set<SessionEndListener>();
+
+export const useSession = create<{ session: Session | null; ended: SessionEnd | null }>(() => ({
+  session: null,
+  ended: null,
+}));
+
+/** Who is signed in. A screen that is closing after sign-out still sees who it was. */
+export function useIdentity(): Identity {
+  const identity = useSession(({ session, ended }) => session ?? ended);
+  if (!identity) throw new Error('useIdentity needs a signed-in user');
+  return identity;
+}
+
+/** Needs no network, so that the app opens wherever the phone is. */
+export async function restoreSession(): Promise<void> {
+  const [token, identity] = await Promise.all([tokenStorage.read(), AsyncStorage.getItem(IDENTITY_KEY)]);
+  if (token && identity) useSession.setState({ session: { ...(JSON.parse(identity) as Identity), token } });
+}
+
+export async function startSession({ token, ...identity }: Session): Promise<void> {
+  await AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity));
+  await tokenStorage.write(token);
+  useSession.setState({ session: { ...identity, token }, ended: null });
+}
+
+export async function updateIdentity(identity: Identity): Promise<void> {
+  const { session } = useSession.getState();
+  if (session?.user.id !== identity.user.id) return;
+  useSession.setState({ session: { ...identity, token: session.token } });
+  await AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity));
+}
+
+export async function endSession(reason: SessionEnd['reason']): Promise<void> {
+  const { session } = useSession.getState();
+  if (!session) return;
+  const ended = { user: session.user, company: session.company, reason };
+  const listeners = [...endListeners];
+  useSession.setState({ session: null, ended });
+  await Promise.all([
+    tokenStorage.clear(),
+    AsyncStorage.removeItem(IDENTITY_KEY),
+    ...listeners.map((listener) => listener(ended)),
+  ]);
+}
+
+export function onSessionEnd(listener: SessionEndListener): () => void {
+  endListeners.add(listener);
+  return () => void endListeners.delete(listener);
+}

@@ -1,0 +1,1 @@
+module.exports = require('@roundbook/mobile/app.config');

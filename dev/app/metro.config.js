@@ -1,0 +1,3 @@
+const { metroConfigFor } = require('@roundbook/mobile/metro.base');
+
+module.exports = metroConfigFor(__dirname);

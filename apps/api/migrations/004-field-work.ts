@@ -13,12 +13,17 @@ export const fieldWork = `
     failure_note text not null default '',
     assigned_at timestamptz not null,
     opened_at timestamptz,
+    opened_tag text,
     travelling_at timestamptz,
     onsite_at timestamptz check (onsite_at >= travelling_at),
     working_at timestamptz check (working_at >= onsite_at),
     ended_at timestamptz check (ended_at >= coalesce(working_at, onsite_at, travelling_at)),
     work_date date,
     clock_suspect boolean not null default false,
+    -- Copied from the report, so that one small index finds whatever a technician has left to do.
+    report_status text,
+    unfinished boolean not null generated always as (outcome is null
+      or (outcome = 'done' and coalesce(report_status, 'draft') = 'draft')) stored,
     foreign key (company_id, intervention_id) references interventions,
     foreign key (company_id, technician_id) references users,
     check ((outcome is null) = (ended_at is null)),
@@ -26,6 +31,8 @@ export const fieldWork = `
   );
   create unique index visits_open_key on visits (company_id, intervention_id) where outcome is null;
   create index on visits (company_id, technician_id) where outcome is null;
+  create index on visits (company_id, technician_id) where unfinished;
+  create index on visits (company_id, technician_id, ended_at);
   create index on visits (company_id, intervention_id);
   create index on visits (company_id, technician_id, work_date);
 
@@ -73,6 +80,16 @@ export const fieldWork = `
     check ((status = 'validated') = (validated_at is not null))
   );
   create index on reports (company_id, submitted_at) where status = 'submitted';
+  create index on reports (company_id, visit_id) where return_comment is not null;
+
+  create function note_report_status() returns trigger language plpgsql as $$
+  begin
+    update public.visits set report_status = new.status
+      where company_id = new.company_id and id = new.visit_id and report_status is distinct from new.status;
+    return null;
+  end $$;
+  create trigger status_noted after insert or update of status on reports
+    for each row execute function note_report_status();
 
   create table files (
     ${ID},
@@ -91,6 +108,7 @@ export const fieldWork = `
     kind text not null check (kind in ('photo', 'signature', 'failurePhoto')),
     field_key text check ((field_key is null) = (kind = 'failurePhoto')),
     signer_name text not null default '',
+    signature_path text not null default '',
     position integer not null default 0,
     foreign key (company_id, visit_id) references visits
   );

@@ -82,7 +82,7 @@ const fieldJob = z.object({
 });
 export type FieldJob = z.output<typeof fieldJob>;
 
-const myWork = z.object({
+export const myWork = z.object({
   /** In order of scheduled start. */
   jobs: z.array(fieldJob),
   templates: z.array(pinnedTemplate),

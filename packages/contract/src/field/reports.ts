@@ -1,7 +1,8 @@
-import { FIELD_TYPES, OFFICE, REPORT_STATUSES, TECHNICIANS } from '@roundbook/domain';
+import { OFFICE, REPORT_STATUSES, TECHNICIANS } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { byId, id, instant, version } from '../primitives';
+import { templateField } from '../setup/templates';
 import { reportContent } from './report-content';
 import { visitOperation, visitReceipt } from './visits';
 
@@ -11,15 +12,7 @@ export type TemplatePin = z.output<typeof templatePin>;
 /** One version of a template, which never changes. */
 export const pinnedTemplate = templatePin.extend({
   name: z.string(),
-  fields: z.array(
-    z.object({
-      key: z.string(),
-      label: z.string(),
-      type: z.enum(FIELD_TYPES),
-      required: z.boolean(),
-      options: z.array(z.string()),
-    }),
-  ),
+  fields: z.array(templateField),
 });
 export type PinnedTemplate = z.output<typeof pinnedTemplate>;
 

@@ -1,4 +1,4 @@
-import { VISIT_STATUSES, type InterventionStatus, type VisitStatus } from '../vocabulary';
+import { VISIT_STATUSES, type VisitStatus } from '../vocabulary';
 
 /** Start travel, Arrived, Start work and Finish. */
 export const FIELD_STEPS = ['travelling', 'onsite', 'working', 'done'] as const;
@@ -6,8 +6,4 @@ export type FieldStep = (typeof FIELD_STEPS)[number];
 
 export function stepAfter(status: VisitStatus): FieldStep | null {
   return FIELD_STEPS[VISIT_STATUSES.indexOf(status)] ?? null;
-}
-
-export function isUnderWay(status: InterventionStatus): boolean {
-  return status === 'travelling' || status === 'onsite' || status === 'working';
 }

@@ -2,10 +2,20 @@ import { LIMITS, MANAGERS } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { repricing } from '../month-end/repricing';
-import { byId, id, instant, localDate, money, moneyInput, requiredText, typedNumber } from '../primitives';
+import {
+  byId,
+  id,
+  instant,
+  localDate,
+  money,
+  moneyInput,
+  requiredText,
+  typedNumber,
+  version,
+} from '../primitives';
 import { says } from '../validation';
 import { ENDS_BEFORE_START } from './date-order';
-import { rateChange } from './rate-change';
+import { effectiveFrom } from './effective-from';
 import { recordEndpoints, recordQuery, storedRecord } from './record-endpoints';
 
 export const contractInput = z
@@ -28,7 +38,8 @@ export const contractInput = z
     path: ['endDate'],
   });
 
-const contractUpdate = contractInput.safeExtend(rateChange);
+export const contractChange = contractInput.safeExtend({ effectiveFrom });
+const contractUpdate = contractChange.safeExtend({ version });
 
 const contractSummary = storedRecord.extend({
   clientId: id,
@@ -61,4 +72,13 @@ export const contractEndpoints = {
     },
     { shows: ['clients'] },
   ),
+  previewContractRates: endpoint({
+    method: 'POST',
+    path: '/contracts/:id/rate-preview',
+    summary: 'What saving a contract with backdated rates would re-price. Changes nothing',
+    roles: MANAGERS,
+    params: byId,
+    body: contractUpdate,
+    response: repricing,
+  }),
 };

@@ -18,7 +18,7 @@ import {
   version,
 } from '../primitives';
 import { says } from '../validation';
-import { rateChange } from './rate-change';
+import { effectiveFrom } from './effective-from';
 import { recordQuery } from './record-endpoints';
 import { typedPosition } from './typed-position';
 
@@ -51,7 +51,8 @@ export const technicianInput = z
     path: ['subcontractRate'],
   });
 
-const technicianUpdate = technicianInput.safeExtend(rateChange);
+export const technicianChange = technicianInput.safeExtend({ effectiveFrom });
+const technicianUpdate = technicianChange.safeExtend({ version });
 
 const terms = { employment: z.enum(EMPLOYMENTS), firm: z.string(), dailyHours: z.number() };
 
@@ -104,5 +105,14 @@ export const technicianEndpoints = {
     body: technicianUpdate,
     response: technician,
     changes: ['users'],
+  }),
+  previewTechnicianRates: endpoint({
+    method: 'POST',
+    path: '/technicians/:id/rate-preview',
+    summary: 'What saving a technician with backdated terms would re-price. Changes nothing',
+    roles: MANAGERS,
+    params: byId,
+    body: technicianUpdate,
+    response: repricing,
   }),
 };

@@ -6,6 +6,7 @@ export type SetupParams = {
   Site: { id: string };
   Accounts: undefined;
   AbsenceApprovals: undefined;
+  Absence: { id: string };
 };
 
 export const setupRoutes: Routes<SetupParams> = {};

@@ -15,7 +15,7 @@ interface StoredAbsence extends Pick<Absence, 'id' | 'userId' | 'start' | 'end' 
 /** Assigning takes the same lock, so it either sees the decision or is seen by it. */
 async function lockAbsence(db: CompanyDb, id: string): Promise<StoredAbsence> {
   const absence = db.table('absences').where({ id });
-  await lockTechnicians(db, await absence.clone().pluck('userId'));
+  await lockTechnicians(db, await absence.clone().pluck('user_id'));
   return found(
     await absence.first('id', 'userId', 'startDate as start', 'endDate as end', 'status', 'createdBy'),
   );
@@ -44,18 +44,16 @@ export async function addAbsence(
   if (!technician) throw invalidField('userId', NOT_A_TECHNICIAN);
 
   const status = MANAGERS.includes(actor.role) ? 'approved' : 'requested';
-  await db
-    .table('absences')
-    .insert({
-      id,
-      userId,
-      type,
-      status,
-      startDate: start,
-      endDate: end,
-      createdAt: now,
-      createdBy: actor.id,
-    });
+  await db.table('absences').insert({
+    id,
+    userId,
+    type,
+    status,
+    startDate: start,
+    endDate: end,
+    createdAt: now,
+    createdBy: actor.id,
+  });
   await noteChange(context, status, absence);
 }
 

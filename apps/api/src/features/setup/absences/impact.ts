@@ -1,5 +1,4 @@
 import type { Absence, AbsenceImpact } from '@roundbook/contract';
-import { endOfDay, startOfDay } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { heldWork } from '../open-work/held-work';
 import { selectAbsences } from './queries';
@@ -7,7 +6,6 @@ import { selectAbsences } from './queries';
 /** Adds to each absence who else is away, and the work that it overlaps. */
 export async function withImpact(context: Context, absences: Absence[]): Promise<AbsenceImpact[]> {
   if (absences.length === 0) return [];
-  const { timeZone } = context.company;
   const days = absences.flatMap(({ start, end }) => [start, end]).sort();
   const away: Absence[] = await selectAbsences(context)
     .whereNot('a.status', 'rejected')
@@ -15,14 +13,7 @@ export async function withImpact(context: Context, absences: Absence[]): Promise
     .where('a.endDate', '>=', days[0])
     .where('a.startDate', '<=', days[days.length - 1])
     .orderBy(['a.startDate', 'u.displayName']);
-  const assignments = await heldWork(
-    context.db,
-    absences.map(({ userId, start, end }) => ({
-      userId,
-      from: startOfDay(start, timeZone),
-      until: endOfDay(end, timeZone),
-    })),
-  );
+  const assignments = await heldWork(context, absences);
 
   return absences.map((absence, index) => ({
     ...absence,

@@ -38,4 +38,9 @@ export const contractHandlers: Handlers<typeof contractEndpoints> = {
       contractRates.change(context, id, ratesOf(change), change.effectiveFrom),
     beforeRestore: requireCurrentClient,
   }),
+
+  async previewContractRates(context, { params: { id }, body }) {
+    await lockRecord(context.db, 'contracts', id);
+    return contractRates.preview(context, id, ratesOf(body), body.effectiveFrom);
+  },
 };

@@ -1,27 +1,27 @@
 import type { HeldWork } from '@roundbook/contract';
-import { groupBy, LIMITS, type Instant } from '@roundbook/domain';
-import type { CompanyDb } from '../../../platform/database/company-db';
+import { groupBy, LIMITS, startOfDay, type LocalDate } from '@roundbook/domain';
+import type { CompanyContext } from '../../../platform/context';
 
-/** A technician, and the span of time to look in when it is not all of their work. */
+/** A technician, and the first and last days to look at when it is not all of their work. */
 interface Holder {
   userId: string;
-  from?: Instant;
-  until?: Instant;
+  start?: LocalDate;
+  end?: LocalDate;
 }
 
 type HeldRow = HeldWork['items'][number] & { holder: number; total: number };
 
-/** Each holder's unfinished work, in the holders' order. */
-export async function heldWork(db: CompanyDb, holders: Holder[]): Promise<HeldWork[]> {
+/** Each holder's unfinished work, in the holders' order. A night job reaches into the next day. */
+export async function heldWork({ db, company }: CompanyContext, holders: Holder[]): Promise<HeldWork[]> {
   const rows = await db.rows<HeldRow>(
     `select h.holder, i.id, i.number, i.status, i.scheduled_start, i.total,
        c.name as client_name, s.label as site_label, v.name as service_name
-     from unnest(cast(:userIds as uuid[]), cast(:froms as timestamptz[]), cast(:untils as timestamptz[]))
-       with ordinality h (user_id, since, until, holder)
+     from unnest(cast(:userIds as uuid[]), cast(:starts as timestamptz[]), cast(:lastDays as date[]))
+       with ordinality h (user_id, since, last_day, holder)
      cross join lateral (
        select *, count(*) over () as total from interventions
        where company_id = :companyId and technician_id = h.user_id and status not in ('done', 'cancelled')
-         and scheduled_start < h.until
+         and scheduled_date <= h.last_day
          and scheduled_start + make_interval(mins => estimated_duration_min) > h.since
        order by scheduled_start, number limit :most) i
      join clients c on (c.company_id, c.id) = (i.company_id, i.client_id)
@@ -30,8 +30,8 @@ export async function heldWork(db: CompanyDb, holders: Holder[]): Promise<HeldWo
      order by i.scheduled_start, i.number`,
     {
       userIds: holders.map(({ userId }) => userId),
-      froms: holders.map(({ from }) => from ?? '-infinity'),
-      untils: holders.map(({ until }) => until ?? 'infinity'),
+      starts: holders.map(({ start }) => (start ? startOfDay(start, company.timeZone) : '-infinity')),
+      lastDays: holders.map(({ end }) => end ?? 'infinity'),
       most: LIMITS.pageSize,
     },
   );

@@ -11,6 +11,7 @@ import { invalidField } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
+import { reprice } from '../../month-end/entries/reprice';
 
 const IN_THE_FUTURE: Wording = { en: 'Must not be in the future', fr: 'Ne doit pas être dans le futur' };
 
@@ -43,14 +44,28 @@ class RateBook<Rates extends object> {
       (key) => history[0]?.[key] === rates[key],
     );
     if (isAsBefore && !backdatedTo) return;
-    await this.rewrite(context, id, rates, backdatedTo);
+    const { visits } = await this.rewrite(context, id, rates, backdatedTo);
     await audit(context, [
       {
         action: 'rates.changed',
         subjectId: id,
-        details: { before: history, after: rates, backdatedTo },
+        details: { before: history, after: rates, backdatedTo, visits },
       },
     ]);
+  }
+
+  /** Makes the change for real and takes it back, so that a preview cannot differ from the save. */
+  async preview(
+    context: Context,
+    id: string,
+    rates: Rates,
+    backdatedTo: LocalDate | null,
+  ): Promise<Repricing> {
+    await context.db.rows('savepoint rate_preview');
+    const unannounced = { ...context, announce: () => {}, afterCommit: () => {} };
+    const repricing = await this.rewrite(unannounced, id, rates, backdatedTo);
+    await context.db.rows('rollback to savepoint rate_preview');
+    return repricing;
   }
 
   private async rewrite(
@@ -58,12 +73,13 @@ class RateBook<Rates extends object> {
     id: string,
     rates: Rates,
     backdatedTo: LocalDate | null,
-  ): Promise<void> {
+  ): Promise<Repricing> {
     const { db, now, company } = context;
     const from = backdatedTo ? startOfDay(backdatedTo, company.timeZone) : now;
     if (from > now) throw invalidField('effectiveFrom', IN_THE_FUTURE);
     await db.table(this.table).where(this.owner, id).where('effectiveFrom', '>=', from).delete();
     await db.table(this.table).insert({ ...rates, [this.owner]: id, effectiveFrom: from });
+    return reprice(context, this.owner === 'userId' ? { technicianId: id } : { contractId: id }, from);
   }
 }
 

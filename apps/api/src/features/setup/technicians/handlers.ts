@@ -25,4 +25,9 @@ export const technicianHandlers: Handlers<typeof technicianEndpoints> = {
     context.announce(['users'], [id]);
     return loadTechnician(db, id);
   },
+
+  async previewTechnicianRates(context, { params: { id }, body }) {
+    await lockRecord(context.db, 'users', id);
+    return technicianRates.preview(context, id, termsOf(body), body.effectiveFrom);
+  },
 };

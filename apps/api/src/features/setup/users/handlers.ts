@@ -20,9 +20,9 @@ import { accountListing, endSessionsOf, loadAccount } from './queries';
 export const userHandlers: Handlers<typeof userEndpoints> = {
   listUsers: ({ db }, { query }) => searchRecords(db, accountListing, query),
 
-  async getUser({ db }, { params: { id } }) {
-    const [openWork] = await heldWork(db, [{ userId: id }]);
-    return { ...(await loadAccount(db, id)), openWork };
+  async getUser(context, { params: { id } }) {
+    const [openWork] = await heldWork(context, [{ userId: id }]);
+    return { ...(await loadAccount(context.db, id)), openWork };
   },
 
   async createUser(context, { body }) {
@@ -43,7 +43,7 @@ export const userHandlers: Handlers<typeof userEndpoints> = {
     checkVersion(before, body.version);
     if (body.role !== 'admin') await requireAnotherAdmin(db, id);
     if (body.role !== 'technician') {
-      const [openWork] = await heldWork(db, [{ userId: id }]);
+      const [openWork] = await heldWork(context, [{ userId: id }]);
       if (openWork.total > 0) throw new AppError('technicianHasOpenWork');
     }
     await saveNextVersion(db, 'users', id, body);

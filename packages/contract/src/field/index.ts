@@ -5,6 +5,7 @@ import { visitReportEndpoints } from './reports';
 import { visitEndpoints } from './visits';
 
 export * from './backlog';
+export * from './files';
 export * from './my-work';
 export * from './report-content';
 export * from './reports';

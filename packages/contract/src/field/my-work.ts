@@ -1,6 +1,4 @@
 import {
-  ABSENCE_STATUSES,
-  ABSENCE_TYPES,
   FAILURE_REASONS,
   LIMITS,
   REPORT_STATUSES,
@@ -11,6 +9,7 @@ import {
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { id, instant, localDate, position, text } from '../primitives';
+import { absence } from '../setup/absences';
 import { reportContent } from './report-content';
 import { pinnedTemplate, reportValue, templatePin } from './reports';
 
@@ -88,15 +87,7 @@ export const myWork = z.object({
   templates: z.array(pinnedTemplate),
   /** Latest first. Subcontractors get none. */
   findings: z.array(siteFinding),
-  absences: z.array(
-    z.object({
-      id,
-      type: z.enum(ABSENCE_TYPES),
-      start: localDate,
-      end: localDate,
-      status: z.enum(ABSENCE_STATUSES),
-    }),
-  ),
+  absences: z.array(absence.omit({ userId: true, userName: true })),
 });
 export type MyWork = z.output<typeof myWork>;
 

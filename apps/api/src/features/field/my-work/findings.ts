@@ -1,0 +1,38 @@
+import type { PinnedTemplate, SiteFinding } from '@roundbook/contract';
+import type { ReportValue } from '@roundbook/domain';
+import type { Context } from '../../../platform/context';
+import { PINNED_TEMPLATE_JSON } from '../reports/queries';
+
+interface FindingRow extends Omit<SiteFinding, 'answers'> {
+  values: Record<string, ReportValue>;
+  template: PinnedTemplate | null;
+}
+
+/** What the last few visits to each site found: their submitted reports, or why they could not be completed. */
+export async function findingsAt({ db, actor }: Context, siteIds: string[]): Promise<SiteFinding[]> {
+  if (actor.employment !== 'employee' || siteIds.length === 0) return [];
+  const rows = await db.rows<FindingRow>(
+    `select earlier.visit_id, site.id as site_id, earlier.ended_at, earlier.failure_reason,
+       (select display_name from users where company_id = :companyId and id = earlier.technician_id) as technician_name,
+       (select name from services where company_id = :companyId and id = earlier.service_id) as service_name,
+       concat_ws(chr(10), nullif(earlier.failure_note, ''), nullif(r.notes, '')) as notes,
+       coalesce(r."values", '{}') as "values", ${PINNED_TEMPLATE_JSON} as template
+     from unnest(cast(:siteIds as uuid[])) as site (id)
+     cross join lateral (
+       select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id, i.service_id
+       from interventions i join visits v on (v.company_id, v.intervention_id) = (i.company_id, i.id)
+       where i.company_id = :companyId and i.site_id = site.id and v.ended_at is not null
+         and (v.failure_reason is not null or v.report_status <> 'draft')
+       order by i.number desc, v.ended_at desc limit :perSite
+     ) earlier
+     left join reports r on r.company_id = :companyId and r.visit_id = earlier.visit_id and r.status <> 'draft'
+     order by earlier.ended_at desc, earlier.visit_id`,
+    { siteIds, perSite: 3 },
+  );
+  return rows.map(({ values, template, ...finding }) => ({
+    ...finding,
+    answers: (template?.fields ?? [])
+      .filter(({ key }) => key in values)
+      .map(({ key, label }) => ({ label, value: values[key] })),
+  }));
+}

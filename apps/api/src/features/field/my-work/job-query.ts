@@ -1,0 +1,80 @@
+import type { FieldJob, PinnedTemplate } from '@roundbook/contract';
+import {
+  addDays,
+  LIMITS,
+  startOfDay,
+  type Instant,
+  type LocalDate,
+  type ReportContent,
+  type ReportStatus,
+  type TemplateScope,
+} from '@roundbook/domain';
+import type { Context } from '../../../platform/context';
+import { ATTACHMENTS_JSON, type StoredAttachment } from '../files/attachments';
+import { PINNED_TEMPLATE_JSON } from '../reports/queries';
+
+export interface ReportRow extends Pick<ReportContent, 'values' | 'notes'> {
+  status: ReportStatus;
+  returnComment: string | null;
+  template: PinnedTemplate | null;
+  attachments: StoredAttachment[];
+}
+
+export interface JobRow
+  extends Omit<FieldJob, 'scheduledDate' | 'briefTag' | 'mark' | 'template' | 'report'>, TemplateScope {
+  scheduledDate: LocalDate | null;
+  openedAt: Instant | null;
+  openedTag: string | null;
+  report: ReportRow | null;
+}
+
+// Beside what is unfinished: all that ended today, and for a week whatever its technician may still ask about.
+const VISITS_ON_PHONE = `
+  select id from visits where company_id = :companyId and technician_id = :userId and unfinished
+  union
+  select id from visits where company_id = :companyId and technician_id = :userId and ended_at >= :weekAgo
+    and case when outcome in ('done', 'failed') then ended_at >= :dayStart or report_status = 'submitted'
+      else travelling_at is not null or report_status is not null or (ended_at >= :dayStart and opened_at is not null)
+    end
+  union
+  select v.id from reports r join visits v on (v.company_id, v.id) = (r.company_id, r.visit_id)
+  where r.company_id = :companyId and r.return_comment is not null
+    and v.technician_id = :userId and v.outcome = 'failed'`;
+
+export function jobRows({ db, actor, company }: Context, today: LocalDate): Promise<JobRow[]> {
+  return db.rows(
+    `select v.id as visit_id, v.intervention_id, v.status, v.outcome, v.failure_reason, v.assigned_at,
+       v.travelling_at, v.onsite_at, v.working_at, v.ended_at, v.opened_at, v.opened_tag,
+       i.number, i.reference, i.instructions, i.client_id, i.contract_id, i.service_id, i.created_at,
+       i.sla_due_at, i.planned_start, i.planned_end, i.estimated_duration_min,
+       -- Once a visit is cut short, the intervention's place in a round is someone else's.
+       case when in_round then i.scheduled_date end as scheduled_date,
+       case when in_round then i.scheduled_start else coalesce(v.travelling_at, v.ended_at) end as scheduled_start,
+       case when in_round then i.travel_min_est else 0 end as travel_min_est,
+       case when in_round then i.travel_km_est else 0 end as travel_km_est,
+       (select name from clients where company_id = :companyId and id = i.client_id) as client_name,
+       (select name from contracts where company_id = :companyId and id = i.contract_id) as contract_name,
+       (select name from services where company_id = :companyId and id = i.service_id) as service_name,
+       array(select name from skills where company_id = :companyId and id = any(i.required_skill_ids)
+         order by name) as skill_names,
+       (select json_build_object('id', id, 'label', label, 'address', address, 'contactName', contact_name,
+           'contactPhone', contact_phone, 'accessNotes', access_notes,
+           'position', case when lat is not null then json_build_object('lat', lat, 'lng', lng) end)
+         from sites where company_id = :companyId and id = i.site_id) as site,
+       (select json_build_object('status', r.status, 'values', r."values", 'notes', r.notes,
+           'returnComment', r.return_comment, 'template', ${PINNED_TEMPLATE_JSON}, 'attachments', ${ATTACHMENTS_JSON})
+         from reports r where r.company_id = :companyId and r.visit_id = v.id) as report
+     from visits v
+     join interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id),
+       lateral (select coalesce(v.outcome, 'done') = 'done' as in_round) placement
+     where v.company_id = :companyId and v.id = any(array(${VISITS_ON_PHONE}))
+       and (v.outcome is not null or v.status <> 'assigned' or i.scheduled_date <= :lastDay)
+     order by scheduled_start, i.round_order, i.number, v.id`,
+    {
+      userId: actor.id,
+      dayStart: startOfDay(today, company.timeZone),
+      weekAgo: startOfDay(addDays(today, -LIMITS.daysAheadOnPhone), company.timeZone),
+      lastDay: addDays(today, LIMITS.daysAheadOnPhone),
+    },
+  );
+}

@@ -1,0 +1,46 @@
+import { hash } from 'node:crypto';
+import type { FieldJob, PinnedTemplate } from '@roundbook/contract';
+import { dateIn, withdrawalOf, type ReportContent } from '@roundbook/domain';
+import type { JobRow, ReportRow } from './job-query';
+
+const NO_LONGER_NEEDED = { contactName: '', contactPhone: '', accessNotes: '' };
+
+export function tagOf(value: unknown): string {
+  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, 22);
+}
+
+function toJobReport({ status, values, notes, returnComment, attachments }: ReportRow): FieldJob['report'] {
+  const content: ReportContent = { values, notes, photos: {}, signatures: {} };
+  for (const { id, kind, fieldKey, signerName, signaturePath } of attachments) {
+    if (kind === 'photo') (content.photos[fieldKey] ??= []).push(id);
+    else content.signatures[fieldKey] = { signerName, path: signaturePath };
+  }
+  const pendingPhotoIds = attachments.filter(({ pending }) => pending).map(({ id }) => id);
+  return { status, content, returnComment, pendingPhotoIds };
+}
+
+/** Leaves out the scheduled start, which shifts whenever an earlier stop does. */
+function briefTagOf(row: JobRow): string {
+  const { scheduledDate, plannedStart, plannedEnd, estimatedDurationMin, instructions } = row;
+  const what = [row.serviceId, row.skillNames, row.site, instructions];
+  return tagOf([...what, scheduledDate, plannedStart, plannedEnd, estimatedDurationMin]);
+}
+
+function markOf(row: JobRow, briefTag: string): FieldJob['mark'] {
+  if (row.outcome) return null;
+  if (row.openedTag) return row.openedTag === briefTag ? null : 'changed';
+  return row.openedAt || row.travellingAt ? null : 'new';
+}
+
+export function toFieldJob(row: JobRow, template: PinnedTemplate | null, timeZone: string): FieldJob {
+  const briefTag = briefTagOf(row);
+  return {
+    ...row,
+    site: withdrawalOf(row) ? { ...row.site, ...NO_LONGER_NEEDED } : row.site,
+    scheduledDate: row.scheduledDate ?? dateIn(row.scheduledStart, timeZone),
+    briefTag,
+    mark: markOf(row, briefTag),
+    template: template && { id: template.id, version: template.version },
+    report: row.report && toJobReport(row.report),
+  };
+}

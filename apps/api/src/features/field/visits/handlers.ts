@@ -1,0 +1,82 @@
+import type { visitEndpoints } from '@roundbook/contract';
+import {
+  acceptsStep,
+  afterFailure,
+  afterStep,
+  correctTapTime,
+  endedByTechnician,
+  lastStepAt,
+  withdrawalOf,
+  type FieldStep,
+  type Instant,
+  type PhoneClockReading,
+} from '@roundbook/domain';
+import { AppError, found } from '../../../platform/app-error';
+import type { Context } from '../../../platform/context';
+import type { Handlers } from '../../../platform/http/handlers';
+import { settleVisits } from '../../month-end/entries/settle-visits';
+import { attachFailurePhoto } from '../files/attachments';
+import { followVisit, lockOwnVisit, saveVisit, type Visit, type VisitLink } from './queries';
+import { returnToDispatch } from './return-to-dispatch';
+import { recordStatusEvents } from './status-events';
+
+async function recordTap(
+  context: Context,
+  before: Visit,
+  tap: PhoneClockReading & { status: FieldStep | 'failed' },
+  apply: (at: Instant) => Visit,
+): Promise<{ after: Visit; at: Instant }> {
+  const { at, suspect } = correctTapTime(tap, { previous: lastStepAt(before), now: context.now });
+  const after = { ...apply(at), clockSuspect: before.clockSuspect || suspect };
+  await saveVisit(context, after);
+  await recordStatusEvents(context, [
+    { interventionId: after.interventionId, visitId: after.id, status: tap.status, at },
+  ]);
+  if (after.outcome) await settleVisits(context, [after.id]);
+  return { after, at };
+}
+
+export const visitHandlers: Handlers<typeof visitEndpoints> = {
+  async postStatusEvent(context, { body }) {
+    const visit = await lockOwnVisit(context, body.visitId);
+    if (!acceptsStep(visit, body.status))
+      throw new AppError(endedByTechnician(visit) ? 'visitAlreadyEnded' : 'statusOutOfOrder');
+    const { after, at } = await recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
+    const withdrawn = withdrawalOf(visit);
+    if (!withdrawn) await followVisit(context, after);
+    return { at, withdrawn };
+  },
+
+  async failVisit(context, { body }) {
+    const { reason, note, photoId } = body.failure;
+    const visit = await lockOwnVisit(context, body.visitId);
+    if (endedByTechnician(visit)) throw new AppError('visitAlreadyEnded');
+    if (photoId) await attachFailurePhoto(context, visit.id, photoId);
+    const { at } = await recordTap(context, visit, { ...body, status: 'failed' }, (at) =>
+      afterFailure({ ...visit, failureNote: note }, reason, at),
+    );
+    const withdrawn = withdrawalOf(visit);
+    if (!withdrawn) await returnToDispatch(context, visit, body.failure);
+    return { at, withdrawn };
+  },
+
+  async attachPosition({ db, actor }, { body: { visitId, status, position } }) {
+    const { interventionId }: VisitLink = found(
+      await db.table('visits').where({ id: visitId, technicianId: actor.id }).first('interventionId'),
+    );
+    await db
+      .table('status_events')
+      .where({ interventionId, visitId, status, byUserId: actor.id, lat: null })
+      .update(position);
+    return {};
+  },
+
+  async markVisitOpened({ db, actor, now }, { body: { visitId, briefTag } }) {
+    const updated = await db
+      .table('visits')
+      .where({ id: visitId, technicianId: actor.id })
+      .update({ openedAt: db.raw('coalesce(opened_at, ?)', [now]), openedTag: briefTag });
+    if (updated === 0) throw new AppError('notFound');
+    return {};
+  },
+};

@@ -1,0 +1,43 @@
+import type { VisitReport } from '@roundbook/contract';
+import { SIGNATURE_BOX, type TemplateField } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StoredImage } from './stored-image';
+import { StoredPhotos } from './stored-photos';
+import { Text } from '@/components/kit';
+import { useFormat } from '@/hooks';
+
+const EVERY_DECIMAL = 20;
+const SIGNATURE_SHAPE = { aspectRatio: SIGNATURE_BOX.width / SIGNATURE_BOX.height };
+
+export function ReportAnswer({ report, field }: { report: VisitReport; field: TemplateField }): ReactNode {
+  const { t } = useTranslation(['monthEnd', 'common']);
+  const format = useFormat();
+  const files = report.attachments.filter(({ fieldKey }) => fieldKey === field.key);
+  const value = report.values[field.key];
+  const answer = (text: string): ReactNode => (
+    <Text selectable className="font-medium text-ink">
+      {text}
+    </Text>
+  );
+
+  if (files[0]?.kind === 'photo') return <StoredPhotos label={field.label} photos={files} />;
+  if (files[0]?.kind === 'signature') {
+    return (
+      <View className="gap-1 pt-1">
+        <View
+          className="w-full max-w-60 overflow-hidden rounded-input border border-line"
+          style={SIGNATURE_SHAPE}
+        >
+          <StoredImage id={files[0].id} label={field.label} fit="contain" />
+        </View>
+        {answer(t('report.signedBy', { name: files[0].signerName }))}
+      </View>
+    );
+  }
+  if (typeof value === 'boolean') return answer(t(value ? 'common:words.yes' : 'common:words.no'));
+  if (typeof value === 'number') return answer(format.number(value, EVERY_DECIMAL));
+  if (typeof value === 'string' && value !== '') return answer(value);
+  return <Text className="text-ink-subtle">{t('report.unanswered')}</Text>;
+}

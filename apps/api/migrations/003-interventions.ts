@@ -17,9 +17,15 @@ export const interventions = `
     status text not null check (status in
       ('draft', 'planned', 'assigned', 'travelling', 'onsite', 'working', 'done', 'cancelled')),
     reference text not null default '',
+    -- Under row-level security only a prefix search can use an index, so there is one for each end.
+    reference_head text collate "C" generated always as (nullif(fold(reference), '')) stored,
+    reference_tail text collate "C" generated always as (nullif(reverse(fold(reference)), '')) stored,
     instructions text not null default '',
     planned_start timestamptz not null,
     planned_end timestamptz not null check (planned_end >= planned_start),
+    -- Null until the first edit.
+    first_planned_start timestamptz,
+    first_planned_end timestamptz,
     estimated_duration_min integer not null check (estimated_duration_min > 0),
     required_skill_ids uuid[] not null default '{}',
     subcontracted boolean not null default false,
@@ -28,10 +34,12 @@ export const interventions = `
     sla_due_at timestamptz not null,
     scheduled_date date,
     scheduled_start timestamptz,
+    not_before timestamptz,
     round_order integer,
     pinned boolean not null default false,
     travel_min_est integer not null default 0 check (travel_min_est >= 0),
     travel_km_est double precision not null default 0 check (travel_km_est >= 0),
+    travel_problem text,
     overridden_skill_ids uuid[] not null default '{}',
     return_reason text check (return_reason in ('customerAbsent', 'noAccess', 'partMissing', 'other')),
     return_note text not null default '',
@@ -51,6 +59,8 @@ export const interventions = `
   create index on interventions (company_id, site_id, number);
   create index on interventions (company_id, technician_id, sla_due_at)
     where status not in ('done', 'cancelled');
+  create index on interventions (company_id, reference_head) where reference_head is not null;
+  create index on interventions (company_id, reference_tail) where reference_tail is not null;
   create trigger skills_exist before insert or update of required_skill_ids on interventions
     for each row when (new.required_skill_ids <> '{}')
     execute function check_skills_exist('required_skill_ids');

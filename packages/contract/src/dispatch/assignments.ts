@@ -1,9 +1,9 @@
-import { ASSIGNMENT_WARNING_KINDS, EMPLOYMENTS, LATE_RISKS, LIMITS, OFFICE } from '@roundbook/domain';
+import { EMPLOYMENTS, LATE_RISKS, LIMITS, OFFICE } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { byId, id, instant, localDate, timeOfDay, version } from '../primitives';
 import { intervention } from './interventions';
-import { assignmentWarnings } from './warnings';
+import { assignmentWarnings, warningOverrides } from './warnings';
 
 export const dispatchTechnician = z.object({
   id,
@@ -59,7 +59,7 @@ export const assignmentEndpoints = {
       index: z.int().min(0).max(LIMITS.stopsPerRound).optional(),
       /** Holds it until this time of day, which also gives its place in the round. */
       notBefore: timeOfDay.optional(),
-      overrides: z.array(z.enum(ASSIGNMENT_WARNING_KINDS)).max(ASSIGNMENT_WARNING_KINDS.length).default([]),
+      overrides: warningOverrides,
     }),
     response: z.object({ operationId: id, intervention, warnings: assignmentWarnings, notified: z.boolean() }),
     replayable: true,

@@ -2,6 +2,7 @@ import { LIMITS, minutesBetween } from '@roundbook/domain';
 import { z } from 'zod';
 import { id, idList, instantInput, text, typedNumber, version } from '../primitives';
 import { says } from '../validation';
+import { warningOverrides } from './warnings';
 
 const workWindow = z
   .object({ plannedStart: instantInput, plannedEnd: instantInput })
@@ -36,8 +37,8 @@ export const interventionInput = workWindow.safeExtend({
 });
 export type InterventionInput = z.output<typeof interventionInput>;
 
-export const interventionEdit = interventionInput.safeExtend({ version });
+export const interventionEdit = interventionInput.safeExtend({ version, overrides: warningOverrides });
 
-export const interventionReschedule = workWindow.safeExtend({ version });
+export const interventionReschedule = workWindow.safeExtend({ version, overrides: warningOverrides });
 
 export const interventionCancellation = z.object({ version, reason: text(LIMITS.addressLength).min(1) });

@@ -22,8 +22,6 @@ const roundStop = interventionSummary.extend({
   travelMinEst: z.int(),
   travelKmEst: z.number(),
   travelProblem: z.enum(TRAVEL_PROBLEMS).nullable(),
-  /** The leg's line on the map; empty when it cannot be routed. */
-  shape: z.array(position),
 });
 export type RoundStop = z.output<typeof roundStop>;
 

@@ -1,4 +1,4 @@
-import { EMPLOYMENTS, type AssignmentWarning } from '@roundbook/domain';
+import { ASSIGNMENT_WARNING_KINDS, EMPLOYMENTS, type AssignmentWarning } from '@roundbook/domain';
 import { z } from 'zod';
 
 export const assignmentWarnings = z.array(
@@ -10,3 +10,6 @@ export const assignmentWarnings = z.array(
     z.object({ kind: z.enum(['absenceApproved', 'absenceRequested', 'dayOff', 'outsideWindow', 'interruptsVisit']) }),
   ]),
 ) satisfies z.ZodType<AssignmentWarning[]>;
+
+/** The warnings that the dispatcher has read and accepts. */
+export const warningOverrides = z.array(z.enum(ASSIGNMENT_WARNING_KINDS)).max(ASSIGNMENT_WARNING_KINDS.length).default([]);

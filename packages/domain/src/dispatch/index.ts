@@ -5,4 +5,5 @@ export * from './ranking';
 export * from './round-schedule';
 export * from './sla-deadline';
 export * from './stages';
+export * from './work-date';
 export * from './workload';

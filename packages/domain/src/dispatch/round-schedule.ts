@@ -1,6 +1,5 @@
 import {
   atTime,
-  dateIn,
   endOfDay,
   MINUTE_MS,
   startOfDay,
@@ -55,11 +54,6 @@ export function roundDay(date: LocalDate, shiftStart: TimeOfDay, timeZone: strin
   };
 }
 
-/** The day on which work goes when nobody chooses one. */
-export function earliestWorkDate(plannedStart: Instant, now: Instant, timeZone: string): LocalDate {
-  return dateIn(plannedStart > now ? plannedStart : now, timeZone);
-}
-
 /** Technicians may take their stops in any order: what they have begun comes first, as it happened. */
 export function inOrderTaken<Stop extends SchedulableStop>(stops: readonly Stop[]): Stop[] {
   const begun = stops.filter((stop) => hasSetOut(stop.status));
@@ -110,4 +104,17 @@ export function scheduleRound(stops: readonly SchedulableStop[], day: RoundDay, 
       lateRisks: lateRisksOf(stop, start, end),
     };
   });
+}
+
+/** The times to show on a day's page. Work left over from a past day stays where it was planned. */
+export function timetableOf(stops: readonly SchedulableStop[], day: RoundDay, now: Instant): StopTiming[] {
+  const expected = scheduleRound(stops, day, now);
+  if (now < day.end) return expected;
+  return scheduleRound(stops, day, day.start).map((timing, index) => ({ ...timing, lateRisks: expected[index].lateRisks }));
+}
+
+/** Stops that `ids` leaves out go last. A chosen order replaces any times chosen on the board. */
+export function inChosenOrder<Stop extends SchedulableStop & { id: string }>(stops: readonly Stop[], ids: readonly string[]): Stop[] {
+  const place = ({ id }: Stop): number => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+  return inOrderTaken(stops.map((stop) => ({ ...stop, notBefore: null })).sort((a, b) => place(a) - place(b)));
 }

@@ -1,0 +1,88 @@
+import {
+  ASSIGNMENT_WARNING_KINDS,
+  defaultWorkDate,
+  indexById,
+  isOver,
+  isUnderWay,
+  workDateAfterRescheduling,
+  type AssignmentWarningKind,
+} from '@roundbook/domain';
+import type { CompanyContext, Context } from '../../../platform/context';
+import { recordStatusEvents } from '../../field/visits/status-events';
+import { applyMoves } from '../assignments/apply-moves';
+import type { Move, PlacementRefusal, PlacementResult } from '../assignments/move';
+import { planMoves } from '../assignments/plan-moves';
+import { roundsOf } from '../rounds/read-rounds';
+import { refreshRounds } from '../rounds/refresh-rounds';
+import { editedColumns, editOf, movesWindow, notesOnEdit, type Amendment, type Edit } from './amendment';
+import { noteHistory } from './history';
+import { lockInterventions } from './lock';
+import { readTerms } from './terms';
+
+/** No assignment check reads these. */
+const PAPERWORK: Edit['changed'] = ['reference', 'instructions', 'bookedAhead'];
+const EDITABLE_UNDER_WAY: Edit['changed'] = [...PAPERWORK, 'estimatedDurationMin'];
+
+function refusalOf({ before, changed }: Edit): PlacementRefusal | null {
+  if (isOver(before.status)) return 'interventionOver';
+  const disturbsVisit = changed.some((field) => !EDITABLE_UNDER_WAY.includes(field));
+  return isUnderWay(before.status) && disturbsVisit ? 'interventionUnderWay' : null;
+}
+
+/** An edit that bears on who can do the work, or when, goes through the checks of an assignment. */
+function moveFor(edit: Edit, { now, company }: CompanyContext): Move | null {
+  const { before, after: work, changed, technicianId } = edit;
+  if (!technicianId || work.status === 'draft') return null;
+  const joinsRound = technicianId !== before.technicianId || before.status === 'draft';
+  if (!joinsRound && (isUnderWay(work.status) || changed.every((field) => PAPERWORK.includes(field)))) return null;
+
+  const date = (movesWindow(edit) ? workDateAfterRescheduling : defaultWorkDate)(work, now, company.timeZone);
+  const move = { work, technicianId, date, mode: 'pencil', rescheduled: movesWindow(edit) } as const;
+  if (joinsRound || movesWindow(edit) || date !== work.scheduledDate || !work.roundOrder) return move;
+  return { ...move, index: work.roundOrder - 1, notBefore: work.notBefore };
+}
+
+async function readEdits({ db }: CompanyContext, amendments: readonly Amendment[]): Promise<Edit[]> {
+  const amendmentsById = indexById(amendments);
+  const works = await lockInterventions(db, [...amendmentsById.keys()], amendments.flatMap(({ technicianId }) => technicianId ?? []));
+  const wanted = works.map((work) => {
+    const amendment = amendmentsById.get(work.id)!;
+    const { contractId = work.contractId, serviceId = work.serviceId } = amendment;
+    return { work, amendment, contractId, serviceId };
+  });
+  const termsOf = await readTerms(db, wanted);
+  return wanted.map((each) => editOf(each.work, each.amendment, termsOf(each)));
+}
+
+async function saveEdits(context: Context, edits: readonly Edit[]): Promise<void> {
+  await context.db.updateMany('interventions', edits.map(editedColumns));
+  await noteHistory(context, edits.flatMap(notesOnEdit));
+  await recordStatusEvents(
+    context,
+    edits.flatMap(({ before, after }) => (after.status === before.status ? [] : { interventionId: after.id, status: after.status })),
+  );
+}
+
+/**
+ * Edits or reschedules each intervention, or says why not and leaves it as it is. Work with a technician
+ * follows its window. Unless `overrides` is narrowed, only an approved absence stops deployed work doing so.
+ */
+export async function amendInterventions(
+  context: Context,
+  amendments: readonly Amendment[],
+  overrides: readonly AssignmentWarningKind[] = ASSIGNMENT_WARNING_KINDS,
+): Promise<PlacementResult[]> {
+  const edits = await readEdits(context, amendments);
+  const moves = edits.filter((edit) => !refusalOf(edit)).flatMap((edit) => moveFor(edit, context) ?? []);
+  // Pencilled work needs no override, and one recorded unseen would let Deploy pass a missing skill.
+  const plan = await planMoves(context, moves.map((move) => (move.work.status === 'planned' ? move : { ...move, overrides })));
+
+  const results = new Map<string, Omit<PlacementResult, 'interventionId'>>();
+  for (const edit of edits) results.set(edit.after.id, { refusal: refusalOf(edit), warnings: [] });
+  for (const { work, refusal, warnings } of plan.moves) results.set(work.id, { refusal, warnings });
+  const accepted = edits.filter(({ after }) => !results.get(after.id)?.refusal);
+  await saveEdits(context, accepted);
+  await applyMoves(context, plan);
+  await refreshRounds(context, roundsOf(accepted.filter((edit) => !moveFor(edit, context)).map(({ after }) => after)));
+  return amendments.map(({ id }) => ({ interventionId: id, ...(results.get(id) ?? { refusal: 'notFound', warnings: [] }) }));
+}

@@ -1,0 +1,70 @@
+import type { interventionEndpoints, InterventionSummary, Page, ValidRequestOf } from '@roundbook/contract';
+import { unique } from '@roundbook/domain';
+import type { CompanyDb } from '../../../platform/database/company-db';
+import { allOf, selectWork } from './queries';
+
+type Query = ValidRequestOf<typeof interventionEndpoints.searchInterventions>['query'];
+
+/** How many of the newest interventions are read before the indexes are asked. */
+const RECENT_ROWS = 1000;
+
+const TYPED_NUMBER = /^(?:#|n°\s*)?(\d{1,9})$/i;
+
+const STAGES: Record<NonNullable<Query['stage']>, string> = {
+  draft: `i.status = 'draft'`,
+  open: `i.status not in ('draft', 'done', 'cancelled')`,
+  done: `i.status = 'done'`,
+  cancelled: `i.status = 'cancelled'`,
+};
+
+const SITES_WITH_CLIENT = `sites s join (
+  select id, fold(name) as folded_name from clients where company_id = :companyId offset 0
+) c on c.id = s.client_id and s.company_id = :companyId`;
+
+const REFERENCE_MATCHES = `(i.reference_head ^@ fold(:search) or i.reference_tail ^@ reverse(fold(:search)))`;
+
+function filtersOf({ stage, siteId, rolloutId }: Query): string {
+  return allOf('i.company_id = :companyId', stage && STAGES[stage], siteId && 'i.site_id = :siteId', rolloutId && 'i.rollout_id = :rolloutId');
+}
+
+/**
+ * The first `count` matches: the one with that very number, then the newest. Common words fill a page from
+ * the newest rows alone; rare ones match few sites, whose interventions an index gives.
+ */
+async function matchingNumbers(db: CompanyDb, query: Query, count: number): Promise<number[]> {
+  const words = Object.fromEntries(query.search.split(/\s+/).map((word, index) => [`word${index}`, word]));
+  const siteMatches = Object.keys(words)
+    .map((word) => `(strpos(s.search_text, fold(:${word})) > 0 or strpos(c.folded_name, fold(:${word})) > 0)`)
+    .join(' and ');
+  const filtered = `from interventions i where ${filtersOf(query)}`;
+  const number = TYPED_NUMBER.exec(query.search)?.[1] ?? null;
+  const newest = async (sql: string): Promise<number[]> => {
+    const rows = await db.rows<{ number: number }>(`${sql} order by number desc limit :count`, { ...query, ...words, number, count });
+    return rows.map((row) => row.number);
+  };
+
+  if (!query.search) return newest(`select number ${filtered}`);
+  const exact = number ? await newest(`select number ${filtered} and number = :number`) : [];
+  const recent = await newest(
+    `select number from (select * ${filtered} order by number desc limit ${RECENT_ROWS}) i
+     join (${SITES_WITH_CLIENT}) on s.id = i.site_id where ${REFERENCE_MATCHES} or ${siteMatches}`,
+  );
+  if (recent.length === count) return unique([...exact, ...recent]);
+  const indexed = await newest(
+    `select number ${filtered} and ${REFERENCE_MATCHES}
+     union
+     select found.number from ${SITES_WITH_CLIENT},
+       lateral (select number ${filtered} and i.site_id = s.id order by number desc limit :count) found
+     where ${siteMatches}`,
+  );
+  return unique([...exact, ...indexed]);
+}
+
+export async function searchInterventions(db: CompanyDb, query: Query): Promise<Page<InterventionSummary>> {
+  const end = query.offset + query.limit;
+  const matches = await matchingNumbers(db, query, end + 1);
+  const items = await selectWork(db, 'i.number = any(:numbers) order by array_position(:numbers, i.number)', {
+    numbers: matches.slice(query.offset, end),
+  });
+  return { items, nextOffset: matches.length > end ? end : null };
+}

@@ -1,5 +1,10 @@
-import { isUnderWay } from '../field/status-order';
 import type { InterventionStatus } from '../vocabulary';
+
+export const UNDER_WAY_STATUSES: readonly InterventionStatus[] = ['travelling', 'onsite', 'working'];
+
+export function isUnderWay(status: InterventionStatus): boolean {
+  return UNDER_WAY_STATUSES.includes(status);
+}
 
 /** Released to a technician and not yet over. */
 export function isDeployed(status: InterventionStatus): boolean {

@@ -1,5 +1,5 @@
 import { isOver } from '@roundbook/domain';
-import type { Context } from '../../../platform/context';
+import type { CompanyContext } from '../../../platform/context';
 import { recordStatusEvents } from '../../field/visits/status-events';
 import { withdrawWork } from '../assignments/release';
 import { roundsOf } from '../rounds/read-rounds';
@@ -7,14 +7,27 @@ import { refreshRounds } from '../rounds/refresh-rounds';
 import { lockInterventions } from './lock';
 
 /** Cancels those that are not over yet, and returns their ids. */
-export async function cancelInterventions(context: Context, ids: readonly string[], reason: string): Promise<string[]> {
+export async function cancelInterventions(
+  context: CompanyContext,
+  ids: readonly string[],
+  reason: string,
+): Promise<string[]> {
   const works = (await lockInterventions(context.db, ids)).filter(({ status }) => !isOver(status));
   await withdrawWork(context, works, 'cancelled');
   await context.db.updateMany(
     'interventions',
-    works.map(({ id, version }) => ({ id, version: version + 1, status: 'cancelled', cancelReason: reason, roundOrder: null })),
+    works.map(({ id, version }) => ({
+      id,
+      version: version + 1,
+      status: 'cancelled',
+      cancelReason: reason,
+      roundOrder: null,
+    })),
   );
-  await recordStatusEvents(context, works.map(({ id }) => ({ interventionId: id, status: 'cancelled' })));
+  await recordStatusEvents(
+    context,
+    works.map(({ id }) => ({ interventionId: id, status: 'cancelled' })),
+  );
   await refreshRounds(context, roundsOf(works));
   return works.map(({ id }) => id);
 }

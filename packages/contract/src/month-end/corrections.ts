@@ -43,12 +43,12 @@ const correctedValues = z
 export type CorrectedValues = z.output<typeof correctedValues>;
 
 export const REVIEW_ACTIONS = [
-  'visitCorrected',
-  'visitBilled',
-  'visitNotBilled',
-  'flagsAccepted',
-  'reportValidated',
-  'reportSentBack',
+  'visit.corrected',
+  'visit.billed',
+  'visit.notBilled',
+  'visit.flagsAccepted',
+  'report.validated',
+  'report.sentBack',
 ] as const;
 export type ReviewAction = (typeof REVIEW_ACTIONS)[number];
 

@@ -7,6 +7,7 @@ import { statementEndpoints } from './statements';
 
 export * from './closing';
 export * from './corrections';
+export * from './exports';
 export * from './kpis';
 export * from './period';
 export * from './repricing';

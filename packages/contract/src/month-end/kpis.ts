@@ -34,7 +34,6 @@ export type KpiReport = z.output<typeof kpiReport>;
 
 /** Which of a period's interventions to list. */
 export const ROW_SELECTIONS = [
-  'all',
   'done',
   'slaMissed',
   'onsite',
@@ -96,7 +95,7 @@ export const kpiEndpoints = {
     path: '/kpis/interventions',
     summary: 'The interventions behind a KPI',
     roles: MANAGERS,
-    query: periodFilter.safeExtend({ ...pageQuery.shape, select: z.enum(ROW_SELECTIONS).default('all') }),
+    query: periodFilter.safeExtend({ ...pageQuery.shape, select: z.enum(ROW_SELECTIONS).default('done') }),
     response: pageOf(periodRow),
     reads: ['billing', 'reports', 'interventions'],
   }),

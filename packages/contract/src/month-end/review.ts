@@ -34,7 +34,7 @@ const reviewItem = z.object({
       status: z.enum(REPORT_STATUSES),
       revision: version,
       sentBack: z.boolean(),
-      pendingFiles: z.int(),
+      pendingPhotos: z.int(),
     })
     .nullable(),
 });
@@ -89,7 +89,7 @@ export type VisitReview = z.output<typeof visitReview>;
 
 const validationResult = z.object({
   visitId: id,
-  result: z.enum(['validated', 'changed', 'filesPending', 'notSubmitted']),
+  result: z.enum(['validated', 'changed', 'photosPending', 'notSubmitted']),
 });
 export type ValidationResult = z.output<typeof validationResult>;
 

@@ -1,1 +1,2 @@
-export {};
+export { renderPerformance } from './pdf/performance-pdf';
+export { renderVisitReport } from './pdf/visit-report-pdf';

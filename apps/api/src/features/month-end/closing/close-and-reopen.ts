@@ -1,0 +1,36 @@
+import { dateIn, monthPeriod, type LocalDate } from '@roundbook/domain';
+import { AppError } from '../../../platform/app-error';
+import { audit } from '../../../platform/audit';
+import type { Context } from '../../../platform/context';
+import { lockTechnicians } from '../../../platform/database/technician-locks';
+import { techniciansOfVisits } from '../entries/queries';
+import { settleVisits } from '../entries/settle-visits';
+import { LIVE_OPEN_WORK, periodBindings } from '../figures/period-sql';
+import { holdClosedMonths } from './closed-months';
+
+export async function closeMonth(context: Context, month: LocalDate): Promise<void> {
+  const { db, company, actor, now } = context;
+  if (month > dateIn(now, company.timeZone)) throw new AppError('monthNotStarted');
+  if ((await holdClosedMonths(db, 'exclusive')).has(month)) return;
+
+  await db.insertMany('closed_months', [{ month, closedAt: now, closedBy: actor.id }]);
+  await db.rows(
+    `insert into frozen_open_work (month, date, intervention_id, client_id, contract_id, status, overdue)
+     select :from, * from (${LIVE_OPEN_WORK}) live`,
+    periodBindings(context, monthPeriod(month)),
+  );
+  await audit(context, [{ action: 'month.closed', subjectId: company.id, details: { month } }]);
+}
+
+export async function reopenMonth(context: Context, month: LocalDate): Promise<void> {
+  const { db, company } = context;
+  const lateVisitIds = (): Promise<string[]> => db.table('late_arrivals').where({ month }).pluck('visit_id');
+  await lockTechnicians(db, await techniciansOfVisits(db, await lateVisitIds()));
+  if (!(await holdClosedMonths(db, 'exclusive')).has(month)) return;
+
+  // Read again: more may have arrived while waiting for the locks.
+  const visitIds = await lateVisitIds();
+  await db.table('closed_months').where({ month }).delete();
+  await settleVisits(context, visitIds);
+  await audit(context, [{ action: 'month.reopened', subjectId: company.id, details: { month, visitIds } }]);
+}

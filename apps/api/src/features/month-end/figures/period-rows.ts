@@ -1,0 +1,95 @@
+import type { Page, PageQuery, PeriodFilter, PeriodRow, RowSelection } from '@roundbook/contract';
+import type { CompanyContext } from '../../../platform/context';
+import { IN_REVIEW } from '../entries/stored-entry';
+import { fetchSqlPage } from '../sql-page';
+import { ENDED_IN_PERIOD, OPEN_WORK, periodBindings } from './period-sql';
+
+/** One `PeriodRow` for each intervention that meets `condition`, with its moments as `moment` writes them. */
+function periodRowsSql(condition: string, moment: (column: string) => string): string {
+  const ofLastVisit = (column: string): string =>
+    `(array_agg(e.${column} order by e.ended_at desc, e.id))[1]`;
+  return `
+    with worked as (
+      select e.intervention_id, count(*) as visits,
+        ${ofLastVisit('id')} as last_visit_id, ${ofLastVisit('user_id')} as user_id,
+        ${ofLastVisit('contract_id')} as contract_id, ${ofLastVisit('outcome')} as outcome,
+        max(e.ended_at) filter (where e.outcome = 'done') as done_at, bool_or(e.sla_met) as sla_met,
+        sum(e.onsite_min) filter (where e.outcome = 'done') as onsite_min,
+        sum(e.travel_min) as travel_min, sum(e.work_min) as work_min, sum(e.overtime_min) as overtime_min,
+        cast(sum(cast(e.km as numeric)) as float) as km,
+        sum(e.labour) as labour, sum(e.overtime_premium) as overtime_premium, sum(e.travel) as travel,
+        sum(e.billable) as billable, sum(e.subcontract_cost) as subcontract_cost,
+        bool_or(${IN_REVIEW}) as in_review
+      from time_entries e where ${ENDED_IN_PERIOD} and ${condition} group by e.intervention_id
+    ), unfinished as (select * from (${OPEN_WORK}) work where ${condition})
+    select intervention_id, w.last_visit_id, i.number, i.reference,
+      cl.name as client_name, cl.billing_ref, co.name as contract_name, se.name as service_name,
+      si.label as site_label, si.address as site_address, u.display_name as technician_name,
+      case when w.done_at is null then coalesce(o.status, w.outcome) else 'done' end as status,
+      ${moment('i.planned_start')} as planned_start, ${moment('i.sla_due_at')} as sla_due_at,
+      ${moment('w.done_at')} as done_at, w.sla_met, coalesce(o.overdue, false) as open_overdue,
+      coalesce(w.visits, 0) as visits, coalesce(w.travel_min, 0) as travel_min, coalesce(w.work_min, 0) as work_min,
+      w.onsite_min, coalesce(w.overtime_min, 0) as overtime_min, w.km,
+      coalesce(w.labour, 0.00) as labour, coalesce(w.overtime_premium, 0.00) as overtime_premium,
+      coalesce(w.travel, 0.00) as travel, coalesce(w.billable, 0.00) as billable,
+      coalesce(w.subcontract_cost, 0.00) as subcontract_cost, coalesce(w.in_review, false) as in_review
+    from worked w full join unfinished o using (intervention_id)
+    join interventions i on i.company_id = :companyId and i.id = intervention_id
+    join contracts co on co.company_id = :companyId and co.id = coalesce(w.contract_id, o.contract_id)
+    join clients cl on cl.company_id = :companyId and cl.id = co.client_id
+    join services se on se.company_id = :companyId and se.id = i.service_id
+    join sites si on si.company_id = :companyId and si.id = i.site_id
+    left join users u on u.company_id = :companyId and u.id = coalesce(w.user_id, i.technician_id)`;
+}
+
+/** Every row of the period, its moments as the company's wall clock in a form that spreadsheets read. */
+export function streamPeriodRows(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PeriodRow> {
+  const wallClock = (column: string): string => `to_char(${column} at time zone :timeZone, :pattern)`;
+  return context.db.stream(`${periodRowsSql('true', wallClock)} order by i.number`, {
+    ...periodBindings(context, filter),
+    pattern: 'YYYY-MM-DD HH24:MI',
+  });
+}
+
+const NEWEST_FIRST = 'ended_date desc, ended_at desc, id';
+
+/** Each intervention once, by its last visit that counts, so that a page needs no grouping of the period. */
+function byVisit(counts: string): string {
+  return `
+    select intervention_id from (select * from time_entries e where ${ENDED_IN_PERIOD} and ${counts}) listed
+    where not exists (
+      select from time_entries e
+      where ${ENDED_IN_PERIOD} and ${counts} and e.intervention_id = listed.intervention_id
+        and (e.ended_at, e.id) > (listed.ended_at, listed.id))
+    order by ${NEWEST_FIRST}`;
+}
+
+const DONE = `select intervention_id from time_entries e where ${ENDED_IN_PERIOD} and e.sla_met is not null`;
+
+const SELECTIONS: Record<RowSelection, string> = {
+  done: `${DONE} order by ${NEWEST_FIRST}`,
+  slaMissed: `${DONE} and not e.sla_met order by ${NEWEST_FIRST}`,
+  onsite: `${DONE} order by onsite_min desc, id`,
+  overtime: byVisit('e.overtime_min > 0'),
+  billable: byVisit('e.billable > 0'),
+  subcontractCost: byVisit('e.subcontract_cost > 0'),
+  openOverdue: `select intervention_id from (${OPEN_WORK}) work where overdue order by date, intervention_id`,
+};
+
+export async function listPeriodRows(
+  context: CompanyContext,
+  query: PeriodFilter & PageQuery & { select: RowSelection },
+): Promise<Page<PeriodRow>> {
+  const bindings = periodBindings(context, query);
+  const selected = await fetchSqlPage<{ interventionId: string }>(
+    context.db,
+    SELECTIONS[query.select],
+    bindings,
+    query,
+  );
+  const items = await context.db.rows<PeriodRow>(
+    `${periodRowsSql('intervention_id = any(:ids)', (column) => column)} order by array_position(:ids, intervention_id)`,
+    { ...bindings, ids: selected.items.map(({ interventionId }) => interventionId) },
+  );
+  return { items, nextOffset: selected.nextOffset };
+}

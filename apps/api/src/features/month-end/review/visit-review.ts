@@ -1,0 +1,75 @@
+import {
+  REVIEW_ACTIONS,
+  type ReviewAction,
+  type ReviewDecision,
+  type VisitReview,
+} from '@roundbook/contract';
+import { dateIn, startOfMonth, visitsOverlap } from '@roundbook/domain';
+import { found } from '../../../platform/app-error';
+import { audit } from '../../../platform/audit';
+import type { Context } from '../../../platform/context';
+import type { CompanyDb } from '../../../platform/database/company-db';
+import { closedMonths } from '../closing/closed-months';
+import { entriesOf } from '../entries/queries';
+import type { StoredEntry } from '../entries/stored-entry';
+import { visitFacts } from './review-items';
+
+type DecisionDetails = Partial<Pick<ReviewDecision, 'reason' | 'before' | 'after'>> & Record<string, unknown>;
+
+export function recordDecisions(
+  context: Context,
+  action: ReviewAction,
+  decisions: (DecisionDetails & { visitId: string })[],
+): Promise<void> {
+  return audit(
+    context,
+    decisions.map(({ visitId, ...details }) => ({ action, subjectId: visitId, details })),
+  );
+}
+
+async function decisionsAbout(db: CompanyDb, visitId: string): Promise<ReviewDecision[]> {
+  const entries = await db.rows<
+    Pick<ReviewDecision, 'action' | 'at' | 'byName'> & { details: DecisionDetails }
+  >(
+    `select a.action, a.at, a.details, u.display_name as by_name
+     from audit_entries a join users u on u.company_id = a.company_id and u.id = a.by_user_id
+     where a.company_id = :companyId and a.subject_id = :visitId and a.action = any(:actions)
+     order by a.sequence desc`,
+    { visitId, actions: REVIEW_ACTIONS },
+  );
+  return entries.map(({ details, ...entry }) => ({
+    reason: '',
+    before: {},
+    after: {},
+    ...details,
+    ...entry,
+  }));
+}
+
+async function overlapsWith(db: CompanyDb, entry: StoredEntry): Promise<VisitReview['overlaps']> {
+  const nearby = await db.rows<VisitReview['overlaps'][number]>(
+    `select v.id as visit_id, i.number, v.travelling_at, v.ended_at
+     from visits v join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
+     where v.company_id = :companyId and v.technician_id = :userId
+       and v.ended_at > :travellingAt and v.travelling_at < :endedAt
+     order by v.travelling_at`,
+    { ...entry },
+  );
+  return nearby.filter((other) => visitsOverlap(entry, { ...other, id: other.visitId }));
+}
+
+export async function visitReview(context: Context, visitId: string): Promise<VisitReview> {
+  const { db, company } = context;
+  const facts = found((await visitFacts(context, [visitId])).at(0));
+  const entry = (await entriesOf(db, [visitId])).at(0) ?? null;
+  const decisions = await decisionsAbout(db, visitId);
+  const endedDate = entry?.endedDate ?? (facts.endedAt && dateIn(facts.endedAt, company.timeZone));
+  return {
+    ...facts,
+    entry,
+    decisions,
+    version: 1 + decisions.filter(({ action }) => action.startsWith('visit.')).length,
+    overlaps: entry?.flags.includes('overlap') ? await overlapsWith(db, entry) : [],
+    monthClosed: endedDate ? (await closedMonths(db)).has(startOfMonth(endedDate)) : false,
+  };
+}

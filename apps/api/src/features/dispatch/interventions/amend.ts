@@ -17,6 +17,7 @@ import { refreshRounds } from '../rounds/refresh-rounds';
 import { editedColumns, editOf, movesWindow, notesOnEdit, type Amendment, type Edit } from './amendment';
 import { noteHistory } from './history';
 import { lockInterventions } from './lock';
+import { readPlaces } from './queries';
 import { readTerms } from './terms';
 
 /** No assignment check reads these. */
@@ -34,7 +35,8 @@ function moveFor(edit: Edit, { now, company }: CompanyContext): Move | null {
   const { before, after: work, changed, technicianId } = edit;
   if (!technicianId || work.status === 'draft') return null;
   const joinsRound = technicianId !== before.technicianId || before.status === 'draft';
-  if (!joinsRound && (isUnderWay(work.status) || changed.every((field) => PAPERWORK.includes(field)))) return null;
+  if (!joinsRound && (isUnderWay(work.status) || changed.every((field) => PAPERWORK.includes(field))))
+    return null;
 
   const date = (movesWindow(edit) ? workDateAfterRescheduling : defaultWorkDate)(work, now, company.timeZone);
   const move = { work, technicianId, date, mode: 'pencil', rescheduled: movesWindow(edit) } as const;
@@ -44,14 +46,24 @@ function moveFor(edit: Edit, { now, company }: CompanyContext): Move | null {
 
 async function readEdits({ db }: CompanyContext, amendments: readonly Amendment[]): Promise<Edit[]> {
   const amendmentsById = indexById(amendments);
-  const works = await lockInterventions(db, [...amendmentsById.keys()], amendments.flatMap(({ technicianId }) => technicianId ?? []));
+  const works = await lockInterventions(
+    db,
+    [...amendmentsById.keys()],
+    amendments.flatMap(({ technicianId }) => technicianId ?? []),
+  );
   const wanted = works.map((work) => {
     const amendment = amendmentsById.get(work.id)!;
     const { contractId = work.contractId, serviceId = work.serviceId } = amendment;
     return { work, amendment, contractId, serviceId };
   });
   const termsOf = await readTerms(db, wanted);
-  return wanted.map((each) => editOf(each.work, each.amendment, termsOf(each)));
+  const places = await readPlaces(
+    db,
+    amendments.flatMap(({ siteId }) => siteId ?? []),
+  );
+  return wanted.map((each) =>
+    editOf(each.work, each.amendment, termsOf(each), places.get(each.amendment.siteId ?? '')),
+  );
 }
 
 async function saveEdits(context: Context, edits: readonly Edit[]): Promise<void> {
@@ -59,7 +71,9 @@ async function saveEdits(context: Context, edits: readonly Edit[]): Promise<void
   await noteHistory(context, edits.flatMap(notesOnEdit));
   await recordStatusEvents(
     context,
-    edits.flatMap(({ before, after }) => (after.status === before.status ? [] : { interventionId: after.id, status: after.status })),
+    edits.flatMap(({ before, after }) =>
+      after.status === before.status ? [] : { interventionId: after.id, status: after.status },
+    ),
   );
 }
 
@@ -75,7 +89,10 @@ export async function amendInterventions(
   const edits = await readEdits(context, amendments);
   const moves = edits.filter((edit) => !refusalOf(edit)).flatMap((edit) => moveFor(edit, context) ?? []);
   // Pencilled work needs no override, and one recorded unseen would let Deploy pass a missing skill.
-  const plan = await planMoves(context, moves.map((move) => (move.work.status === 'planned' ? move : { ...move, overrides })));
+  const plan = await planMoves(
+    context,
+    moves.map((move) => (move.work.status === 'planned' ? move : { ...move, overrides })),
+  );
 
   const results = new Map<string, Omit<PlacementResult, 'interventionId'>>();
   for (const edit of edits) results.set(edit.after.id, { refusal: refusalOf(edit), warnings: [] });
@@ -83,6 +100,12 @@ export async function amendInterventions(
   const accepted = edits.filter(({ after }) => !results.get(after.id)?.refusal);
   await saveEdits(context, accepted);
   await applyMoves(context, plan);
-  await refreshRounds(context, roundsOf(accepted.filter((edit) => !moveFor(edit, context)).map(({ after }) => after)));
-  return amendments.map(({ id }) => ({ interventionId: id, ...(results.get(id) ?? { refusal: 'notFound', warnings: [] }) }));
+  await refreshRounds(
+    context,
+    roundsOf(accepted.filter((edit) => !moveFor(edit, context)).map(({ after }) => after)),
+  );
+  return amendments.map(({ id }) => ({
+    interventionId: id,
+    ...(results.get(id) ?? { refusal: 'notFound', warnings: [] }),
+  }));
 }

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { EDITABLE_DETAILS, type InterventionInput } from '@roundbook/contract';
 import { slaDueAt } from '@roundbook/domain';
 import type { HistoryNote } from './history';
-import type { FullWork } from './queries';
+import type { FullWork, Place } from './queries';
 import type { Terms } from './terms';
 
 const WINDOW = ['plannedStart', 'plannedEnd'] as const;
@@ -25,14 +25,22 @@ export function movesWindow({ changed }: Edit): boolean {
   return WINDOW.some((field) => changed.includes(field));
 }
 
-export function editOf(before: FullWork, amendment: Amendment, { contract, service }: Terms): Edit {
+export function editOf(
+  before: FullWork,
+  amendment: Amendment,
+  { contract, service }: Terms,
+  place: Place | undefined,
+): Edit {
   const fromService: Partial<FullWork> =
     service.id === before.serviceId
       ? {}
       : { estimatedDurationMin: service.defaultDurationMin, requiredSkillIds: service.requiredSkillIds };
   const after: FullWork = {
     ...before,
-    ...Object.fromEntries(FIELDS.map((field) => [field, amendment[field] ?? fromService[field] ?? before[field]])),
+    ...place,
+    ...Object.fromEntries(
+      FIELDS.map((field) => [field, amendment[field] ?? fromService[field] ?? before[field]]),
+    ),
     clientId: contract.clientId,
     status: before.status === 'draft' ? (amendment.status ?? 'draft') : before.status,
   };

@@ -18,14 +18,19 @@ export type Work = InterventionSummary &
 
 export type FullWork = Work & Intervention;
 
+export type Place = Pick<Work, 'siteId' | 'clientName' | 'siteLabel' | 'address' | 'position'>;
+
+const PLACE_COLUMNS = `
+  s.id as site_id, c.name as client_name, s.label as site_label, s.address,
+  case when s.lat is not null then json_build_object('lat', s.lat, 'lng', s.lng) end as position`;
+
 const WORK_COLUMNS = `
-  i.id, i.number, i.version, i.status, i.reference, i.client_id, i.site_id, i.technician_id,
+  i.id, i.number, i.version, i.status, i.reference, i.client_id, i.technician_id,
   i.planned_start, i.planned_end, i.sla_due_at, i.estimated_duration_min, i.subcontracted,
   i.required_skill_ids, i.overridden_skill_ids, i.scheduled_date, i.scheduled_start, i.not_before,
   i.round_order, i.pinned, i.travel_min_est, i.travel_km_est, i.travel_problem,
   i.return_reason, i.return_note, i.done_at,
-  c.name as client_name, s.label as site_label, s.address, sv.name as service_name,
-  case when s.lat is not null then json_build_object('lat', s.lat, 'lng', s.lng) end as position,
+  ${PLACE_COLUMNS}, sv.name as service_name,
   u.display_name as technician_name, v.opened_at, v.travelling_at, v.onsite_at, v.working_at`;
 
 const WORK_TABLES = `
@@ -43,8 +48,15 @@ export function allOf(...conditions: (string | undefined)[]): string {
 }
 
 /** `clauses` is SQL on `interventions i`: a condition, then any order and limit. */
-export function selectWork(db: CompanyDb, clauses: string, bindings: Record<string, unknown>): Promise<Work[]> {
-  return db.rows(`select ${WORK_COLUMNS} from ${WORK_TABLES} where i.company_id = :companyId and ${clauses}`, bindings);
+export function selectWork(
+  db: CompanyDb,
+  clauses: string,
+  bindings: Record<string, unknown>,
+): Promise<Work[]> {
+  return db.rows(
+    `select ${WORK_COLUMNS} from ${WORK_TABLES} where i.company_id = :companyId and ${clauses}`,
+    bindings,
+  );
 }
 
 export async function readInterventions(db: CompanyDb, ids: readonly string[]): Promise<FullWork[]> {
@@ -59,12 +71,24 @@ export async function readInterventions(db: CompanyDb, ids: readonly string[]): 
      order by i.number`,
     { ids },
   );
-  return rows.map((row) => ({ ...row, firstWindow: { plannedStart: row.firstStart, plannedEnd: row.firstEnd } }));
+  return rows.map((row) => ({
+    ...row,
+    firstWindow: { plannedStart: row.firstStart, plannedEnd: row.firstEnd },
+  }));
 }
 
 export async function readIntervention(db: CompanyDb, id: string): Promise<FullWork> {
   const [work] = await readInterventions(db, [id]);
   return found(work);
+}
+
+export async function readPlaces(db: CompanyDb, siteIds: readonly string[]): Promise<Map<string, Place>> {
+  const places = await db.rows<Place>(
+    `select ${PLACE_COLUMNS} from sites s join clients c on (c.company_id, c.id) = (s.company_id, s.client_id)
+     where s.company_id = :companyId and s.id = any(:siteIds)`,
+    { siteIds },
+  );
+  return new Map(places.map((place) => [place.siteId, place]));
 }
 
 export async function readSkillNames(db: CompanyDb): Promise<Map<string, string>> {

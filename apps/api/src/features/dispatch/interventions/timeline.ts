@@ -6,6 +6,7 @@ import { HISTORY_TYPES, historyAction } from './history';
 type VisitRow = InterventionDetail['visits'][number] & {
   failureReason: FailureReason | null;
   failureNote: string;
+  failurePhotoIds: string[];
   submittedAt: Instant | null;
   validatedAt: Instant | null;
   validatorName: string | null;
@@ -19,18 +20,35 @@ interface EventRow {
 }
 
 function eventEntry({ status, at, byName }: EventRow, visit: VisitRow | undefined): TimelineEntry {
-  if (status !== 'failed') return { type: 'status', at, byName, status, technicianName: visit?.technicianName ?? null };
-  return { type: 'failed', at, byName, reason: visit?.failureReason ?? 'other', note: visit?.failureNote ?? '' };
+  if (status !== 'failed')
+    return { type: 'status', at, byName, status, technicianName: visit?.technicianName ?? null };
+  return {
+    type: 'failed',
+    at,
+    byName,
+    reason: visit?.failureReason ?? 'other',
+    note: visit?.failureNote ?? '',
+  };
 }
 
-function reportEntries({ id: visitId, submittedAt, validatedAt, technicianName, validatorName }: VisitRow): TimelineEntry[] {
+function reportEntries({
+  id: visitId,
+  submittedAt,
+  validatedAt,
+  technicianName,
+  validatorName,
+}: VisitRow): TimelineEntry[] {
   const entries: TimelineEntry[] = [];
-  if (submittedAt) entries.push({ type: 'reportSubmitted', at: submittedAt, byName: technicianName, visitId });
+  if (submittedAt)
+    entries.push({ type: 'reportSubmitted', at: submittedAt, byName: technicianName, visitId });
   if (validatedAt) entries.push({ type: 'reportValidated', at: validatedAt, byName: validatorName, visitId });
   return entries;
 }
 
-export async function readTimeline(db: CompanyDb, id: string): Promise<Pick<InterventionDetail, 'visits' | 'timeline'>> {
+export async function readTimeline(
+  db: CompanyDb,
+  id: string,
+): Promise<Pick<InterventionDetail, 'visits' | 'timeline'>> {
   const visits = await db.rows<VisitRow>(
     `select v.id, v.outcome, v.opened_at, v.failure_reason, v.failure_note, t.display_name as technician_name,
        r.status as report_status, r.submitted_at, r.validated_at, m.display_name as validator_name

@@ -47,6 +47,7 @@ const absenceImpact = absence.extend({
   othersAway: z.array(absence.pick({ id: true, userName: true, start: true, end: true, status: true })),
   /** The person's work that overlaps the absence. */
   assignments: heldWork,
+  canWithdraw: z.boolean(),
 });
 export type AbsenceImpact = z.output<typeof absenceImpact>;
 

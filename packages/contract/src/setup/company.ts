@@ -12,7 +12,8 @@ export const companyInput = z.object({ name: requiredText(), timeZone, currency,
 
 /** How many current records of each kind the company has. */
 const setupProgress = z.object({
-  hasDepot: z.boolean(),
+  company: companySettings,
+  hasInterventions: z.boolean(),
   skills: z.int(),
   services: z.int(),
   clients: z.int(),

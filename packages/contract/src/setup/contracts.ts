@@ -39,7 +39,6 @@ export const contractInput = z
   });
 
 export const contractChange = contractInput.safeExtend({ effectiveFrom });
-const contractUpdate = contractChange.safeExtend({ version });
 
 const contractSummary = storedRecord.extend({
   clientId: id,
@@ -68,7 +67,7 @@ export const contractEndpoints = {
       summary: contractSummary,
       record: contract,
       create: contractInput,
-      update: contractUpdate,
+      update: contractChange.safeExtend({ version }),
     },
     { shows: ['clients'] },
   ),
@@ -78,7 +77,7 @@ export const contractEndpoints = {
     summary: 'What saving a contract with backdated rates would re-price. Changes nothing',
     roles: MANAGERS,
     params: byId,
-    body: contractUpdate,
+    body: contractChange,
     response: repricing,
   }),
 };

@@ -9,14 +9,14 @@ export type RecordKind = 'Skill' | 'Service' | 'Client' | 'Contract' | 'Site' | 
 
 export const storedRecord = z.object({ id, version, archived: z.boolean() });
 
+/** Ids in a query string, separated by commas. */
+export const queryIds = z
+  .union([z.array(z.string()), z.string().transform((ids) => ids.split(',').filter(Boolean))])
+  .pipe(idList(LIMITS.pageSize));
+
 export const recordQuery = searchQuery.extend({
-  /** Lists the archived records in place of the current ones. */
-  archived: queryFlag.default(false),
-  /** Only these, archived or not; separated by commas. */
-  ids: z
-    .union([z.array(z.string()), z.string().transform((ids) => ids.split(',').filter(Boolean))])
-    .pipe(idList(LIMITS.pageSize))
-    .optional(),
+  archived: queryFlag.default(false).describe('Lists the archived records in place of the current ones'),
+  ids: queryIds.optional().describe('Only these, archived or not'),
 });
 export type RecordQuery = z.output<typeof recordQuery>;
 

@@ -19,7 +19,7 @@ import {
 } from '../primitives';
 import { says } from '../validation';
 import { effectiveFrom } from './effective-from';
-import { recordQuery } from './record-endpoints';
+import { queryIds, recordQuery } from './record-endpoints';
 import { typedPosition } from './typed-position';
 
 const optionalRate = text()
@@ -27,22 +27,33 @@ const optionalRate = text()
   .transform((typed) => typed || null)
   .pipe(moneyInput.nullable());
 
+export const TECHNICIAN_DEFAULTS = {
+  skillIds: [],
+  employment: 'employee' as const,
+  firm: '',
+  subcontractRate: null,
+  dailyHours: 8,
+  shiftStart: '08:00',
+  workingWeekdays: [1, 2, 3, 4, 5],
+  base: null,
+};
+
 export const technicianInput = z
   .object({
     displayName: requiredText(),
     skillIds: idList(LIMITS.skillsPerRecord).default([]),
-    employment: z.enum(EMPLOYMENTS).default('employee'),
+    employment: z.enum(EMPLOYMENTS).default(TECHNICIAN_DEFAULTS.employment),
     firm: text(LIMITS.nameLength).default(''),
     subcontractRate: optionalRate.default(null),
-    dailyHours: typedNumber(z.number().min(0.5).max(24)).default(8),
-    shiftStart: timeOfDay.default('08:00'),
+    dailyHours: typedNumber(z.number().min(0.5).max(24)).default(TECHNICIAN_DEFAULTS.dailyHours),
+    shiftStart: timeOfDay.default(TECHNICIAN_DEFAULTS.shiftStart),
     /** 1 is Monday and 7 is Sunday. */
     workingWeekdays: z
       .array(z.int().min(1).max(7))
       .min(1)
       .max(7)
       .overwrite((days) => unique(days).sort())
-      .default([1, 2, 3, 4, 5]),
+      .default(TECHNICIAN_DEFAULTS.workingWeekdays),
     /** Where their day starts. Null means the depot. */
     base: typedPosition.default(null),
   })
@@ -52,7 +63,6 @@ export const technicianInput = z
   });
 
 export const technicianChange = technicianInput.safeExtend({ effectiveFrom });
-const technicianUpdate = technicianChange.safeExtend({ version });
 
 const terms = { employment: z.enum(EMPLOYMENTS), firm: z.string(), dailyHours: z.number() };
 
@@ -83,7 +93,7 @@ export const technicianEndpoints = {
     path: '/technicians',
     summary: 'Search technicians; the archived ones are those who were deactivated',
     roles: OFFICE,
-    query: recordQuery,
+    query: recordQuery.extend({ skillIds: queryIds.optional().describe('Only those who have all of these') }),
     response: pageOf(technicianSummary),
     reads: ['users', 'skills'],
   }),
@@ -102,7 +112,7 @@ export const technicianEndpoints = {
     summary: 'Change a technician’s skills, terms, hours and base',
     roles: MANAGERS,
     params: byId,
-    body: technicianUpdate,
+    body: technicianChange.safeExtend({ version }),
     response: technician,
     changes: ['users'],
   }),
@@ -112,7 +122,7 @@ export const technicianEndpoints = {
     summary: 'What saving a technician with backdated terms would re-price. Changes nothing',
     roles: MANAGERS,
     params: byId,
-    body: technicianUpdate,
+    body: technicianChange,
     response: repricing,
   }),
 };

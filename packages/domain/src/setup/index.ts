@@ -1,4 +1,6 @@
+export * from './absence-withdrawal';
 export { parseCoordinate } from './coordinate';
 export { isMapLink } from './map-link';
 export * from './position';
 export * from './template-resolution';
+export * from './username';

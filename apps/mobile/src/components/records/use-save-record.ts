@@ -19,7 +19,10 @@ type Stored<Kind extends RecordKind> = ApiReply<`get${Kind}`> & { id: string };
 export function useSaveRecord<Kind extends RecordKind>(
   kind: Kind,
   { record, onClose, onSaved }: EditorProps<Stored<Kind>>,
-): (body: ApiRequest<`create${Kind}`>['body'], seen: { version: number }) => Promise<void> {
+): <Body extends ApiRequest<`create${Kind}`>['body']>(
+  body: Body,
+  seen: { version: number },
+) => Promise<void> {
   const { t } = useTranslation();
   const { mutateAsync } = useApiMutation<Save>(record ? `update${kind}` : `create${kind}`);
   return async (body, { version }) => {

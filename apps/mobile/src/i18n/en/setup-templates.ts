@@ -1,5 +1,5 @@
 export const setupTemplates = {
-  example: 'Maintenance report',
+  example: 'e.g. Maintenance report',
   version: 'Version {{version}}',
   fields: 'Fields',
   fieldCount_one: '{{count, number}} field',

@@ -1,7 +1,7 @@
 import type { setupTemplates as en } from '../en/setup-templates';
 
 export const setupTemplates: typeof en = {
-  example: 'Rapport de maintenance',
+  example: 'Ex. Rapport de maintenance',
   version: 'Version {{version}}',
   fields: 'Champs',
   fieldCount_one: '{{count, number}} champ',

@@ -1,24 +1,18 @@
 import type { Absence, Wording } from '@roundbook/contract';
-import { MANAGERS, type AbsenceStatus } from '@roundbook/domain';
-import { AppError, found, invalidField } from '../../../platform/app-error';
+import { canWithdrawAbsence, MANAGERS, type AbsenceStatus } from '@roundbook/domain';
+import { AppError, invalidField } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
-import type { CompanyDb } from '../../../platform/database/company-db';
 import { lockTechnicians } from '../../../platform/database/technician-locks';
+import { loadAbsence, type StoredAbsence } from './queries';
 
 const NOT_A_TECHNICIAN: Wording = { en: 'Choose an active technician', fr: 'Choisissez un technicien actif' };
 
-interface StoredAbsence extends Pick<Absence, 'id' | 'userId' | 'start' | 'end' | 'status'> {
-  createdBy: string | null;
-}
-
 /** Assigning takes the same lock, so it either sees the decision or is seen by it. */
-async function lockAbsence(db: CompanyDb, id: string): Promise<StoredAbsence> {
-  const absence = db.table('absences').where({ id });
-  await lockTechnicians(db, await absence.clone().pluck('user_id'));
-  return found(
-    await absence.first('id', 'userId', 'startDate as start', 'endDate as end', 'status', 'createdBy'),
-  );
+async function lockAbsence(context: Context, id: string): Promise<StoredAbsence> {
+  const { userId } = await loadAbsence(context, id);
+  await lockTechnicians(context.db, [userId]);
+  return loadAbsence(context, id);
 }
 
 async function noteChange(
@@ -62,7 +56,7 @@ export async function decideAbsence(
   id: string,
   status: 'approved' | 'rejected',
 ): Promise<void> {
-  const absence = await lockAbsence(context.db, id);
+  const absence = await lockAbsence(context, id);
   if (absence.status === status) return;
   if (absence.status !== 'requested') throw new AppError('absenceAlreadyDecided');
   await context.db.table('absences').where({ id }).update({ status });
@@ -71,11 +65,10 @@ export async function decideAbsence(
 
 export async function withdrawAbsence(context: Context, id: string): Promise<void> {
   const { db, actor } = context;
-  const absence = await lockAbsence(db, id);
-  if (!MANAGERS.includes(actor.role)) {
-    const isTheirs = [absence.userId, absence.createdBy].includes(actor.id);
-    if (!isTheirs) throw new AppError(actor.role === 'technician' ? 'notFound' : 'forbidden');
-    if (absence.status !== 'requested') throw new AppError('absenceAlreadyDecided');
+  const absence = await lockAbsence(context, id);
+  if (actor.role === 'technician' && absence.userId !== actor.id) throw new AppError('notFound');
+  if (!canWithdrawAbsence(absence, actor)) {
+    throw new AppError(absence.status === 'requested' ? 'forbidden' : 'absenceAlreadyDecided');
   }
   await db.table('absences').where({ id }).delete();
   await noteChange(context, 'withdrawn', absence);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Absence, absenceEndpoints, AbsenceImpact } from '@roundbook/contract';
+import type { absenceEndpoints, AbsenceImpact } from '@roundbook/contract';
 import type { Context } from '../../../platform/context';
 import { fetchPage } from '../../../platform/database/listing';
 import type { Handlers } from '../../../platform/http/handlers';
 import { addAbsence, decideAbsence, withdrawAbsence } from './changes';
 import { withImpact } from './impact';
-import { loadAbsence, selectAbsences, selectAbsencesOf } from './queries';
+import { loadAbsence, selectAbsences, selectAbsencesOf, type StoredAbsence } from './queries';
 
 async function loadImpact(context: Context, id: string): Promise<AbsenceImpact> {
   const [impact] = await withImpact(context, [await loadAbsence(context, id)]);
@@ -26,7 +26,7 @@ export const absenceHandlers: Handlers<typeof absenceEndpoints> = {
     if (userId) rows.where('a.userId', userId);
     if (from) rows.where('a.endDate', '>=', from);
     if (to) rows.where('a.startDate', '<=', to);
-    const page = await fetchPage<Absence>(rows, paging);
+    const page = await fetchPage<StoredAbsence>(rows, paging);
     return { ...page, items: await withImpact(context, page.items) };
   },
 

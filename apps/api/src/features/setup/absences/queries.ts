@@ -4,13 +4,15 @@ import type { Knex } from 'knex';
 import { found } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
 
+export type StoredAbsence = Absence & { createdBy: string | null };
+
 /** Absences as `a`. Why someone is away is read only for that person and for managers. */
 export function selectAbsences({ db, actor }: Context): Knex.QueryBuilder {
   return db
     .table('absences as a')
     .join('users as u', { 'u.companyId': 'a.companyId', 'u.id': 'a.userId' })
     .select('a.id', 'a.userId', 'u.displayName as userName', 'a.startDate as start', 'a.endDate as end')
-    .select('a.status', 'a.createdAt')
+    .select('a.status', 'a.createdAt', 'a.createdBy')
     .select(
       db.raw('case when ? or a.user_id = ? then a.type end as type', [
         MANAGERS.includes(actor.role),
@@ -19,8 +21,8 @@ export function selectAbsences({ db, actor }: Context): Knex.QueryBuilder {
     );
 }
 
-export async function loadAbsence(context: Context, id: string): Promise<Absence> {
-  return found<Absence>(await selectAbsences(context).where('a.id', id).first());
+export async function loadAbsence(context: Context, id: string): Promise<StoredAbsence> {
+  return found<StoredAbsence>(await selectAbsences(context).where('a.id', id).first());
 }
 
 export function selectAbsencesOf(context: Context, userId: string): Knex.QueryBuilder {

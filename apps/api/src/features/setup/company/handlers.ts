@@ -4,6 +4,7 @@ import { checkVersion, invalidField } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import type { Handlers } from '../../../platform/http/handlers';
+import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
 import { openRounds } from '../open-work/open-rounds';
 import { lockRecord, saveNextVersion } from '../records/writing';
 import { announceToTechnicians } from '../technicians/queries';
@@ -36,7 +37,7 @@ async function hasScheduledWork(db: CompanyDb): Promise<boolean> {
 export const companyHandlers: Handlers<typeof companyEndpoints> = {
   getCompany: ({ db }) => loadSettings(db),
 
-  getSetupProgress: ({ db }) => setupProgress(db),
+  getSetupProgress: async ({ db }) => ({ ...(await setupProgress(db)), company: await loadSettings(db) }),
 
   async updateCompany(context, { body: { depot, ...settings } }) {
     const { db } = context;
@@ -56,6 +57,9 @@ export const companyHandlers: Handlers<typeof companyEndpoints> = {
       depotLng: depot?.lng ?? null,
     });
     const after = await loadSettings(db);
+    if (!isSamePosition(before.depot, depot)) {
+      await refreshRounds({ ...context, company: after }, await openRounds(context, 'startingAtDepot'));
+    }
     await audit(context, [{ action: 'company.changed', subjectId: before.id, details: { before, after } }]);
     await announceToTechnicians(context, 'company');
     return after;

@@ -8,9 +8,9 @@ function count(table: string, condition = 'not archived'): string {
   return `(select count(*) from ${table} where company_id = :companyId and ${condition})`;
 }
 
-export async function setupProgress(db: CompanyDb): Promise<SetupProgress> {
+export async function setupProgress(db: CompanyDb): Promise<Omit<SetupProgress, 'company'>> {
   const [progress] = await db.rows<SetupProgress>(
-    `select depot_lat is not null as has_depot,
+    `select exists (select from interventions where company_id = :companyId) as has_interventions,
        ${count('skills')} as skills,
        ${count('services')} as services,
        ${count('clients')} as clients,
@@ -20,8 +20,7 @@ export async function setupProgress(db: CompanyDb): Promise<SetupProgress> {
        ${count('report_templates')} as templates,
        ${count('users', `active and role = 'technician'`)} as technicians,
        ${count('users', 'active')} as users,
-       ${count('absences', `status = 'requested'`)} as requested_absences
-     from companies where id = :companyId`,
+       ${count('absences', `status = 'requested'`)} as requested_absences`,
   );
   return progress;
 }

@@ -1,5 +1,6 @@
 import type { Site } from '@roundbook/contract';
 import type { CompanyDb } from '../../../platform/database/company-db';
+import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
 import {
   ARCHIVED_WITH_CLIENT,
   checkClient,
@@ -43,6 +44,7 @@ export const siteHandlers = recordHandlers('Site', {
   },
   async afterUpdate(context, before, { lat, lng }) {
     const rounds = await openRounds(context, 'callingAtSite', before.id);
+    if (lat !== before.lat || lng !== before.lng) await refreshRounds(context, rounds);
     context.announce(
       ['interventions'],
       rounds.map(({ technicianId }) => technicianId),

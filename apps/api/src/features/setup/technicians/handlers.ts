@@ -2,6 +2,7 @@ import type { technicianEndpoints } from '@roundbook/contract';
 import { isSamePosition } from '@roundbook/domain';
 import { checkVersion } from '../../../platform/app-error';
 import type { Handlers } from '../../../platform/http/handlers';
+import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
 import { openRounds } from '../open-work/open-rounds';
 import { technicianRates } from '../rates/rate-history';
 import { searchRecords } from '../records/listing';
@@ -10,7 +11,10 @@ import { profileRow, termsOf } from './profile';
 import { loadTechnician, technicianListing } from './queries';
 
 export const technicianHandlers: Handlers<typeof technicianEndpoints> = {
-  listTechnicians: ({ db }, { query }) => searchRecords(db, technicianListing, query),
+  listTechnicians: ({ db }, { query }) =>
+    searchRecords(db, technicianListing, query, (rows) =>
+      rows.whereRaw('r.skill_ids @> ?', [query.skillIds ?? []]),
+    ),
 
   getTechnician: ({ db }, { params }) => loadTechnician(db, params.id),
 
@@ -22,6 +26,9 @@ export const technicianHandlers: Handlers<typeof technicianEndpoints> = {
 
     await saveNextVersion(db, 'users', id, profileRow(body));
     await technicianRates.change(context, id, termsOf(body), body.effectiveFrom);
+    if (!isSamePosition(before.base, body.base) || before.shiftStart !== body.shiftStart) {
+      await refreshRounds(context, await openRounds(context, 'ofTechnician', id));
+    }
     context.announce(['users'], [id]);
     return loadTechnician(db, id);
   },

@@ -1,0 +1,111 @@
+import type { AbsenceImpact } from '@roundbook/contract';
+import { addDays, LIMITS, MANAGERS } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation, useApiQuery } from '@/api';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  confirm,
+  ListGroup,
+  ListRow,
+  QueryView,
+  Screen,
+  StatusChip,
+  toast,
+} from '@/components/kit';
+import { useFormat, useToday } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
+import { useIdentity } from '@/stores/session';
+import { HeldWorkList } from '../held-work/held-work-list';
+import { AbsenceHeading } from './absence-heading';
+import { DecisionButtons } from './decision-buttons';
+
+function OverlappingWork({ absence }: { absence: AbsenceImpact }): ReactNode {
+  const { t } = useTranslation('setup');
+  const navigation = useAppNavigation();
+  const { userId, status, start, end, assignments } = absence;
+  const [, from] = [start, useToday()].sort();
+  const [to] = [end, addDays(from, LIMITS.planDays - 1)].sort();
+  if (assignments.total === 0) return <Banner tone="success" message={t('absence.noWork')} />;
+  return (
+    <>
+      <HeldWorkList
+        title={t(status === 'approved' ? 'absence.toReassign' : 'absence.work')}
+        work={assignments}
+      />
+      {from <= to && (
+        <Button
+          variant="secondary"
+          icon="auto-fix-high"
+          label={t('absence.cover')}
+          onPress={() => navigation.navigate('AutoPlan', { from, to, coverTechnicianId: userId })}
+        />
+      )}
+    </>
+  );
+}
+
+function OthersAway({ others }: { others: AbsenceImpact['othersAway'] }): ReactNode {
+  const { t } = useTranslation('setup');
+  const format = useFormat();
+  if (others.length === 0) return <Banner tone="success" message={t('absence.nobodyElse')} />;
+  return (
+    <ListGroup title={t('absence.othersAway')}>
+      {others.map(({ id, userName, start, end, status }) => (
+        <ListRow
+          key={id}
+          leading={<Avatar name={userName} />}
+          title={userName}
+          subtitle={format.dateRange(start, end)}
+          trailing={<StatusChip status={status} />}
+        />
+      ))}
+    </ListGroup>
+  );
+}
+
+export function AbsenceDetail({ id, onRemoved }: { id: string; onRemoved(): void }): ReactNode {
+  const { t } = useTranslation(['setup', 'common']);
+  const isManager = MANAGERS.includes(useIdentity().user.role);
+  const query = useApiQuery('getAbsence', { params: { id } });
+  const withdrawal = useApiMutation('withdrawAbsence');
+
+  async function remove(name: string): Promise<void> {
+    const question = { title: t('absence.withdrawTitle', { name }), message: t('absence.withdrawMessage') };
+    if (!(await confirm({ ...question, confirmLabel: t('common:actions.remove'), destructive: true })))
+      return;
+    await withdrawal.mutateAsync({ params: { id } });
+    toast.success(t('absence.withdrawn'));
+    onRemoved();
+  }
+
+  return (
+    <Screen onRefresh={query.refetch}>
+      <QueryView query={query}>
+        {(absence) => (
+          <>
+            <Card flush>
+              <AbsenceHeading absence={absence} trailing={<StatusChip status={absence.status} />} />
+              {isManager && absence.status === 'requested' && <DecisionButtons absence={absence} />}
+            </Card>
+            <OverlappingWork absence={absence} />
+            <OthersAway others={absence.othersAway} />
+            {absence.canWithdraw && (
+              <Button
+                compact
+                variant="neutral"
+                icon="delete-outline"
+                className="self-start"
+                label={t('absence.withdraw')}
+                onPress={() => remove(absence.userName)}
+              />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

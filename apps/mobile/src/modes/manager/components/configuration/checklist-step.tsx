@@ -1,0 +1,55 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, IconDisc, Text, Touchable } from '@/components/kit';
+import { colors } from '@/theme';
+import { StepNumber } from './step-number';
+
+export interface StepPlace {
+  number: number;
+  isDone: boolean;
+  isNext: boolean;
+}
+
+interface ChecklistStepProps extends StepPlace {
+  title: string;
+  /** Shown for the next step, and for one that this user cannot take. */
+  hint: string;
+  onPress?(): void;
+}
+
+export function ChecklistStep({
+  number,
+  isDone,
+  isNext,
+  title,
+  hint,
+  onPress,
+}: ChecklistStepProps): ReactNode {
+  const { t } = useTranslation('setup');
+  return (
+    <Touchable
+      aria-label={t(isDone ? 'checklist.stepDone' : 'checklist.step', { number, title })}
+      disabled={!onPress}
+      onPress={onPress}
+      className={clsx(
+        'min-h-[46px] flex-row items-center gap-3 border-t border-muted px-4 web:!-outline-offset-2',
+        isNext ? 'bg-primary-faint py-3 active:bg-primary-tint' : 'py-2 hover:bg-page active:bg-muted',
+      )}
+    >
+      {isDone ? (
+        <IconDisc name="check" tone="success" size={28} />
+      ) : (
+        <StepNumber number={number} highlighted={isNext} />
+      )}
+      <View className="flex-1">
+        <Text variant={isNext ? 'strong' : 'body'} className={clsx(isDone && 'text-ink-subtle')}>
+          {title}
+        </Text>
+        {(isNext || (!onPress && !isDone)) && <Text variant="secondary">{hint}</Text>}
+      </View>
+      {isNext && onPress && <Icon name="arrow-forward" color={colors.primary.DEFAULT} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,97 @@
+import type { FieldType } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, Field, IconButton, IconDisc, Input, Text, TextField, ToggleField } from '@/components/kit';
+import { FIELD_ICONS } from './field-icons';
+import type { TemplateForm } from './template-form';
+
+function OptionsField({ form, index }: { form: TemplateForm; index: number }): ReactNode {
+  const { t } = useTranslation('setup');
+  const { field, fieldState } = useController({ control: form.control, name: `fields.${index}.options` });
+  // The problem is the list's, or one line's.
+  const error = [fieldState.error].flat().find(Boolean);
+  return (
+    <Field
+      label={t('template.options')}
+      hint={t('template.optionsHint')}
+      error={error?.message ?? error?.root?.message}
+    >
+      <Input
+        multiline
+        label={t('template.options')}
+        invalid={fieldState.invalid}
+        value={field.value?.join('\n')}
+        onChangeText={(lines) => field.onChange(lines.split('\n'))}
+      />
+    </Field>
+  );
+}
+
+interface FieldCardProps {
+  form: TemplateForm;
+  index: number;
+  type: FieldType;
+  isLast: boolean;
+  onMove(to: number): void;
+  onDuplicate?(): void;
+  onRemove(): void;
+}
+
+export function FieldCard({
+  form,
+  index,
+  type,
+  isLast,
+  onMove,
+  onDuplicate,
+  onRemove,
+}: FieldCardProps): ReactNode {
+  const { t } = useTranslation(['setup', 'common']);
+  return (
+    <View role="group" aria-label={t('template.field', { number: index + 1 })}>
+      <Card flush className="gap-1 px-4 pb-2 pt-1.5">
+        <View className="-mr-2.5 flex-row items-center">
+          <IconDisc name={FIELD_ICONS[type]} size={28} />
+          <Text variant="overline" className="ml-2 flex-1">
+            {t(`common:fieldTypes.${type}`)}
+          </Text>
+          <IconButton
+            icon="arrow-upward"
+            label={t('template.moveUp')}
+            disabled={index === 0}
+            onPress={() => onMove(index - 1)}
+          />
+          <IconButton
+            icon="arrow-downward"
+            label={t('template.moveDown')}
+            disabled={isLast}
+            onPress={() => onMove(index + 1)}
+          />
+          {onDuplicate && (
+            <IconButton icon="content-copy" label={t('template.duplicate')} onPress={onDuplicate} />
+          )}
+          <IconButton icon="delete-outline" label={t('common:actions.remove')} onPress={onRemove} />
+        </View>
+        <View className="gap-3">
+          <TextField
+            form={form}
+            name={`fields.${index}.label`}
+            label={t('template.label')}
+            onSubmitEditing={undefined}
+          />
+          {type === 'choice' && <OptionsField form={form} index={index} />}
+        </View>
+        <View className="self-start">
+          <ToggleField
+            form={form}
+            name={`fields.${index}.required`}
+            label={t('template.required')}
+            look="checkbox"
+          />
+        </View>
+      </Card>
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import { templateInput, type Template } from '@roundbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, FormScreen, Screen, TextField, useAppForm } from '@/components/kit';
+import { useSaveRecord } from '@/components/records/use-save-record';
+import { useAppNavigation } from '@/navigation';
+import { FieldList } from './field-list';
+import { ScopeCard } from './scope-card';
+import type { TemplateValues } from './template-form';
+
+/** With a `record`, saving makes its next version. */
+export function TemplateBuilder({
+  record,
+  initial,
+}: {
+  record?: Template;
+  initial: TemplateValues;
+}): ReactNode {
+  const { t } = useTranslation('setup');
+  const navigation = useAppNavigation();
+  const form = useAppForm({
+    schema: templateInput,
+    defaultValues: initial,
+    version: record?.version,
+    onSubmit: useSaveRecord('Template', { record, onClose: navigation.goBack }),
+  });
+
+  return (
+    <FormScreen
+      form={form}
+      width="full"
+      scroll={false}
+      submitLabel={record && t('template.saveVersion', { version: record.version + 1 })}
+    >
+      <View className="flex-1 flex-row">
+        <Screen>
+          <Card>
+            <TextField
+              form={form}
+              name="name"
+              label={t('records.name')}
+              placeholder={t('template.example')}
+              hint={record && t('template.versionHint')}
+            />
+          </Card>
+          <ScopeCard form={form} templateId={record?.id} />
+          <FieldList form={form} />
+        </Screen>
+      </View>
+    </FormScreen>
+  );
+}

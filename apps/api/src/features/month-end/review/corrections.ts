@@ -13,7 +13,9 @@ import {
   startOfMonth,
   VISIT_MOMENTS,
   type EndedVisitMoments,
+  type Instant,
   type MomentProblem,
+  type VisitMoment,
   type VisitMoments,
 } from '@roundbook/domain';
 import { AppError, checkVersion, invalidField } from '../../../platform/app-error';

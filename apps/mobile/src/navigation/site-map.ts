@@ -8,7 +8,7 @@ const MENU = {
   work: ['Home', 'Absences', 'Sync'],
   dispatch: ['Board', 'Live', 'Interventions', 'Deploy'],
   planning: ['AutoPlan', 'Rollouts', 'RecurringPlans', 'Import', 'Sites'],
-  management: ['Review', 'Reports', 'AbsenceApprovals', 'Users', 'Configuration'],
+  management: ['Review', 'Reports', 'MonthClosing', 'AbsenceApprovals', 'Users', 'Configuration'],
 } satisfies Record<string, RouteName[]>;
 
 const MANAGER_TABS: RouteName[] = ['Board', 'Review', 'Reports', 'Configuration', 'More'];

@@ -5,18 +5,19 @@ import { byId, instant, instantInput, requiredText, text, typedNumber, version }
 
 const reason = requiredText(LIMITS.noteLength);
 
-export const enteredKm = typedNumber(z.number().min(0).max(LIMITS.legKm)).transform((km) =>
-  Number(km.toFixed(2)),
+// To 100 m, like routed distances, so that the distance shown is the one billed.
+const enteredKm = typedNumber(z.number().min(0).max(LIMITS.legKm)).transform(
+  (km) => Math.round(km * 10) / 10,
 );
 
-/** Whatever is left out stays as it is. */
+/** Whatever is null or left out stays as it is. */
 export const visitCorrection = z.object({
   version,
-  travellingAt: instantInput.optional(),
-  onsiteAt: instantInput.optional(),
-  workingAt: instantInput.optional(),
-  endedAt: instantInput.optional(),
-  km: enteredKm.optional(),
+  travellingAt: instantInput.nullish(),
+  onsiteAt: instantInput.nullish(),
+  workingAt: instantInput.nullish(),
+  endedAt: instantInput.nullish(),
+  km: enteredKm.nullish(),
   reason,
 });
 export type VisitCorrection = z.output<typeof visitCorrection>;
@@ -24,7 +25,7 @@ export type VisitCorrection = z.output<typeof visitCorrection>;
 const billingDecision = z.object({ version, billed: z.boolean(), reason: text().default('') });
 export type BillingDecision = z.output<typeof billingDecision>;
 
-const flagAcceptance = z.object({
+export const flagAcceptance = z.object({
   version,
   flags: z.array(z.enum(ACCEPTABLE_FLAGS)).min(1).max(ACCEPTABLE_FLAGS.length),
   reason,

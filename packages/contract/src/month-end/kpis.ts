@@ -36,11 +36,11 @@ export type KpiReport = z.output<typeof kpiReport>;
 export const ROW_SELECTIONS = [
   'done',
   'slaMissed',
+  'openOverdue',
   'onsite',
   'overtime',
   'billable',
   'subcontractCost',
-  'openOverdue',
 ] as const;
 export type RowSelection = (typeof ROW_SELECTIONS)[number];
 

@@ -92,7 +92,7 @@ export async function correctVisit(
   const visit = await holdVisit(context, visitId, version);
   const current = { ...visit, km: visit.entry?.km ?? null };
   const changed = ([...VISIT_MOMENTS, 'km'] as const).filter(
-    (key) => given[key] !== undefined && given[key] !== current[key],
+    (key) => (given[key] ?? current[key]) !== current[key],
   );
   if (changed.length === 0) throw invalidField('reason', NOTHING_CHANGED);
   const changedIn = (values: CorrectedValues): CorrectedValues =>

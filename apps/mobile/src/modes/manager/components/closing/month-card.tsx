@@ -1,0 +1,73 @@
+import type { AccountingMonth } from '@roundbook/contract';
+import { monthPeriod } from '@roundbook/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useMonthClosing } from '../../hooks/use-month-closing';
+import { LateArrivalsSheet } from './late-arrivals-sheet';
+import { Banner, Button, Card, Chip, IconDisc, Text } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
+
+const TONES = { running: 'info', open: 'warning', closed: 'success' } as const;
+
+export function MonthCard({ month }: { month: AccountingMonth }): ReactNode {
+  const { t } = useTranslation('monthEnd');
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const { state, close, reopen } = useMonthClosing(month);
+  const [listingLate, setListingLate] = useState(false);
+  const { closedAt, closedByName, inReview, lateArrivals } = month;
+  const name = format.date(month.month, 'month');
+  const review = inReview > 0 ? t('closing.inReview', { count: inReview }) : t('closing.nothingInReview');
+
+  return (
+    <Card>
+      <View role="group" aria-label={name} className="gap-3">
+        <View className="gap-3 tablet:flex-row tablet:items-center">
+          <View className="flex-row items-center gap-3 tablet:flex-1">
+            <IconDisc name={closedAt ? 'lock' : 'lock-open'} tone={TONES[state]} />
+            <View className="flex-1 gap-0.5">
+              <View className="flex-row flex-wrap items-center gap-x-2">
+                <Text variant="heading" role="heading" className="capitalize">
+                  {name}
+                </Text>
+                <Chip tone={TONES[state]} label={t(`closing.states.${state}`)} />
+              </View>
+              <Text variant="secondary">
+                {closedAt
+                  ? t('closing.closedBy', { name: closedByName, date: format.date(closedAt) })
+                  : review}
+              </Text>
+            </View>
+          </View>
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              compact
+              variant="neutral"
+              label={t('closing.figures')}
+              onPress={() => navigation.navigate('Reports', monthPeriod(month.month))}
+            />
+            <Button
+              compact
+              className="grow tablet:min-w-40"
+              variant={state === 'open' ? 'primary' : 'secondary'}
+              label={t(closedAt ? 'closing.reopen' : 'closing.close')}
+              onPress={closedAt ? reopen : close}
+            />
+          </View>
+        </View>
+        {lateArrivals > 0 && (
+          <Banner
+            tone="amber"
+            message={t('closing.late', { count: lateArrivals })}
+            action={{ label: t('closing.seeLate'), onPress: () => setListingLate(true) }}
+          />
+        )}
+      </View>
+      {listingLate && (
+        <LateArrivalsSheet month={month.month} onReopen={reopen} onClose={() => setListingLate(false)} />
+      )}
+    </Card>
+  );
+}

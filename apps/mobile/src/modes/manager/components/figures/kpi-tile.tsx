@@ -1,0 +1,81 @@
+import type { KpiReport } from '@roundbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatFigure, MEASURES, type MeasureName } from './measures';
+import { Icon, Tag, Text, Touchable } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { colors } from '@/theme';
+
+const LONGEST_LARGE_FIGURE = 10;
+
+interface KpiTileProps {
+  name: MeasureName;
+  kpis: KpiReport;
+  onPress(): void;
+}
+
+function Comparison({ name, kpis }: KpiTileProps): ReactNode {
+  const { t } = useTranslation('monthEnd');
+  const format = useFormat();
+  const { unit, better } = MEASURES[name];
+  const [now, before] = [kpis.current[name], kpis.previous[name]];
+  if (before === null) return <Text variant="caption">{t('kpis.nothingBefore')}</Text>;
+  if (now === before) return <Text variant="caption">{t('kpis.same')}</Text>;
+
+  const change = Number(now) - Number(before);
+  const direction = change > 0 ? 'up' : 'down';
+  const size =
+    unit === 'percent'
+      ? t('kpis.points', { value: format.number(Math.abs(change)) })
+      : format.percent(Math.abs((100 * change) / Number(before)));
+  const comparable = now !== null && (unit === 'percent' || Number(before) > 0);
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      {comparable && (
+        <Tag
+          icon={direction === 'up' ? 'trending-up' : 'trending-down'}
+          tone={better && (better === direction ? 'success' : 'amber')}
+          label={`${direction === 'up' ? '+' : '−'}${size}`}
+        />
+      )}
+      <Text variant="caption" tabular>
+        {t('kpis.was', { value: formatFigure(format, unit, before) })}
+      </Text>
+    </View>
+  );
+}
+
+export function KpiTile(props: KpiTileProps): ReactNode {
+  const { t } = useTranslation('monthEnd');
+  const { name, kpis, onPress } = props;
+  const { unit, tone } = MEASURES[name];
+  const figure = formatFigure(useFormat(), unit, kpis.current[name]);
+  const allClear = tone === 'danger' && kpis.current[name] === 0;
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      className="grow gap-1.5 rounded-card border-l-4 bg-card p-3 shadow-card hover:bg-primary-faint active:opacity-80 tablet:p-4"
+      style={{ borderLeftColor: colors[allClear ? 'neutral' : tone].edge }}
+    >
+      <View className="flex-row gap-1">
+        <Text variant="overline" className="flex-1 text-2xs text-ink-soft tablet:text-xs">
+          {t(`kpis.${name}`)}
+        </Text>
+        <Icon name="chevron-right" size={16} color={colors.ink.faint} />
+      </View>
+      <Text
+        variant="display"
+        tabular
+        className={
+          figure.length > LONGEST_LARGE_FIGURE
+            ? 'text-lg tablet:text-2xl desk:text-3xl'
+            : 'text-2xl desk:text-3xl'
+        }
+      >
+        {figure}
+      </Text>
+      <Comparison {...props} />
+    </Touchable>
+  );
+}

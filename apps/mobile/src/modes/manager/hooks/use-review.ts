@@ -1,0 +1,55 @@
+import type { ApiReply, ReviewItem, ReviewView, VisitReport, VisitReview } from '@roundbook/contract';
+import { groupBy } from '@roundbook/domain';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation, useApiQuery, usePagedQuery, type ApiMutation, type PagedQuery } from '@/api';
+import { toast } from '@/components/kit';
+
+export function useReviewQueue(view: ReviewView): PagedQuery<ReviewItem, ApiReply<'listReviewQueue'>> {
+  return usePagedQuery('listReviewQueue', { query: { view } });
+}
+
+export function useVisitReview(id: string): UseQueryResult<VisitReview> {
+  return useApiQuery('getVisitReview', { params: { id } });
+}
+
+export function useReportUnderReview(id: string): UseQueryResult<VisitReport | null> {
+  return useApiQuery('getVisitReport', { params: { id } }, { select: ({ report }) => report });
+}
+
+/** Validates the revisions given, and says how each kind of outcome went. */
+export function useValidateReports(): (reports: { visitId: string; revision: number }[]) => Promise<void> {
+  const { t } = useTranslation('monthEnd');
+  const validate = useApiMutation('validateReports');
+  return async (reports) => {
+    const { results } = await validate.mutateAsync({ body: { reports } });
+    const summary = [...groupBy(results, ({ result }) => result)]
+      .map(([result, { length: count }]) =>
+        t(result === 'validated' ? 'review.validated' : `review.refused.${result}`, { count }),
+      )
+      .join('\n');
+    if (results.every(({ result }) => result === 'validated')) toast.success(summary);
+    else toast.error(summary);
+  };
+}
+
+export function useSendReportBack(): ApiMutation<'sendReportBack'> {
+  return useApiMutation('sendReportBack');
+}
+
+export function useCorrectVisit(): ApiMutation<'correctVisit'> {
+  return useApiMutation('correctVisit');
+}
+
+export function useAcceptFlags(): ApiMutation<'acceptVisitFlags'> {
+  return useApiMutation('acceptVisitFlags');
+}
+
+export function useDecideBilling({ visitId, version }: VisitReview): (billed: boolean) => Promise<void> {
+  const { t } = useTranslation('monthEnd');
+  const decide = useApiMutation('decideVisitBilling');
+  return async (billed) => {
+    await decide.mutateAsync({ params: { id: visitId }, body: { version, billed } });
+    toast.success(t(billed ? 'history.visit.billed' : 'history.visit.notBilled'));
+  };
+}

@@ -1,0 +1,53 @@
+import { ROW_SELECTIONS, type PeriodRow } from '@roundbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PeriodFilters } from '../components/figures/period-filters';
+import { useRowColumns } from '../components/figures/use-row-columns';
+import { usePeriodFilter, usePeriodRows } from '../hooks/use-figures';
+import { ChipRow, EmptyState, FilterChip, PagedTable, Screen } from '@/components/kit';
+import { useAppNavigation, useParams } from '@/navigation';
+
+export function PeriodInterventionsScreen(): ReactNode {
+  const { t } = useTranslation('monthEnd');
+  const navigation = useAppNavigation<'PeriodInterventions'>();
+  const params = useParams<'PeriodInterventions'>();
+  const filter = usePeriodFilter(params);
+  const select = ROW_SELECTIONS.find((name) => name === params.select) ?? 'done';
+  const rows = usePeriodRows(filter, select);
+  const columns = useRowColumns(select);
+
+  function open({ interventionId, lastVisitId, visits, openOverdue }: PeriodRow): void {
+    if (lastVisitId && visits === 1 && !openOverdue) navigation.navigate('VisitReview', { id: lastVisitId });
+    else navigation.navigate('Intervention', { id: interventionId });
+  }
+
+  return (
+    <Screen width="wide" scroll={false}>
+      <PagedTable
+        query={rows}
+        keyOf={({ interventionId }) => interventionId}
+        columns={columns}
+        onRowPress={open}
+        empty={<EmptyState icon="task-alt" title={t('rows.empty')} hint={t('rows.emptyHint')} />}
+        header={
+          <>
+            <PeriodFilters
+              filter={filter}
+              onChange={(change) => navigation.setParams({ ...filter, ...change })}
+            />
+            <ChipRow label={t('review.show')}>
+              {ROW_SELECTIONS.map((name) => (
+                <FilterChip
+                  key={name}
+                  label={t(`rows.selections.${name}`)}
+                  selected={name === select}
+                  onPress={() => navigation.setParams({ select: name })}
+                />
+              ))}
+            </ChipRow>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

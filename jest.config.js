@@ -1,7 +1,7 @@
 const node = {
   displayName: 'node',
   testEnvironment: 'node',
-  roots: ['<rootDir>/apps/api', '<rootDir>/packages', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/bench'],
+  roots: ['<rootDir>/apps', '<rootDir>/packages', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/bench'],
   testMatch: ['**/*.test.ts'],
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: ['/node_modules/(?!temporal-)'],

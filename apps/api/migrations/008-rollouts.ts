@@ -64,6 +64,7 @@ export const rollouts = `
     add occurrence_date date check (occurrence_date is null or recurring_plan_id is not null),
     add foreign key (company_id, rollout_id) references rollouts,
     add foreign key (company_id, recurring_plan_id) references recurring_plans;
+  create index on interventions (company_id, contract_id, planned_start);
   create index on interventions (company_id, rollout_id, number) where rollout_id is not null;
   create unique index interventions_occurrence_key
     on interventions (company_id, recurring_plan_id, occurrence_date, site_id)

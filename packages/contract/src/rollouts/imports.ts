@@ -13,6 +13,7 @@ import { id, localDate, queryFlag, requiredText } from '../primitives';
 import { ENDS_BEFORE_START } from '../setup/date-order';
 import { says } from '../validation';
 import { importCounts, importPreview } from './import-preview';
+import { unmovedWork } from './unmoved-work';
 
 function columnMatch(kind: ImportKind) {
   return z
@@ -50,9 +51,20 @@ const interventionImportQuery = sheetChoices
   .refine(({ from, to }) => !from || !to || to >= from, { ...ENDS_BEFORE_START, path: ['to'] });
 export type InterventionImportQuery = z.output<typeof interventionImportQuery>;
 
+export const importRollout = z.object({
+  rolloutName: requiredText().describe(
+    'New interventions join the contract’s rollout of this name, or start it',
+  ),
+  bookedAhead: queryFlag.default(true),
+});
+
 const fingerprint = requiredText().optional().describe('From the preview');
 
-const importResult = z.object({ counts: importCounts, rolloutId: id.nullable() });
+const importResult = z.object({
+  counts: importCounts,
+  rolloutId: id.nullable(),
+  unmoved: z.array(unmovedWork),
+});
 export type ImportResult = z.output<typeof importResult>;
 
 const sheetUpload = { method: 'POST', roles: OFFICE, upload: { maxBytes: LIMITS.importBytes } } as const;
@@ -99,10 +111,7 @@ export const importEndpoints = {
     path: '/imports/interventions',
     summary: 'Create and update interventions and their sites from a sheet, skipping the refused rows',
     query: interventionImportQuery.safeExtend({
-      rolloutName: requiredText().describe(
-        'New interventions join the contract’s rollout of this name, or start it',
-      ),
-      bookedAhead: queryFlag.default(true),
+      ...importRollout.shape,
       fingerprint,
     }),
     response: importResult,

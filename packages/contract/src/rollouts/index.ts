@@ -6,6 +6,7 @@ export type { ImportCounts, ImportPreview, ImportRow } from './import-preview';
 export * from './imports';
 export * from './recurring-plans';
 export * from './rollouts';
-export type { SiteWork } from './site-work';
+export { siteWork, type SiteWork } from './site-work';
+export type { UnmovedWork } from './unmoved-work';
 
 export const rolloutsEndpoints = { ...importEndpoints, ...rolloutEndpoints, ...recurringPlanEndpoints };

@@ -1,4 +1,11 @@
-import { LIMITS, OFFICE, RHYTHM_FREQUENCIES, unique, WEEKS_OF_MONTH } from '@roundbook/domain';
+import {
+  LIMITS,
+  OFFICE,
+  RHYTHM_FREQUENCIES,
+  unique,
+  USUAL_LEAD_DAYS,
+  WEEKS_OF_MONTH,
+} from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { byId, id, localDate, pageOf, searchQuery, timeOfDay, typedNumber, version } from '../primitives';
@@ -19,7 +26,7 @@ const rhythm = z.discriminatedUnion('frequency', [
   }),
   z.object({
     frequency: frequency.exclude(['weekly', 'fortnightly']),
-    month: z.int().min(1).max(12).default(1).describe('One of the months in which it falls'),
+    month: z.int().min(1).max(12).describe('One of the months in which it falls'),
     on: z.union([
       z.object({ day: z.int().min(1).max(31) }),
       z.object({ week: z.enum(WEEKS_OF_MONTH), weekday }),
@@ -35,7 +42,7 @@ export const recurringPlanInput = siteWork
     /** Over how many days each visit may start. */
     windowDays: typedNumber(z.number().int().min(1).max(LIMITS.windowDays)).default(1),
     /** How many days ahead its interventions are created. */
-    leadDays: typedNumber(z.number().int().min(1).max(LIMITS.recurringLeadDays)).default(28),
+    leadDays: typedNumber(z.number().int().min(1).max(LIMITS.recurringLeadDays)).default(USUAL_LEAD_DAYS),
     active: z.boolean().default(true),
   })
   .refine(({ startDate, endDate }) => endDate === null || endDate >= startDate, {

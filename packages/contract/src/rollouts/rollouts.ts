@@ -16,6 +16,7 @@ import {
 import { ENDS_BEFORE_START } from '../setup/date-order';
 import { says } from '../validation';
 import { siteWork } from './site-work';
+import { unmovedWork } from './unmoved-work';
 
 function checkDateRange({ from, to }: { from: string; to: string }, context: z.RefinementCtx): void {
   const tooLong = says(
@@ -59,6 +60,9 @@ const rollout = z.object({
 });
 export type Rollout = z.output<typeof rollout>;
 
+const rolloutIntervention = interventionSummary.extend({ late: z.boolean() });
+export type RolloutIntervention = z.output<typeof rolloutIntervention>;
+
 const rolloutFilter = z.object({
   stage: z.enum(ROLLOUT_STAGES).optional(),
   search: text(LIMITS.searchLength).default(''),
@@ -67,28 +71,30 @@ const rolloutFilter = z.object({
 /** With neither ids nor a filter, the whole rollout. */
 const rolloutSelection = rolloutFilter.extend({
   interventionIds: idList(LIMITS.importRows).min(1).optional(),
+  exceptIds: idList(LIMITS.importRows).optional(),
 });
 export type RolloutSelection = z.output<typeof rolloutSelection>;
 
-export const rolloutShift = z.object({
-  days: typedNumber(z.number().int().min(-LIMITS.windowDays).max(LIMITS.windowDays)),
-});
-export const rolloutDates = z.object({ from: localDate, to: localDate }).superRefine(checkDateRange);
-
-const rolloutMove = z.discriminatedUnion('by', [
-  rolloutShift.extend({ by: z.literal('days') }),
-  rolloutDates.safeExtend({ by: z.literal('dates') }),
+export const rolloutMove = z.discriminatedUnion('by', [
+  z.object({
+    by: z.enum(['later', 'earlier']),
+    days: typedNumber(z.number().int().min(1).max(LIMITS.windowDays)),
+  }),
+  z.object({ by: z.literal('dates'), from: localDate, to: localDate }).superRefine(checkDateRange),
 ]);
 export type RolloutMove = z.output<typeof rolloutMove>;
 
 export const rolloutCancellation = interventionCancellation.pick({ reason: true });
 
+/** Work that has started or is over is left alone. */
+const bulkResult = z.object({ changed: z.int(), leftAlone: z.int(), unmoved: z.array(unmovedWork) });
+export type RolloutBulkResult = z.output<typeof bulkResult>;
+
 const bulkChange = {
   method: 'POST',
   roles: OFFICE,
   params: byId,
-  /** Work that has started or is over is left alone. */
-  response: z.object({ changed: z.int(), leftAlone: z.int() }),
+  response: bulkResult,
   changes: ['interventions'],
 } as const;
 
@@ -119,7 +125,17 @@ export const rolloutEndpoints = {
     summary: 'The interventions of a rollout, by number',
     params: byId,
     query: searchQuery.extend(rolloutFilter.shape),
-    response: pageOf(interventionSummary.extend({ late: z.boolean() })),
+    response: pageOf(rolloutIntervention).extend({ total: z.int() }),
+  }),
+  listContractSiteIds: endpoint({
+    method: 'GET',
+    path: '/contracts/:id/site-ids',
+    summary: 'Every current site of a contract’s client that matches a search, to choose them all at once',
+    roles: OFFICE,
+    params: byId,
+    query: searchQuery.pick({ search: true }),
+    response: z.object({ siteIds: z.array(id) }),
+    reads: ['sites'],
   }),
   createRollout: endpoint({
     method: 'POST',

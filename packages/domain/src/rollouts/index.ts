@@ -14,11 +14,13 @@ export * from './matching/plan-interventions';
 export * from './matching/plan-sites';
 export * from './recurring/recurrence';
 export {
+  firstMondayRhythm,
   RHYTHM_FREQUENCIES,
   rhythmMonths,
   WEEKS_OF_MONTH,
+  withFrequency,
   type Rhythm,
-  type RhythmFrequency,
+  type MonthlyRhythm,
 } from './recurring/rhythm';
 export * from './sheet/column-match';
 export * from './sheet/import-fields';

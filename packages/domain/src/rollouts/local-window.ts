@@ -1,4 +1,4 @@
-import { addDays, daysBetween, type Instant, type LocalDate, type TimeOfDay } from '../company-time';
+import { addDays, type Instant, type LocalDate, type TimeOfDay } from '../company-time';
 
 /** When work may start, as the company's clocks show it. */
 export interface LocalWindow {
@@ -29,9 +29,10 @@ export interface ContractTerm {
   endDate: LocalDate | null;
 }
 
+/** Some of the window must fall within the contract. */
 export function fitsContractTerm(
   { from, to }: Pick<LocalWindow, 'from' | 'to'>,
   term: ContractTerm,
 ): boolean {
-  return from >= term.startDate && to <= (term.endDate ?? to);
+  return to >= term.startDate && from <= (term.endDate ?? from);
 }

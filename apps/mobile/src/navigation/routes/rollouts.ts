@@ -1,9 +1,56 @@
+import { OFFICE } from '@roundbook/domain';
 import type { Routes } from '../route';
 
 export type RolloutsParams = {
-  Import: undefined;
+  Import: { kind?: string; clientId?: string; contractId?: string } | undefined;
   Rollouts: undefined;
-  RecurringPlans: undefined;
+  NewRollout: undefined;
+  Rollout: { id: string };
+  RecurringPlans: { contractId?: string } | undefined;
+  RecurringPlanEditor: { id?: string; contractId?: string } | undefined;
 };
 
-export const rolloutsRoutes: Routes<RolloutsParams> = {};
+// One piece of script for them all: what separate pieces shared would join the first load.
+const screens = () => import('@/modes/dispatcher/screens/rollouts');
+
+export const rolloutsRoutes: Routes<RolloutsParams> = {
+  Import: {
+    path: 'import',
+    roles: OFFICE,
+    title: 'rollouts:import.title',
+    menu: { icon: 'upload-file', hint: 'rollouts:import.hint' },
+    load: async () => (await screens()).ImportScreen,
+  },
+  Rollouts: {
+    path: 'rollouts',
+    roles: OFFICE,
+    title: 'rollouts:list.title',
+    menu: { icon: 'rocket-launch', hint: 'rollouts:list.hint' },
+    load: async () => (await screens()).RolloutsScreen,
+  },
+  NewRollout: {
+    path: 'rollouts/new',
+    roles: OFFICE,
+    title: 'rollouts:list.new',
+    load: async () => (await screens()).NewRolloutScreen,
+  },
+  Rollout: {
+    path: 'rollouts/:id',
+    roles: OFFICE,
+    title: 'rollouts:rollout.title',
+    load: async () => (await screens()).RolloutScreen,
+  },
+  RecurringPlans: {
+    path: 'recurring-plans',
+    roles: OFFICE,
+    title: 'rollouts:plans.title',
+    menu: { icon: 'event-repeat', hint: 'rollouts:plans.hint' },
+    load: async () => (await screens()).RecurringPlansScreen,
+  },
+  RecurringPlanEditor: {
+    path: 'recurring-plans/edit',
+    roles: OFFICE,
+    title: 'rollouts:plan.title',
+    load: async () => (await screens()).RecurringPlanScreen,
+  },
+};

@@ -40,6 +40,7 @@ export interface ImportedSite {
   contactPhone: string;
   accessNotes: string;
   archived: boolean;
+  version: number;
 }
 
 export interface ImportedWork {
@@ -55,7 +56,6 @@ export interface ImportedWork {
 export interface StoredImportWork extends ImportedWork {
   id: string;
   contractId: string;
-  rolloutId: string | null;
   status: InterventionStatus;
 }
 
@@ -78,9 +78,9 @@ export interface ImportPlan {
   changedWork: StoredImportWork[];
 }
 
-type Values = Partial<Record<ImportDifference['field'], string>>;
+export type ShownValues = Partial<Record<ImportDifference['field'], string>>;
 
-export function differencesBetween(before: Values, after: Values): ImportDifference[] {
+export function differencesBetween(before: ShownValues, after: ShownValues): ImportDifference[] {
   return IMPORT_DIFFERENCE_FIELDS.filter((field) => before[field] !== after[field]).map((field) => ({
     field,
     before: before[field] ?? '',

@@ -64,7 +64,9 @@ function whyRefused(
   if (stored && stored.contractId !== target.contract.id)
     return { code: 'otherContract', value: stored.reference };
 
-  const otherRow = stored ? work.claimedBy(stored) : !read.work.reference && work.claimedBy(slotOf(resolved));
+  const otherRow = stored
+    ? work.claimedBy(stored)
+    : !read.work.reference && work.claimedBy(slotOf(read, resolved));
   if (otherRow) return { code: 'repeatedRow', otherRow };
 
   const before = stored && clock.toLocal(stored);
@@ -95,7 +97,7 @@ function planRow(read: ReadRow, planning: Planning): PlannedRow {
     differences: [...changes, ...proposal.differences],
     notes: [...read.notes, ...remarks],
   };
-  planning.work.claim(read.row, slotOf(resolved), stored);
+  planning.work.claim(read.row, slotOf(read, resolved), stored);
 
   const untouchable = whyUntouchable(stored);
   if (untouchable) return { ...planned, outcome: 'unchanged', notes: [untouchable] };

@@ -19,8 +19,9 @@ export interface ResolvedRow extends WorkDraft {
 
 const IDENTITY_FIELDS = ['label', 'address', 'position'];
 
-export function slotOf({ work, window }: WorkDraft): WorkSlot {
-  return { siteId: work.siteId, serviceId: work.serviceId, date: window.from };
+export function slotOf(read: ReadRow, { work, window }: WorkDraft): WorkSlot {
+  const edge = read.work.window.to && !read.work.window.from ? 'to' : 'from';
+  return { siteId: work.siteId, serviceId: work.serviceId, edge, date: window[edge] };
 }
 
 /** Rows may share a site. A later one fills its blanks, and never overrules an earlier one. */
@@ -56,6 +57,6 @@ export function resolveRow(read: ReadRow, ledgers: Ledgers): ResolvedRow | Impor
   const { reference } = read.work;
   const resolved = resolveAs(read, reference ? ledgers.work.withReference(reference) : [], ledgers);
   if ('code' in resolved || resolved.stored) return resolved;
-  const alike = ledgers.work.inSlot(slotOf(resolved), reference !== undefined);
+  const alike = ledgers.work.inSlot(slotOf(read, resolved), reference !== undefined);
   return alike.length > 0 ? resolveAs(read, alike, ledgers) : resolved;
 }

@@ -1,9 +1,15 @@
 import { indexById } from '../../collections';
 import { formatPosition } from '../../setup';
-import { looseKey, referenceKey } from '../cells/cell-text';
+import { referenceKey } from '../cells/cell-text';
 import type { ImportNote } from '../sheet/import-notes';
 import type { SiteCells } from '../sheet/site-cells';
-import { differencesBetween, type ImportDifference, type ImportedSite, type ImportPlan } from './import-plan';
+import {
+  differencesBetween,
+  type ImportDifference,
+  type ImportedSite,
+  type ImportPlan,
+  type ShownValues,
+} from './import-plan';
 import { SiteDirectory } from './site-directory';
 
 /** What one row would do to its site. Nothing changes until it is accepted. */
@@ -24,6 +30,7 @@ const BLANK_SITE: Omit<ImportedSite, 'id'> = {
   contactPhone: '',
   accessNotes: '',
   archived: false,
+  version: 1,
 };
 
 /** A blank cell keeps the stored value, and so does the same value in another case. */
@@ -45,13 +52,7 @@ function withCells(site: ImportedSite, cells: SiteCells): ImportedSite {
   };
 }
 
-function shown({
-  id: _,
-  archived: __,
-  reference,
-  position,
-  ...details
-}: ImportedSite): Record<string, string> {
+function shown({ reference, position, ...details }: ImportedSite): ShownValues {
   return { ...details, siteReference: reference, position: position ? formatPosition(position) : '' };
 }
 

@@ -69,12 +69,14 @@ export function draftWork(
   if (daysBetween(window.from, window.to) >= LIMITS.windowDays)
     return { code: 'windowTooLong', limit: LIMITS.windowDays };
 
+  const usualDurationMin =
+    stored?.serviceId === service.id ? stored.estimatedDurationMin : service.defaultDurationMin;
   const work = {
     reference: stored?.reference || (cells.reference ?? ''),
     siteId,
     serviceId: service.id,
     ...clock.toPlanned(window),
-    estimatedDurationMin: cells.durationMin ?? stored?.estimatedDurationMin ?? service.defaultDurationMin,
+    estimatedDurationMin: cells.durationMin ?? usualDurationMin,
     instructions: cells.instructions ?? stored?.instructions ?? '',
   };
   return { work, window, service };

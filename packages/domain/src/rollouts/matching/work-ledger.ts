@@ -8,11 +8,13 @@ import type { StoredImportWork } from './import-plan';
 export interface WorkSlot {
   siteId: string;
   serviceId: string;
+  /** The day on which its window opens; for a row that gives only a deadline, closes. */
+  edge: 'from' | 'to';
   date: LocalDate;
 }
 
-function slotKey({ siteId, serviceId, date }: WorkSlot): string {
-  return `${siteId} ${serviceId} ${date}`;
+function slotKey({ siteId, serviceId, edge, date }: WorkSlot): string {
+  return `${siteId} ${serviceId} ${edge} ${date}`;
 }
 
 /** Work that replaced a cancelled intervention is the one that a row means. */
@@ -31,10 +33,10 @@ export class WorkLedger {
   constructor(stored: readonly StoredImportWork[], contractId: string, clock: WindowClock) {
     this.contractId = contractId;
     this.byReference = groupBy(stored, ({ reference }) => referenceKey(reference));
-    this.bySlot = groupBy(
-      stored.filter((work) => work.contractId === contractId),
-      (work) => slotKey({ ...work, date: clock.toLocal(work).from }),
-    );
+    const onContract = stored.filter((work) => work.contractId === contractId);
+    const byEdge = (edge: WorkSlot['edge']): Map<string, StoredImportWork[]> =>
+      groupBy(onContract, (work) => slotKey({ ...work, edge, date: clock.toLocal(work)[edge] }));
+    this.bySlot = new Map([...byEdge('from'), ...byEdge('to')]);
   }
 
   /** On the import's contract, or else on any of the client's. */
@@ -49,9 +51,8 @@ export class WorkLedger {
   /** A row with a reference of its own can only be work that has none yet. */
   inSlot(slot: WorkSlot, hasReference: boolean): StoredImportWork[] {
     const work = this.bySlot.get(slotKey(slot)) ?? [];
-    return liveFirst(
-      hasReference ? work.filter(({ id, reference }) => !reference && !this.claims.has(id)) : work,
-    );
+    const unreferenced = work.filter(({ id, reference }) => !reference && !this.claims.has(id));
+    return liveFirst(hasReference || unreferenced.length > 0 ? unreferenced : work);
   }
 
   claimedBy(subject: WorkSlot | StoredImportWork): number | undefined {

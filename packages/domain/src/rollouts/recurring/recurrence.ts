@@ -11,10 +11,11 @@ import {
 import type { ContractTerm, LocalWindow } from '../local-window';
 import { rhythmDates, rhythmPeriod, type Rhythm } from './rhythm';
 
+export const USUAL_LEAD_DAYS = 28;
+
 /** When a recurring plan's visits fall. */
 export interface Recurrence extends ContractTerm {
   rhythm: Rhythm;
-  startTime: TimeOfDay;
   endTime: TimeOfDay;
   /** Over how many days each visit's window stays open. */
   windowDays: number;
@@ -36,7 +37,7 @@ export function recurrenceDates(plan: Recurrence, from: LocalDate, to: LocalDate
   return rhythmDates(plan.rhythm, plan.startDate, first, notAfterEnd(plan, to));
 }
 
-export function recurrenceWindow(plan: Recurrence, from: LocalDate): LocalWindow {
+export function recurrenceWindow(plan: Recurrence & { startTime: TimeOfDay }, from: LocalDate): LocalWindow {
   const { startTime, endTime, windowDays, contract } = plan;
   const to = addDays(from, windowDays - 1);
   return { from, startTime, to: contract.endDate && contract.endDate < to ? contract.endDate : to, endTime };

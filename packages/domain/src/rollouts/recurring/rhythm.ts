@@ -17,12 +17,12 @@ export const RHYTHM_FREQUENCIES = [
   'halfYearly',
   'yearly',
 ] as const;
-export type RhythmFrequency = (typeof RHYTHM_FREQUENCIES)[number];
+type RhythmFrequency = (typeof RHYTHM_FREQUENCIES)[number];
 
 export const WEEKS_OF_MONTH = ['first', 'second', 'third', 'fourth', 'last'] as const;
 
 /** Weekdays run from 1, Monday, to 7. */
-export interface WeeklyRhythm {
+interface WeeklyRhythm {
   frequency: 'weekly' | 'fortnightly';
   weekdays: number[];
 }
@@ -42,6 +42,18 @@ const SHORTEST_MONTH = 28;
 export function rhythmMonths({ frequency, month }: Pick<MonthlyRhythm, 'frequency' | 'month'>): number[] {
   const apart = MONTHS_APART[frequency];
   return Array.from({ length: 12 / apart }, (_, index) => ((month - 1) % apart) + 1 + index * apart);
+}
+
+/** The rhythm that a new plan starts from: it first falls next month. */
+export function firstMondayRhythm(frequency: MonthlyRhythm['frequency'], today: LocalDate): MonthlyRhythm {
+  return { frequency, month: Number(addMonths(today, 1).slice(5, 7)), on: { week: 'first', weekday: 1 } };
+}
+
+/** Keeps whatever of the rhythm still applies. */
+export function withFrequency(rhythm: Rhythm, frequency: RhythmFrequency, today: LocalDate): Rhythm {
+  if (frequency === 'weekly' || frequency === 'fortnightly')
+    return { frequency, weekdays: 'weekdays' in rhythm ? rhythm.weekdays : [1] };
+  return 'on' in rhythm ? { ...rhythm, frequency } : firstMondayRhythm(frequency, today);
 }
 
 function weeklyRule({ frequency, weekdays }: WeeklyRhythm, startDate: LocalDate): Partial<Options> {

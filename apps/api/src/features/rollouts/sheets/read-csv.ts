@@ -11,7 +11,7 @@ const AS_PEOPLE_SAVE: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  ltrim: true,
+  trim: true,
 };
 
 function decode(bytes: Uint8Array): string {
@@ -48,11 +48,14 @@ function chooseSeparator(text: string): string {
 
 export function readCsv(bytes: Uint8Array): SheetRow[] {
   const text = withoutEmptyEnd(decode(bytes));
+  const delimiter = chooseSeparator(text);
+  const swallowsRows = (cell: string): boolean => /^"[^"]*[\r\n]/.test(cell) && cell.includes(delimiter);
   try {
-    const rows = numbered(
-      parse(text, { ...AS_PEOPLE_SAVE, delimiter: chooseSeparator(text), to: LAST_ROW + 1 }),
-    );
-    for (const { row, cells } of rows) checkExtent(row, cells.length);
+    const rows = numbered(parse(text, { ...AS_PEOPLE_SAVE, delimiter, to: LAST_ROW + 1 }));
+    for (const { row, cells } of rows) {
+      checkExtent(row, cells.length);
+      if (cells.some(swallowsRows)) throw new AppError('sheetQuoteBroken', { row });
+    }
     return rows;
   } catch (error) {
     if (error instanceof CsvError) throw new AppError('sheetQuoteBroken', { row: Number(error.records) + 1 });

@@ -1,0 +1,61 @@
+import type { ImportRow } from '@roundbook/contract';
+import { formatPosition, positionOf } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useWindowText } from '../rollouts/use-window-text';
+import { OUTCOME_TONES } from './outcome-tones';
+import { RowRemarks } from './row-remarks';
+import { Card, Chip, Tag, Text } from '@/components/kit';
+import { useFormat, useIsDesk } from '@/hooks';
+
+function dotted(...parts: unknown[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function PreviewRow({ row }: { row: ImportRow }): ReactNode {
+  const { t } = useTranslation('rollouts');
+  const format = useFormat();
+  const windowText = useWindowText();
+  const isDesk = useIsDesk();
+  const { reference, service, plannedStart, plannedEnd, estimatedDurationMin } = row.intervention ?? {};
+  const position = positionOf(row);
+  const outcome = <Chip label={t(`outcomes.${row.outcome}`)} tone={OUTCOME_TONES[row.outcome]} />;
+  const details = row.intervention
+    ? [
+        dotted(reference, service, estimatedDurationMin && format.duration(estimatedDurationMin)),
+        plannedStart && plannedEnd && windowText({ plannedStart, plannedEnd }),
+      ]
+    : [position && formatPosition(position)];
+
+  return (
+    <Card flush className="gap-2 px-4 py-3">
+      <View className="gap-1.5 desk:flex-row desk:items-center desk:gap-4">
+        <View className="flex-row items-center justify-between desk:w-24">
+          <Text tabular variant="caption">
+            {t('review.row', { row: row.row })}
+          </Text>
+          {!isDesk && outcome}
+        </View>
+        <View className="desk:flex-1">
+          <Text variant="strong">{row.label || t('review.noName')}</Text>
+          <Text variant="secondary">{dotted(row.siteReference, row.address) || t('review.noAddress')}</Text>
+        </View>
+        <View className="flex-row flex-wrap items-center justify-between gap-2 desk:flex-1">
+          <View className="shrink">
+            {details.filter(Boolean).map((detail, line) => (
+              <Text key={line} tabular variant="secondary">
+                {detail}
+              </Text>
+            ))}
+          </View>
+          {row.needsPosition && (
+            <Tag tone="warning" icon="wrong-location" label={t('outcomes.needsPosition')} />
+          )}
+        </View>
+        {isDesk && <View className="w-28 items-end">{outcome}</View>}
+      </View>
+      <RowRemarks row={row} />
+    </Card>
+  );
+}

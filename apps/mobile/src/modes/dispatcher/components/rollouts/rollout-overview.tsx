@@ -1,0 +1,33 @@
+import type { Rollout } from '@roundbook/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { RolloutNextSteps } from './rollout-next-steps';
+import { RolloutProgress } from './rollout-progress';
+import { Actions, Card, IconDisc, Text } from '@/components/kit';
+import { useFormat } from '@/hooks';
+
+export function RolloutOverview({ rollout }: { rollout: Rollout }): ReactNode {
+  const format = useFormat();
+  const { clientName, contractName, from, to, progress } = rollout;
+  return (
+    <Card className="gap-4">
+      <View className="gap-4 tablet:flex-row tablet:items-center">
+        <View className="flex-row items-center gap-3 tablet:flex-1">
+          <IconDisc name="rocket-launch" size={44} />
+          <View className="flex-1">
+            <Text variant="heading" role="heading">
+              {clientName}
+            </Text>
+            <Text variant="secondary">{`${contractName} · ${format.dateRange(from, to)}`}</Text>
+          </View>
+        </View>
+        {progress.planned > 0 && (
+          <Actions>
+            <RolloutNextSteps rollout={rollout} />
+          </Actions>
+        )}
+      </View>
+      <RolloutProgress progress={progress} />
+    </Card>
+  );
+}

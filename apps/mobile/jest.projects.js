@@ -1,1 +1,36 @@
-module.exports = [];
+const path = require('node:path');
+
+const repository = path.join(__dirname, '../..');
+
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'nativewind',
+  'temporal-',
+];
+
+module.exports = ['ios', 'android'].map((platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  roots: ['<rootDir>/src', path.join(repository, 'test/native')],
+  testMatch: ['**/*.test.tsx'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: path.join(__dirname, 'babel.config.js'),
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFiles: [path.join(repository, 'test/support/seed-properties.ts')],
+  setupFilesAfterEnv: [path.join(repository, 'test/native/setup.ts')],
+}));

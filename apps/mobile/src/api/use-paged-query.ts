@@ -1,8 +1,9 @@
 import type { AnyRequest, ApiReply, ApiRequest, EndpointName, Page } from '@roundbook/contract';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { use, useMemo } from 'react';
 import { useApi } from './api-context';
 import { callEndpoint } from './call-endpoint';
+import { InView } from './in-view';
 
 export type PagedEndpoint = {
   [Name in EndpointName]: ApiReply<Name> extends Page<unknown> ? Name : never;
@@ -39,7 +40,7 @@ export function usePagedQuery<Name extends PagedEndpoint>(
     initialPageParam: 0,
     getNextPageParam: (page) => page.nextOffset,
     placeholderData: keepPreviousData,
-    ...options,
+    enabled: use(InView) && options?.enabled,
   });
   const pages = query.data?.pages;
 

@@ -23,3 +23,7 @@ export function askBeforeUnload(): () => void {
   window.addEventListener('beforeunload', ask);
   return () => window.removeEventListener('beforeunload', ask);
 }
+
+export function focusWithin(view: HTMLElement): void {
+  view.querySelector<HTMLElement>('input, select, [tabindex="0"]')?.focus();
+}

@@ -9,7 +9,7 @@ import { RouteView } from './route-view';
 import { ROUTES } from './routes';
 import { preloadScreens } from './screen-loader';
 import { Shell } from './shell';
-import { SiteMapContext, siteMapOf } from './site-map';
+import { isInMenu, SiteMapContext, siteMapOf } from './site-map';
 import { Tabs } from './tabs';
 import { useIsDesk } from '@/hooks';
 import { useAnyText } from '@/hooks/use-any-text';
@@ -33,9 +33,7 @@ export function Navigator({ role }: { role: Role }): ReactNode {
   const isDesk = useIsDesk();
   const siteMap = useMemo(() => siteMapOf(ROUTES, role), [role]);
   const linking = useMemo(() => linkingOf(siteMap), [siteMap]);
-  const { tabs, pushed, groups } = siteMap;
-  const isOnRail = (name: string): boolean =>
-    isDesk && groups.some((group) => group.destinations.some((route) => route.name === name));
+  const { tabs, pushed } = siteMap;
 
   useEffect(() => preloadScreens([...tabs, ...pushed]), [tabs, pushed]);
 
@@ -52,9 +50,9 @@ export function Navigator({ role }: { role: Role }): ReactNode {
           layout={(props) => <Shell {...props} />}
           UNSTABLE_router={(router) => reachingTabs(router, tabs)}
           screenOptions={{
-            header: ({ options, navigation, route }) => {
-              const startsFromRail =
-                isOnRail(route.name) && navigation.getState().routes[1]?.key === route.key;
+            header: ({ options, navigation }) => {
+              const [, ...pushedRoutes] = navigation.getState().routes;
+              const startsFromRail = isDesk && pushedRoutes.every(({ name }) => isInMenu(name));
               return <Header options={options} onBack={startsFromRail ? undefined : navigation.goBack} />;
             },
           }}

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LazyScreen } from './screen-loader';
 import { SiteMapContext } from './site-map';
 import { slots } from './slots';
+import { InView } from '@/api/in-view';
 import { BottomInset, ErrorBoundary, Screen, SkeletonCards } from '@/components/kit';
 import { useIsDesk } from '@/hooks';
 import { useIdentity } from '@/stores/session';
@@ -33,7 +34,7 @@ export function RouteView(): ReactNode {
               </Screen>
             }
           >
-            {route && <LazyScreen load={route.load} />}
+            <InView value={isFocused}>{route && <LazyScreen load={route.load} />}</InView>
           </Suspense>
         </ErrorBoundary>
       </BottomInset>

@@ -10,7 +10,7 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Rail } from './rail';
 import type { RouteName } from './routes';
-import { SiteMapContext } from './site-map';
+import { isInMenu, SiteMapContext } from './site-map';
 import { useIsDesk } from '@/hooks';
 
 interface ShellProps {
@@ -21,19 +21,24 @@ interface ShellProps {
 
 /** Stands around the root stack, so that the rail stays in view on pushed screens. */
 export function Shell({ state, navigation, children }: ShellProps): ReactNode {
-  const { tabs, groups } = use(SiteMapContext);
+  const { tabs } = use(SiteMapContext);
   const { left, right } = useSafeAreaInsets();
   const [tabsRoute, ...pushedRoutes] = state.routes;
-  const listed = groups.flatMap((group) => group.destinations.map(({ name }): string => name));
   const current =
-    pushedRoutes.findLast(({ name }) => listed.includes(name))?.name ??
+    pushedRoutes.findLast(({ name }) => isInMenu(name))?.name ??
     getFocusedRouteNameFromRoute(tabsRoute) ??
     tabs[0].name;
 
   function open(name: RouteName): void {
-    const isTab = tabs.some((tab) => tab.name === name);
+    // Other destinations stay underneath, for the browser's Back. Details and forms close.
+    const mustClose =
+      !tabs.some((tab) => tab.name === name) && pushedRoutes.some((route) => !isInMenu(route.name));
     const routes = [tabsRoute as Route<string>, { name }];
-    navigation.dispatch(isTab ? CommonActions.navigate(name) : CommonActions.reset({ index: 1, routes }));
+    navigation.dispatch(
+      mustClose
+        ? CommonActions.reset({ index: 1, routes })
+        : CommonActions.navigate(name, undefined, { pop: true }),
+    );
   }
 
   return (

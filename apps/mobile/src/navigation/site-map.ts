@@ -50,3 +50,7 @@ export function siteMapOf(routes: Routes<AppParams>, role: Role): SiteMap {
       .filter((group) => group.destinations.length > 0),
   };
 }
+
+export function isInMenu(name: string): boolean {
+  return Object.values<string[]>(MENU).some((names) => names.includes(name));
+}

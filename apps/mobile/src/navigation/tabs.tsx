@@ -1,5 +1,6 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { enableScreens } from 'react-native-screens';
 import { Header } from './header';
@@ -11,7 +12,7 @@ import { useAnyText } from '@/hooks/use-any-text';
 import { colors, fonts } from '@/theme';
 
 // Off by default in browsers, where the keyboard would then wander into the tabs that are out of view.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 56;

@@ -7,7 +7,7 @@ export const shell = {
     password: 'Password',
     noAccount: 'No account, or forgotten your password?',
     contact: 'Contact your company',
-    headline: 'Every round, from first call to final report.',
+    headline: 'Every round,\nfrom first call to final report.',
     pitch: 'Plan the day, follow it live and bill it to the cent, with or without a signal.',
   },
   password: {

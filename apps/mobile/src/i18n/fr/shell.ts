@@ -9,7 +9,7 @@ export const shell: typeof en = {
     password: 'Mot de passe',
     noAccount: 'Pas de compte, ou mot de passe oublié\u00a0?',
     contact: 'Contactez votre entreprise',
-    headline: 'Chaque tournée, du premier appel au rapport final.',
+    headline: 'Chaque tournée,\ndu premier appel au rapport final.',
     pitch: 'Planifiez la journée, suivez-la en direct et facturez au centime près, avec ou sans réseau.',
   },
   password: {

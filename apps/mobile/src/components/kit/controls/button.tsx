@@ -11,10 +11,10 @@ import { colors } from '@/theme';
 const VARIANTS = {
   primary: { ground: 'bg-primary hover:bg-primary-pressed active:bg-primary-pressed', color: colors.white },
   secondary: {
-    ground: 'bg-primary-faint hover:bg-primary-tint active:bg-primary-tint',
+    ground: 'bg-primary-tint/70 hover:bg-primary-tint active:bg-primary-edge/25',
     color: colors.primary.pressed,
   },
-  neutral: { ground: 'bg-muted hover:bg-line active:bg-line', color: colors.ink.body },
+  neutral: { ground: 'bg-line/70 hover:bg-line active:bg-line-strong', color: colors.ink.body },
   danger: {
     ground: 'bg-danger-tint hover:bg-danger-edge/20 active:bg-danger-edge/20',
     color: colors.danger.DEFAULT,

@@ -24,6 +24,9 @@ export function inputFrame(state: InputState): string {
     'min-h-[46px] flex-row items-center rounded-input border',
     borderOf(state),
     groundOf(state),
-    state.focused && 'web:outline web:outline-[3px] web:outline-primary-edge/30',
+    state.focused && [
+      'web:outline web:outline-[3px]',
+      state.invalid ? 'web:outline-danger-edge/30' : 'web:outline-primary-edge/30',
+    ],
   );
 }

@@ -46,7 +46,7 @@ export function Input({
           onBlur?.(event);
         }}
         className={clsx(
-          'w-0 grow self-stretch rounded-input px-3 py-2.5 font-normal text-input web:outline-none',
+          'w-0 grow self-stretch rounded-input px-3 py-2.5 font-normal text-input web:outline-none web:placeholder:text-ink-subtle web:placeholder-shown:text-ink',
           dark ? 'text-white' : 'text-ink',
           props.multiline && 'min-h-24',
         )}

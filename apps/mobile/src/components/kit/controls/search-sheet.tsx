@@ -104,7 +104,6 @@ export function SearchSheet<Name extends PagedEndpoint>({
       tall
       pinned={
         <SearchBox
-          autoFocus
           label={t('actions.search')}
           value={typed}
           onChange={setTyped}

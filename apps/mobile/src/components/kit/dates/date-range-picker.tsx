@@ -1,4 +1,4 @@
-import { addDays, addMonths, endOfMonth, startOfMonth, startOfWeek, type LocalDate } from '@roundbook/domain';
+import { addDays, PERIOD_PRESETS, presetPeriod, type LocalDate } from '@roundbook/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../controls/button';
@@ -16,30 +16,23 @@ export interface DateRange {
   to: LocalDate;
 }
 
-const day = (date: LocalDate): DateRange => ({ from: date, to: date });
-const week = (date: LocalDate): DateRange => ({ from: startOfWeek(date), to: addDays(startOfWeek(date), 6) });
-const month = (date: LocalDate): DateRange => ({ from: startOfMonth(date), to: endOfMonth(date) });
-
-const PRESETS = {
-  today: day,
-  tomorrow: (today) => day(addDays(today, 1)),
-  thisWeek: week,
-  nextWeek: (today) => week(addDays(today, 7)),
-  lastWeek: (today) => week(addDays(today, -7)),
-  thisMonth: month,
-  lastMonth: (today) => month(addMonths(today, -1)),
-} satisfies Record<string, (today: LocalDate) => DateRange>;
-
 const PRESETS_LOOKING = {
   ahead: ['today', 'tomorrow', 'thisWeek', 'nextWeek', 'thisMonth'],
-  back: ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth'],
+  back: PERIOD_PRESETS,
 } as const;
+type Looking = keyof typeof PRESETS_LOOKING;
+
+function rangeOf(preset: (typeof PRESETS_LOOKING)[Looking][number], today: LocalDate): DateRange {
+  if (preset === 'tomorrow') return presetPeriod('today', addDays(today, 1));
+  if (preset === 'nextWeek') return presetPeriod('thisWeek', addDays(today, 7));
+  return presetPeriod(preset, today);
+}
 
 interface DateRangePickerProps {
   value: DateRange | null;
   onChange(range: DateRange): void;
   /** Which shortcuts to offer. */
-  looking: keyof typeof PRESETS_LOOKING;
+  looking: Looking;
   onClear?(): void;
   label?: string;
   placeholder?: string;
@@ -72,7 +65,7 @@ export function DateRangePicker({
         text={value && format.dateRange(value.from, value.to)}
         placeholder={placeholder}
         icon="date-range"
-        onPress={() => setDraft(value ?? day(today))}
+        onPress={() => setDraft(value ?? rangeOf('today', today))}
         onClear={onClear}
       />
       {draft && (
@@ -83,7 +76,7 @@ export function DateRangePicker({
         >
           <ChipRow label={t('dates.shortcuts')}>
             {PRESETS_LOOKING[looking].map((preset) => {
-              const range = PRESETS[preset](today);
+              const range = rangeOf(preset, today);
               return (
                 <FilterChip
                   key={preset}

@@ -14,11 +14,15 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
+export function useUnloadGuard(hasUnsavedChanges: boolean): void {
+  useEffect(() => (hasUnsavedChanges ? askBeforeUnload() : undefined), [hasUnsavedChanges]);
+}
+
 /** Asks before the screen is left, or the browser's tab closed, with unsaved changes. */
 export function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
-  useEffect(() => (hasUnsavedChanges ? askBeforeUnload() : undefined), [hasUnsavedChanges]);
+  useUnloadGuard(hasUnsavedChanges);
 }

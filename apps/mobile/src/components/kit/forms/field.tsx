@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../content/text';
@@ -18,11 +18,12 @@ export function Field({
   optional,
   dark,
   error,
+  ref,
   children,
-}: FieldProps & { error?: string; children: ReactNode }): ReactNode {
+}: FieldProps & { error?: string; ref?: Ref<View>; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-1.5">
+    <View ref={ref} className="gap-1.5">
       <View className="flex-row items-baseline justify-between gap-2">
         <Text variant="label" className={clsx('shrink', dark && 'text-night-text')}>
           {label}

@@ -5,7 +5,7 @@ import { Button } from '../controls/button';
 import { Banner } from '../feedback/banner';
 import { Screen, type ScreenFrameProps } from '../layout/screen';
 import { Sheet, type SheetProps } from '../overlays/sheet';
-import { confirmDiscard, useDiscardGuard } from './discard-guard';
+import { confirmDiscard, useDiscardGuard, useUnloadGuard } from './discard-guard';
 import type { FormStatus } from './use-app-form';
 
 interface FormFooterProps {
@@ -39,6 +39,7 @@ function FormFooter({ form, submitLabel, destructive, actions }: FormFooterProps
 }
 
 export function FormSheet(props: FormFooterProps & Omit<SheetProps, 'footer'>): ReactNode {
+  useUnloadGuard(props.form.hasUnsavedChanges);
   async function close(): Promise<void> {
     if (!props.form.hasUnsavedChanges || (await confirmDiscard())) await props.onClose();
   }

@@ -25,7 +25,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   // In a browser Enter saves. On a phone the same key only puts the keyboard away.
   const savesOnEnter = Platform.OS === 'web' && !input.multiline;
   return (
-    <Field {...frame}>
+    <Field {...frame} ref={null}>
       <Input
         onSubmitEditing={savesOnEnter ? form.submit : undefined}
         onBlur={onBlur}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, type Ref } from 'react';
 import {
   useController,
   type Control,
@@ -6,8 +6,10 @@ import {
   type FieldValues,
   type Path,
 } from 'react-hook-form';
+import type { View } from 'react-native';
 import type { FieldProps } from './field';
 import type { AppForm } from './use-app-form';
+import { focusWithin } from '@/device/page';
 
 export interface BoundFieldProps<Values extends FieldValues> extends FieldProps {
   form: Pick<AppForm<Values>, 'getValues' | 'submit' | 'shownFields'> & { control: object };
@@ -18,7 +20,7 @@ export interface BoundFieldProps<Values extends FieldValues> extends FieldProps 
 interface BoundField<Values extends FieldValues> {
   field: ControllerRenderProps<Values>;
   /** For `Field`. */
-  frame: FieldProps & { error?: string };
+  frame: FieldProps & { error?: string; ref: Ref<View> };
   /** For the control inside it. */
   control: Pick<ControllerRenderProps<Values>, 'value' | 'onChange'> & {
     label: string;
@@ -47,6 +49,8 @@ export function useField<Values extends FieldValues>({
   return {
     field,
     frame: {
+      // Lets the form bring its first invalid field into view.
+      ref: (view) => field.ref(view && { focus: () => focusWithin(view) }),
       label,
       hint,
       optional,

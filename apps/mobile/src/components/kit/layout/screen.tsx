@@ -33,6 +33,7 @@ export function Screen({
         <ScrollView
           ref={scrollRef}
           tabIndex={0}
+          className="web:-outline-offset-2"
           keyboardShouldPersistTaps="handled"
           contentContainerClassName="grow"
           refreshControl={refreshControl}

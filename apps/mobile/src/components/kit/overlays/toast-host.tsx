@@ -8,6 +8,8 @@ import type { ToastKind } from './toast';
 import { TopLayer } from './top-layer';
 import { colors } from '@/theme';
 
+const BELOW_HEADER = 64;
+
 const ICONS: Record<ToastKind, { name: IconName; color: string }> = {
   success: { name: 'check-circle', color: colors.night.success },
   info: { name: 'notifications', color: colors.night.brand },
@@ -42,7 +44,7 @@ export function ToastHost(): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <TopLayer>
-      <Toast config={RENDERERS} topOffset={top + 6} />
+      <Toast config={RENDERERS} topOffset={top + BELOW_HEADER} />
     </TopLayer>
   );
 }

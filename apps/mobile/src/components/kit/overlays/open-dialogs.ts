@@ -1,0 +1,4 @@
+import { create } from 'zustand';
+
+/** The browser's open dialogs, the topmost last. */
+export const useOpenDialogs = create<HTMLDialogElement[]>(() => []);

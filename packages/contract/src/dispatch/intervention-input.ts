@@ -4,7 +4,7 @@ import { id, idList, instantInput, text, typedNumber, version } from '../primiti
 import { says } from '../validation';
 import { warningOverrides } from './warnings';
 
-const workWindow = z
+export const interventionWindow = z
   .object({ plannedStart: instantInput, plannedEnd: instantInput })
   .refine(({ plannedStart, plannedEnd }) => plannedEnd >= plannedStart, {
     ...says({ en: 'Must not be before the start', fr: 'Ne peut pas précéder le début' }),
@@ -18,7 +18,7 @@ const workWindow = z
     path: ['plannedEnd'],
   });
 
-export const interventionInput = workWindow.safeExtend({
+export const interventionInput = interventionWindow.safeExtend({
   contractId: id,
   siteId: id,
   serviceId: id,
@@ -39,6 +39,6 @@ export type InterventionInput = z.output<typeof interventionInput>;
 
 export const interventionEdit = interventionInput.safeExtend({ version, overrides: warningOverrides });
 
-export const interventionReschedule = workWindow.safeExtend({ version, overrides: warningOverrides });
+export const interventionReschedule = interventionWindow.safeExtend({ version, overrides: warningOverrides });
 
 export const interventionCancellation = z.object({ version, reason: text(LIMITS.addressLength).min(1) });

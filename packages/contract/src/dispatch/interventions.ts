@@ -82,12 +82,17 @@ const interventionDetail = intervention.extend({
       technicianName: z.string(),
       outcome: z.enum(VISIT_OUTCOMES).nullable(),
       openedAt: instant.nullable(),
+      started: z.boolean(),
       reportStatus: z.enum(REPORT_STATUSES).nullable(),
     }),
   ),
   timeline: z.array(timelineEntry),
 });
 export type InterventionDetail = z.output<typeof interventionDetail>;
+
+/** `open` is anything neither draft, done nor cancelled. */
+export const INTERVENTION_STAGES = ['open', 'draft', 'done', 'cancelled'] as const;
+export type InterventionStage = (typeof INTERVENTION_STAGES)[number];
 
 export const INTERVENTION_TOPICS = ['interventions', 'clients', 'sites', 'services', 'users'] as const;
 
@@ -107,8 +112,7 @@ export const interventionEndpoints = {
     summary: 'Find interventions by number, reference, client or address, newest first',
     roles: OFFICE,
     query: searchQuery.extend({
-      /** `open` is anything neither draft, done nor cancelled. */
-      stage: z.enum(['draft', 'open', 'done', 'cancelled']).optional(),
+      stage: z.enum(INTERVENTION_STAGES).optional(),
       siteId: id.optional(),
       rolloutId: id.optional(),
     }),

@@ -16,6 +16,20 @@ export function slaDueAt({ createdAt, slaHours, bookedAhead, plannedStart, plann
   return afterOpening > plannedEnd ? afterOpening : plannedEnd;
 }
 
+interface Agreement {
+  contractId: string;
+  bookedAhead: boolean;
+}
+
+/** Only another contract, or a change to the booked-ahead mark, sets a new deadline. */
+export function slaDueAtAfterEdit(
+  before: Agreement & { createdAt: Instant; slaDueAt: Instant; firstWindow: Pick<SlaTerms, 'plannedStart' | 'plannedEnd'> },
+  { contractId, bookedAhead, slaHours }: Agreement & { slaHours: number },
+): Instant {
+  if (contractId === before.contractId && bookedAhead === before.bookedAhead) return before.slaDueAt;
+  return slaDueAt({ ...before.firstWindow, createdAt: before.createdAt, bookedAhead, slaHours });
+}
+
 /** How much of a window is too late for work that starts in it to be done before the deadline. */
 export function windowPastDeadline(work: {
   plannedStart: Instant;

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { EDITABLE_DETAILS, type InterventionInput } from '@roundbook/contract';
-import { slaDueAt } from '@roundbook/domain';
+import { slaDueAtAfterEdit } from '@roundbook/domain';
 import type { HistoryNote } from './history';
 import type { FullWork, Place } from './queries';
 import type { Terms } from './terms';
@@ -45,8 +45,7 @@ export function editOf(
     status: before.status === 'draft' ? (amendment.status ?? 'draft') : before.status,
   };
   const changed = FIELDS.filter((field) => !isDeepStrictEqual(before[field], after[field]));
-  if (changed.includes('contractId') || changed.includes('bookedAhead'))
-    after.slaDueAt = slaDueAt({ ...after, ...before.firstWindow, slaHours: contract.slaHours });
+  after.slaDueAt = slaDueAtAfterEdit(before, { ...after, slaHours: contract.slaHours });
   return { before, after, changed, technicianId: amendment.technicianId ?? before.technicianId };
 }
 

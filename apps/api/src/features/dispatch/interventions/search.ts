@@ -1,4 +1,4 @@
-import type { interventionEndpoints, InterventionSummary, Page, ValidRequestOf } from '@roundbook/contract';
+import type { interventionEndpoints, InterventionStage, InterventionSummary, Page, ValidRequestOf } from '@roundbook/contract';
 import { unique } from '@roundbook/domain';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import { allOf, selectWork } from './queries';
@@ -10,7 +10,7 @@ const RECENT_ROWS = 1000;
 
 const TYPED_NUMBER = /^(?:#|n°\s*)?(\d{1,9})$/i;
 
-const STAGES: Record<NonNullable<Query['stage']>, string> = {
+const STAGES: Record<InterventionStage, string> = {
   draft: `i.status = 'draft'`,
   open: `i.status not in ('draft', 'done', 'cancelled')`,
   done: `i.status = 'done'`,

@@ -28,6 +28,7 @@ function eventEntry({ status, at, byName }: EventRow, visit: VisitRow | undefine
     byName,
     reason: visit?.failureReason ?? 'other',
     note: visit?.failureNote ?? '',
+    photoIds: visit?.failurePhotoIds ?? [],
   };
 }
 
@@ -51,7 +52,10 @@ export async function readTimeline(
 ): Promise<Pick<InterventionDetail, 'visits' | 'timeline'>> {
   const visits = await db.rows<VisitRow>(
     `select v.id, v.outcome, v.opened_at, v.failure_reason, v.failure_note, t.display_name as technician_name,
-       r.status as report_status, r.submitted_at, r.validated_at, m.display_name as validator_name
+       r.status as report_status, r.submitted_at, r.validated_at, m.display_name as validator_name,
+       v.travelling_at is not null as started,
+       array(select id from attachments a join files using (company_id, id)
+         where (a.company_id, a.visit_id) = (v.company_id, v.id) and a.kind = 'failurePhoto') as failure_photo_ids
      from visits v
      join users t on (t.company_id, t.id) = (v.company_id, v.technician_id)
      left join reports r on (r.company_id, r.visit_id) = (v.company_id, v.id)

@@ -1,0 +1,46 @@
+import type { InterventionSummary } from '@roundbook/contract';
+import { isOver, type Instant } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card, StatusChip, Tag, Text } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { STATUS_TONES } from '@/theme';
+
+interface InterventionCardProps {
+  work: InterventionSummary;
+  now: Instant;
+  selected: boolean;
+  onPress(): void;
+}
+
+export function InterventionCard({ work, now, selected, onPress }: InterventionCardProps): ReactNode {
+  const { t } = useTranslation(['dispatch', 'common']);
+  const format = useFormat();
+  const late = work.status !== 'cancelled' && (work.doneAt ?? now) >= work.slaDueAt;
+  return (
+    <Card tone={STATUS_TONES[work.status]} selected={selected} onPress={onPress} className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="label" tabular>
+          {t('number', { number: work.number })} · {format.dateTime(work.doneAt ?? work.scheduledStart ?? work.plannedStart)}
+        </Text>
+        <StatusChip status={work.status} />
+      </View>
+      <Text variant="heading" numberOfLines={2}>
+        {work.clientName}
+      </Text>
+      <Text variant="secondary" numberOfLines={2}>
+        {work.siteLabel} · {work.address}
+      </Text>
+      <View className="flex-row flex-wrap gap-1.5 pt-1.5">
+        <Tag icon="build" label={work.serviceName} />
+        {work.technicianName ? <Tag icon="person" label={work.technicianName} /> : null}
+        {work.reference ? <Tag icon="sell" label={work.reference} /> : null}
+        {work.returnReason && !isOver(work.status) && (
+          <Tag icon="undo" tone="orange" label={t('list.cameBack', { reason: t(`common:failureReasons.${work.returnReason}`) })} />
+        )}
+        {late && <Tag icon="schedule" tone="danger" label={t(work.doneAt ? 'sla.missedTag' : 'sla.late')} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,5 +1,6 @@
-import { Fragment, type ComponentType, type ReactNode } from 'react';
-import { OfflineStrip } from './offline-strip';
+import type { ComponentType, ReactNode } from 'react';
+import { OfflineStrip } from '@/components/offline-strip';
+import { OfflineProvider } from '@/offline';
 
 interface Slots {
   /** Wraps the navigator, and is mounted afresh for each person who signs in. */
@@ -10,4 +11,4 @@ interface Slots {
   countPendingWork?(): number;
 }
 
-export const slots: Slots = { Provider: Fragment, OfflineStrip };
+export const slots: Slots = { Provider: OfflineProvider, OfflineStrip };

@@ -1,0 +1,58 @@
+import type { Instant } from '@roundbook/domain';
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { inQueueOrder, isDispatchOp, isPendingWork, sendable, type PendingOp } from '../queue/pending-op';
+import { useOffline } from './offline-provider';
+
+interface QueueView {
+  waiting: PendingOp[];
+  /** Those that wait behind a refused one. */
+  heldBackIds: ReadonlySet<string>;
+  /** "Needs attention". */
+  refused: PendingOp[];
+  /** Assignments and deployments that went through after a wait. They stay until they are discarded. */
+  results: PendingOp<'assignIntervention' | 'deployInterventions'>[];
+  pendingCount: number;
+  unreadableCount: number;
+  sending: boolean;
+  lastSyncAt: Instant | null;
+}
+
+function useOps(): PendingOp[] {
+  const ops = useStore(useOffline().mirror, (state) => state.ops);
+  return useMemo(() => inQueueOrder(ops), [ops]);
+}
+
+export function useQueue(): QueueView {
+  const { mirror } = useOffline();
+  const ops = useOps();
+  const waiting = ops.filter(isPendingWork);
+  const free = new Set(sendable(ops));
+  return {
+    waiting,
+    heldBackIds: new Set(waiting.filter((op) => !free.has(op)).map(({ id }) => id)),
+    refused: ops.filter(({ state }) => state === 'refused'),
+    results: ops.filter(isDispatchOp).filter(({ state }) => state === 'delivered'),
+    pendingCount: waiting.length,
+    unreadableCount: useStore(mirror, (state) => state.unreadableCount),
+    sending: useStore(mirror, (state) => state.sending),
+    lastSyncAt: useStore(mirror, ({ clock }) => clock.latest?.measuredAt ?? null),
+  };
+}
+
+/** The interventions that an unsent assignment or deployment names. */
+export function usePendingInterventionIds(): ReadonlySet<string> {
+  const ops = useOps();
+  return useMemo(
+    () => new Set(ops.filter(isPendingWork).flatMap(({ interventionIds }) => interventionIds)),
+    [ops],
+  );
+}
+
+/** All that only this device holds: waiting and refused operations, and drafts. */
+export function useUnsentCount(): number {
+  const { pendingCount, refused } = useQueue();
+  return (
+    pendingCount + refused.length + useStore(useOffline().mirror, ({ drafts }) => Object.keys(drafts).length)
+  );
+}

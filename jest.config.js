@@ -1,3 +1,6 @@
+// Far from the test companies' Paris, so that a use of the server's own zone shows.
+process.env.TZ = 'Pacific/Auckland';
+
 const node = {
   displayName: 'node',
   testEnvironment: 'node',

@@ -2,6 +2,9 @@ import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './support/chromium';
 
+// The server, the browser and the test companies each get a zone of their own.
+process.env.TZ = 'Pacific/Auckland';
+
 export default defineConfig({
   testDir: 'browser',
   outputDir: 'results',
@@ -14,7 +17,6 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
     actionTimeout: 30_000,
     locale: 'en-GB',
-    // Far from the test companies' Paris, so that a use of the device's zone shows.
     timezoneId: 'America/Los_Angeles',
     screenshot: 'only-on-failure',
   },

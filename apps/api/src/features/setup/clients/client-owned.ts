@@ -7,12 +7,13 @@ const ARCHIVED: Wording = { en: 'This client is archived', fr: 'Ce client est ar
 const FIXED: Wording = { en: 'The client cannot be changed', fr: 'Le client ne peut pas être modifié' };
 
 /** Archiving a client puts its contracts and sites away with it, and restoring it brings them back. */
-export const ARCHIVED_WITH_CLIENT = '(r.archived or c.archived)';
+export const ARCHIVED_WITH_CLIENT = `(r.archived
+  or r.client_id = any (array(select id from clients where company_id = current_company() and archived)))`;
 
 export function selectWithClient(db: CompanyDb, table: string): Knex.QueryBuilder {
   return db
     .table(`${table} as r`)
-    .join('clients as c', { 'c.companyId': 'r.companyId', 'c.id': 'r.clientId' })
+    .leftJoin('clients as c', { 'c.companyId': 'r.companyId', 'c.id': 'r.clientId' })
     .select('r.*', 'c.name as clientName', db.raw(`${ARCHIVED_WITH_CLIENT} as archived`));
 }
 

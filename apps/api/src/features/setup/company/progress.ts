@@ -1,11 +1,11 @@
 import type { SetupProgress } from '@roundbook/contract';
 import type { CompanyDb } from '../../../platform/database/company-db';
+import { ARCHIVED_WITH_CLIENT } from '../clients/client-owned';
 
-const OF_CURRENT_CLIENT = `not archived
-  and client_id not in (select id from clients where company_id = :companyId and archived)`;
+const OF_CURRENT_CLIENT = `not ${ARCHIVED_WITH_CLIENT}`;
 
 function count(table: string, condition = 'not archived'): string {
-  return `(select count(*) from ${table} where company_id = :companyId and ${condition})`;
+  return `(select count(*) from ${table} r where company_id = :companyId and ${condition})`;
 }
 
 export async function setupProgress(db: CompanyDb): Promise<Omit<SetupProgress, 'company'>> {

@@ -14,7 +14,7 @@ export interface Listing {
 
 export const BY_NAME = { searchText: 'fold(r.name)', order: 'fold(r.name)', isArchived: 'r.archived' };
 
-export function searchRecords<Row>(
+export async function searchRecords<Row>(
   db: CompanyDb,
   listing: Listing,
   { search, archived, ids, ...page }: RecordQuery,
@@ -24,7 +24,15 @@ export function searchRecords<Row>(
   if (ids) rows.whereIn('r.id', ids);
   else rows.whereRaw(archived ? listing.isArchived : `not ${listing.isArchived}`);
   narrow?.(rows);
-  return fetchPage(rows.orderByRaw(`${listing.order}, r.id`), page);
+
+  // Sorting ids alone spares reading and joining the thousands of rows that are not on the page.
+  const order = `${listing.order}, r.id`;
+  const { items, nextOffset } = await fetchPage<{ id: string }>(
+    rows.clearSelect().select('r.id').orderByRaw(order),
+    page,
+  );
+  const pageIds = items.map(({ id }) => id);
+  return { nextOffset, items: await listing.select(db).whereIn('r.id', pageIds).orderByRaw(order) };
 }
 
 export async function findRecord<Row>(db: CompanyDb, listing: Listing, id: string): Promise<Row> {

@@ -23,6 +23,11 @@ export function withdrawalOf({ outcome }: Pick<VisitProgress, 'outcome'>): Withd
   return outcome === 'cancelled' || outcome === 'reassigned' ? outcome : null;
 }
 
+/** The report of a withdrawn visit stays a draft. */
+export function reportStatusOn(visit: VisitProgress, wanted: 'draft' | 'submitted'): 'draft' | 'submitted' {
+  return withdrawalOf(visit) ? 'draft' : wanted;
+}
+
 export function lastStepAt(visit: VisitProgress): Instant {
   return visit.workingAt ?? visit.onsiteAt ?? visit.travellingAt ?? visit.assignedAt;
 }

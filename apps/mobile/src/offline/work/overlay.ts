@@ -6,8 +6,8 @@ import {
   endedByTechnician,
   groupBy,
   reportPhotoIds,
+  reportStatusOn,
   toInstant,
-  withdrawalOf,
   type Instant,
   type ReportContent,
 } from '@roundbook/domain';
@@ -51,12 +51,13 @@ function afterOp(job: FieldJob, op: PendingOp): FieldJob {
     case 'saveReportDraft':
     case 'submitReport': {
       if (job.report?.status === 'validated') return job;
-      const submitted = op.entity === 'submitReport' && op.state !== 'refused' && !withdrawalOf(job);
+      const isSubmission = op.entity === 'submitReport' && op.state !== 'refused';
+      const status = reportStatusOn(job, isSubmission ? 'submitted' : 'draft');
       const report: FieldJob['report'] = {
-        status: submitted ? 'submitted' : 'draft',
+        status,
         content: op.payload.content,
         pendingPhotoIds: job.report?.pendingPhotoIds ?? [],
-        returnComment: submitted ? null : (job.report?.returnComment ?? null),
+        returnComment: status === 'submitted' ? null : (job.report?.returnComment ?? null),
       };
       return { ...job, template: op.payload.template, report };
     }

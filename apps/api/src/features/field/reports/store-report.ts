@@ -1,5 +1,6 @@
 import { completeReport, type TemplatePin, type Wording } from '@roundbook/contract';
 import {
+  reportStatusOn,
   tidyReport,
   withdrawalOf,
   type ReportContent,
@@ -43,8 +44,7 @@ export async function storeReport(
 ): Promise<{ status: ReportStatus; revision: number; withdrawn: Withdrawal | null }> {
   const visit = await lockOwnVisit(context, visitId);
   const fields = await pinnedFields(context, template);
-  const withdrawn = withdrawalOf(visit);
-  const status = withdrawn ? 'draft' : wanted;
+  const status = reportStatusOn(visit, wanted);
   if (status === 'submitted') validate(z.object({ content: completeReport(fields) }), { content });
 
   const tidy = tidyReport(fields, content);
@@ -72,5 +72,5 @@ export async function storeReport(
   );
   if (!stored) throw new AppError('reportLocked');
   await replaceReportAttachments(context, visitId, tidy);
-  return { status, revision: stored.revision, withdrawn };
+  return { status, revision: stored.revision, withdrawn: withdrawalOf(visit) };
 }

@@ -8,19 +8,18 @@ import type { Position } from '@roundbook/domain';
 export interface Way {
   highway: 'trunk' | 'primary' | 'secondary' | 'tertiary' | 'unclassified' | 'residential';
   kmh: number;
-  oneWay?: boolean;
   points: Position[];
 }
 
 function toOsmXml(ways: Way[]): string {
   const nodeIds = new Map<string, number>();
-  const wayLines = ways.map(({ highway, kmh, oneWay, points }, index) => {
+  const wayLines = ways.map(({ highway, kmh, points }, index) => {
     const refs = points.map(({ lat, lng }) => {
       const place = `lat="${lat.toFixed(6)}" lon="${lng.toFixed(6)}"`;
       if (!nodeIds.has(place)) nodeIds.set(place, nodeIds.size + 1);
       return `<nd ref="${nodeIds.get(place)}"/>`;
     });
-    const tags = Object.entries({ highway, maxspeed: kmh, oneway: oneWay ? 'yes' : 'no' }).map(
+    const tags = Object.entries({ highway, maxspeed: kmh }).map(
       ([key, value]) => `<tag k="${key}" v="${value}"/>`,
     );
     return `<way id="${index + 1}">${refs.join('')}${tags.join('')}</way>`;

@@ -4,6 +4,7 @@ import { endpoint } from '../endpoint';
 import { id, instant, localDate, pageOf, pageQuery, timeOfDay } from '../primitives';
 import { dispatchTechnician } from './assignments';
 import { INTERVENTION_TOPICS, interventionBrief, interventionSummary } from './interventions';
+import { knownTags } from './tagged';
 
 /** Whether someone is away, never why. */
 export const dayAbsence = z.enum(['approved', 'requested']).nullable();
@@ -48,8 +49,9 @@ export const boardEndpoints = {
     path: '/board',
     summary: 'Technicians with their rounds, workload and absences, for up to a week',
     roles: OFFICE,
-    query: boardFilters.extend({ from: localDate, days: z.coerce.number<number>().int().min(1).max(7).default(1) }),
-    response: z.object({ technicians: z.array(boardTechnician) }),
+    query: boardFilters.extend({ from: localDate,
+ known: knownTags, days: z.coerce.number<number>().int().min(1).max(7).default(1) }),
+    response: z.object({ tags: z.array(z.string()), technicians: z.array(boardTechnician.extend({ tag: z.string() })) }),
     reads: [...INTERVENTION_TOPICS, 'absences'],
   }),
   listUnassigned: endpoint({

@@ -12,6 +12,7 @@ export * from './intervention-input';
 export * from './interventions';
 export * from './live-operations';
 export * from './rounds';
+export * from './tagged';
 export * from './timeline';
 export * from './warnings';
 

@@ -27,6 +27,7 @@ export const interventionBrief = z.object({
   serviceName: z.string(),
   estimatedDurationMin: z.int(),
 });
+export type InterventionBrief = z.output<typeof interventionBrief>;
 
 export const interventionSummary = interventionBrief.extend({
   reference: z.string(),

@@ -5,6 +5,7 @@ import { id, instant, localDate, position } from '../primitives';
 import { dispatchTechnician } from './assignments';
 import { dayAbsence } from './board';
 import { INTERVENTION_TOPICS, interventionBrief } from './interventions';
+import { knownTags } from './tagged';
 
 const liveJob = interventionBrief.extend({ address: z.string(), position: position.nullable(), slaDueAt: instant, lateRisks: z.array(z.enum(LATE_RISKS)) });
 export type LiveJob = z.output<typeof liveJob>;
@@ -37,9 +38,11 @@ export const liveOperationsEndpoints = {
     path: '/operations',
     summary: 'Today’s rounds and unfinished work from earlier days, with late risks and last events',
     roles: OFFICE,
+    query: z.object({ known: knownTags }),
     response: z.object({
       date: localDate,
-      technicians: z.array(liveTechnician),
+      tags: z.array(z.string()),
+ technicians: z.array(liveTechnician.extend({ tag: z.string() })),
       /** The most urgent work that could start today and has no technician. */
       unassigned: z.array(liveJob),
     }),

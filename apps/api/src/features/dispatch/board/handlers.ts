@@ -1,44 +1,44 @@
 import type { BoardDay, boardEndpoints, BoardFilters } from '@roundbook/contract';
 import { absenceOver, addDays, capacityMin, datesBetween, timetableOf, workloadMin, type Instant } from '@roundbook/domain';
 import type { Handlers } from '../../../platform/http/handlers';
-import { readAllRounds, type Round } from '../rounds/read-rounds';
+import { ON_DATES, readRoundsOf, type Round } from '../rounds/read-rounds';
+import { readTechnicians, type Technician } from '../rounds/technicians';
+import { briefOf } from './brief';
+import { tagTechnicians } from './tags';
 import { readUnassigned } from './unassigned';
 
-/** Someone deactivated stays on the board for as long as work is on them. */
-function isShown(rounds: Round[], { skillId, employment }: BoardFilters): boolean {
-  const [{ technician }] = rounds;
-  if (skillId && !technician.skillIds.includes(skillId)) return false;
-  if (employment && technician.employment !== employment) return false;
-  return technician.active || rounds.some(({ stops }) => stops.length > 0);
+function passes(technician: Technician, { skillId, employment = technician.employment }: BoardFilters): boolean {
+  return technician.employment === employment && (!skillId || technician.skillIds.includes(skillId));
 }
 
-function boardDay({ technician, date, day, stops }: Round, { clientId }: BoardFilters, now: Instant): BoardDay {
+function boardDay({ technician, date, day, stops }: Round, clientId: string | undefined, now: Instant): BoardDay {
+  const timings = timetableOf(stops, day, now);
   return {
     date,
     loadMin: workloadMin(stops),
     absence: absenceOver(technician.absences, date),
-    stops: timetableOf(stops, day, now)
-      .map(({ expectedStart, expectedEnd, lateRisks }, index) => ({
-        ...stops[index],
-        scheduledStart: expectedStart,
-        scheduledEnd: expectedEnd,
-        lateRisks,
-      }))
-      .filter((stop) => !clientId || stop.clientId === clientId),
+    stops: stops.flatMap((stop, index) => {
+      if (clientId && stop.clientId !== clientId) return [];
+      const { travelMinEst, pinned } = stop;
+      const { expectedStart: scheduledStart, expectedEnd: scheduledEnd, lateRisks } = timings[index];
+      return { ...briefOf(stop), travelMinEst, pinned, scheduledStart, scheduledEnd, lateRisks };
+    }),
   };
 }
 
 export const boardHandlers: Handlers<typeof boardEndpoints> = {
   async getBoard(context, { query }) {
-    const weeks = await readAllRounds(context, datesBetween(query.from, addDays(query.from, query.days - 1)));
-    const technicians = weeks
-      .filter((rounds) => isShown(rounds, query))
-      .map((rounds) => ({
-        ...rounds[0].technician,
-        capacityMin: capacityMin(rounds[0].technician),
-        days: rounds.map((round) => boardDay(round, query, context.now)),
-      }));
-    return { technicians };
+    const { from, days, clientId, known } = query;
+    const dates = datesBetween(from, addDays(from, days - 1));
+    const chosen = (await readTechnicians(context, from)).filter((technician) => passes(technician, query));
+    const { tags, unknown } = await tagTechnicians(context, chosen, { work: ON_DATES, bindings: { dates, clientId: clientId ?? null }, known });
+    const weeks = await readRoundsOf(context, unknown, dates);
+    const technicians = unknown.map((technician, index) => ({
+      ...technician,
+      capacityMin: capacityMin(technician),
+      days: weeks[index].map((round) => boardDay(round, clientId, context.now)),
+    }));
+    return { tags, technicians };
   },
 
   listUnassigned: (context, { query }) => readUnassigned(context, query),

@@ -1,23 +1,19 @@
-import type { liveOperationsEndpoints, LiveTechnician } from '@roundbook/contract';
+import type { LiveJob, liveOperationsEndpoints, LiveTechnician } from '@roundbook/contract';
 import { absenceOver, dateIn, groupBy, inOrderTaken, LIMITS, positionOf, roundDay, scheduleRound, type Instant, type RoundDay } from '@roundbook/domain';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import type { Handlers } from '../../../platform/http/handlers';
 import { selectWork, type Work } from '../interventions/queries';
-import { readAllRounds, type Round } from '../rounds/read-rounds';
+import { dayMaker, IN_ROUND_ORDER, ON_DATES } from '../rounds/read-rounds';
+import { readTechnicians } from '../rounds/technicians';
+import { briefOf } from './brief';
+import { tagTechnicians } from './tags';
 import { readUnassigned } from './unassigned';
 
 type LastEvent = NonNullable<LiveTechnician['lastEvent']>;
 
-/** Work of other days that is part of today all the same: left over, or begun early. */
-function readCarriedOver(db: CompanyDb, date: string): Promise<Work[]> {
-  return selectWork(
-    db,
-    `i.status in ('assigned', 'travelling', 'onsite', 'working')
-     and (i.scheduled_date < :date or (i.scheduled_date > :date and i.status <> 'assigned'))
-     order by i.scheduled_start`,
-    { date },
-  );
-}
+/** Work of other days is part of today when it is left over, or was begun early. */
+const TODAYS_WORK = `(${ON_DATES} or (i.status in ('assigned', 'travelling', 'onsite', 'working')
+  and (i.scheduled_date < :date or i.status <> 'assigned')))`;
 
 async function readLastEvents(db: CompanyDb, today: RoundDay): Promise<Map<string, LastEvent>> {
   const rows = await db.rows<Omit<LastEvent, 'position'> & { id: string; lat: number | null; lng: number | null }>(
@@ -38,34 +34,48 @@ async function readLastEvents(db: CompanyDb, today: RoundDay): Promise<Map<strin
   return new Map(rows.map((row) => [row.id, { ...row, position: positionOf(row) }]));
 }
 
-function liveStops({ stops, day }: Round, carriedOver: Work[], now: Instant): LiveTechnician['stops'] {
-  const taken = inOrderTaken([...carriedOver, ...stops]);
-  return scheduleRound(taken, day, now).map((timing, index) => {
-    const stop = taken[index];
-    return { ...stop, ...timing, unopened: stop.status === 'assigned' && !stop.openedAt };
-  });
+function liveJob(work: Work, { lateRisks }: StopTiming): LiveJob {
+  return { ...briefOf(work), address: work.address, position: work.position, slaDueAt: work.slaDueAt, lateRisks };
+}
+
+function liveStops(stops: readonly Work[], day: RoundDay, now: Instant): LiveTechnician['stops'] {
+  return scheduleRound(stops, day, now).map((timing, index) => ({
+    ...liveJob(stops[index], timing),
+    expectedStart: timing.expectedStart,
+    expectedEnd: timing.expectedEnd,
+    unopened: stops[index].status === 'assigned' && !stops[index].openedAt,
+  }));
 }
 
 export const liveOperationsHandlers: Handlers<typeof liveOperationsEndpoints> = {
-  async getLiveOperations(context) {
+  async getLiveOperations(context, { query: { known } }) {
     const { db, now, company } = context;
     const date = dateIn(now, company.timeZone);
     const today = roundDay(date, '00:00', company.timeZone);
-    const rounds = (await readAllRounds(context, [date])).flat();
-    const carriedOver = groupBy(await readCarriedOver(db, date), ({ technicianId }) => technicianId);
     const lastEvents = await readLastEvents(db, today);
+    const everyone = (await readTechnicians(context, date)).map((technician) => ({
+      ...technician,
+      lastEvent: lastEvents.get(technician.id) ?? null,
+    }));
+    const bindings = { date, dates: [date] };
+    const { tags, unknown } = await tagTechnicians(context, everyone, { work: TODAYS_WORK, bindings, known });
+    const works = await selectWork(db, `${TODAYS_WORK} and i.technician_id = any(:ids) ${IN_ROUND_ORDER}`, {
+      ...bindings,
+      ids: unknown.map(({ id }) => id),
+    });
     const waiting = await readUnassigned(context, { until: date, offset: 0, limit: LIMITS.pageSize });
 
-    const technicians = rounds.map((round) => ({
-      ...round.technician,
-      absence: absenceOver(round.technician.absences, date),
-      lastEvent: lastEvents.get(round.technicianId) ?? null,
-      stops: liveStops(round, carriedOver.get(round.technicianId) ?? [], now),
-    }));
+    const stopsOf = groupBy(works, ({ technicianId }) => technicianId);
+    const dayOf = dayMaker(company.timeZone);
     return {
       date,
-      technicians: technicians.filter(({ active, stops }) => active || stops.length > 0),
-      unassigned: waiting.items.map((work) => ({ ...work, ...scheduleRound([work], today, now)[0] })),
+      tags,
+      technicians: unknown.map((technician) => ({
+        ...technician,
+        absence: absenceOver(technician.absences, date),
+        stops: liveStops(inOrderTaken(stopsOf.get(technician.id) ?? []), dayOf(technician, date), now),
+      })),
+      unassigned: waiting.items.map((work) => liveJob(work, scheduleRound([work], today, now)[0])),
     };
   },
 };

@@ -23,7 +23,9 @@ export interface Round extends RoundKey {
   stops: Work[];
 }
 
-const IN_ROUND_ORDER = `i.status not in ('draft', 'cancelled') order by i.round_order, i.scheduled_start, i.number`;
+/** SQL for the stops of the rounds of `:dates`. */
+export const ON_DATES = `(i.scheduled_date = any(:dates) and i.status not in ('draft', 'cancelled'))`;
+export const IN_ROUND_ORDER = 'order by i.scheduled_date, i.round_order, i.scheduled_start, i.number';
 
 export function roundId({ technicianId, date }: RoundKey): string {
   return `${technicianId} ${date}`;
@@ -34,16 +36,18 @@ export function roundsOf(works: readonly Pick<Work, 'technicianId' | 'scheduledD
   return works.flatMap(({ technicianId, scheduledDate: date }) => (technicianId && date ? { technicianId, date } : []));
 }
 
-/** Sorts stops into their rounds. Zone arithmetic is slow, so those who share a shift share their days. */
+/** Zone arithmetic is slow, so those who share a shift share their days. */
+export function dayMaker(timeZone: string): (technician: Technician, date: LocalDate) => RoundDay {
+  const days: Record<string, RoundDay> = {};
+  return ({ shiftStart }, date) => (days[`${date} ${shiftStart}`] ??= roundDay(date, shiftStart, timeZone));
+}
+
 function roundMaker(stops: Work[], timeZone: string): (technician: Technician, date: LocalDate) => Round {
-  const stopsByRound = groupBy(stops, (stop) => roundsOf([stop]).map(roundId)[0]);
-  const days = new Map<string, RoundDay>();
+  const stopsByRound = groupBy(stops, (stop) => roundId({ technicianId: stop.technicianId!, date: stop.scheduledDate! }));
+  const dayOf = dayMaker(timeZone);
   return (technician, date) => {
-    const shift = `${date} ${technician.shiftStart}`;
-    const day = days.get(shift) ?? roundDay(date, technician.shiftStart, timeZone);
-    days.set(shift, day);
     const key = { technicianId: technician.id, date };
-    return { ...key, technician, day, stops: inOrderTaken(stopsByRound.get(roundId(key)) ?? []) };
+    return { ...key, technician, day: dayOf(technician, date), stops: inOrderTaken(stopsByRound.get(roundId(key)) ?? []) };
   };
 }
 
@@ -55,18 +59,23 @@ export async function readRounds(context: CompanyContext, keys: readonly RoundKe
   const technicians = indexById(await readTechnicians(context, dates.toSorted()[0], unique(technicianIds)));
   const stops = await selectWork(
     context.db,
-    `i.scheduled_date = any(:days) and (i.technician_id, i.scheduled_date) in
-       (select * from unnest(cast(:technicianIds as uuid[]), cast(:dates as date[]))) and ${IN_ROUND_ORDER}`,
-    { technicianIds, dates, days: unique(dates) },
+    `${ON_DATES} and (i.technician_id, i.scheduled_date) in
+       (select * from unnest(cast(:technicianIds as uuid[]), cast(:roundDates as date[]))) ${IN_ROUND_ORDER}`,
+    { technicianIds, roundDates: dates, dates: unique(dates) },
   );
   const makeRound = roundMaker(stops, context.company.timeZone);
   return distinct.map(({ technicianId, date }) => makeRound(found(technicians.get(technicianId)), date));
 }
 
-/** For each technician, by name, their round on each of these days. */
-export async function readAllRounds(context: CompanyContext, dates: readonly LocalDate[]): Promise<Round[][]> {
-  const technicians = await readTechnicians(context, dates[0]);
-  const stops = await selectWork(context.db, `i.scheduled_date = any(:dates) and ${IN_ROUND_ORDER}`, { dates });
-  const makeRound = roundMaker(stops, context.company.timeZone);
+/** For each of these technicians, their round on each of these days. */
+export async function readRoundsOf({ db, company }: CompanyContext, technicians: readonly Technician[], dates: readonly LocalDate[]): Promise<Round[][]> {
+  const ids = technicians.map(({ id }) => id);
+  const stops = await selectWork(db, `${ON_DATES} and i.technician_id = any(:ids) ${IN_ROUND_ORDER}`, { dates, ids });
+  const makeRound = roundMaker(stops, company.timeZone);
   return technicians.map((technician) => dates.map((date) => makeRound(technician, date)));
+}
+
+/** The same for every technician, by name. */
+export async function readAllRounds(context: CompanyContext, dates: readonly LocalDate[]): Promise<Round[][]> {
+  return readRoundsOf(context, await readTechnicians(context, dates[0]), dates);
 }

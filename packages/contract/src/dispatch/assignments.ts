@@ -61,7 +61,12 @@ export const assignmentEndpoints = {
       notBefore: timeOfDay.optional(),
       overrides: warningOverrides,
     }),
-    response: z.object({ operationId: id, intervention, warnings: assignmentWarnings, notified: z.boolean() }),
+    response: z.object({
+      operationId: id,
+      intervention,
+      warnings: assignmentWarnings,
+      notified: z.boolean(),
+    }),
     replayable: true,
     changes: ['interventions'],
   }),

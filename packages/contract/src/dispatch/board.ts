@@ -49,9 +49,15 @@ export const boardEndpoints = {
     path: '/board',
     summary: 'Technicians with their rounds, workload and absences, for up to a week',
     roles: OFFICE,
-    query: boardFilters.extend({ from: localDate,
- known: knownTags, days: z.coerce.number<number>().int().min(1).max(7).default(1) }),
-    response: z.object({ tags: z.array(z.string()), technicians: z.array(boardTechnician.extend({ tag: z.string() })) }),
+    query: boardFilters.extend({
+      from: localDate,
+      known: knownTags,
+      days: z.coerce.number<number>().int().min(1).max(7).default(1),
+    }),
+    response: z.object({
+      tags: z.array(z.string()),
+      technicians: z.array(boardTechnician.extend({ tag: z.string() })),
+    }),
     reads: [...INTERVENTION_TOPICS, 'absences'],
   }),
   listUnassigned: endpoint({

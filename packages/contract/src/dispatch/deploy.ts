@@ -36,7 +36,12 @@ export const deployEndpoints = {
     path: '/deployments/candidates',
     summary: 'Planned interventions by day, as many as one deployment takes, each with what would stop it',
     roles: OFFICE,
-    query: z.object({ from: localDate.optional(), to: localDate.optional(), contractId: id.optional(), rolloutId: id.optional() }),
+    query: z.object({
+      from: localDate.optional(),
+      to: localDate.optional(),
+      contractId: id.optional(),
+      rolloutId: id.optional(),
+    }),
     response: z.object({ items: z.array(deployable), more: z.boolean() }),
     reads: [...INTERVENTION_TOPICS, 'absences'],
   }),

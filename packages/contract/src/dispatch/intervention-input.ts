@@ -10,13 +10,16 @@ export const interventionWindow = z
     ...says({ en: 'Must not be before the start', fr: 'Ne peut pas précéder le début' }),
     path: ['plannedEnd'],
   })
-  .refine(({ plannedStart, plannedEnd }) => minutesBetween(plannedStart, plannedEnd) <= LIMITS.windowDays * 24 * 60, {
-    ...says(
-      { en: 'A window spans at most {{days}} days', fr: 'Un créneau couvre au plus {{days}} jours' },
-      { days: LIMITS.windowDays },
-    ),
-    path: ['plannedEnd'],
-  });
+  .refine(
+    ({ plannedStart, plannedEnd }) => minutesBetween(plannedStart, plannedEnd) <= LIMITS.windowDays * 24 * 60,
+    {
+      ...says(
+        { en: 'A window spans at most {{days}} days', fr: 'Un créneau couvre au plus {{days}} jours' },
+        { days: LIMITS.windowDays },
+      ),
+      path: ['plannedEnd'],
+    },
+  );
 
 export const interventionInput = interventionWindow.safeExtend({
   contractId: id,

@@ -7,7 +7,12 @@ import { dayAbsence } from './board';
 import { INTERVENTION_TOPICS, interventionBrief } from './interventions';
 import { knownTags } from './tagged';
 
-const liveJob = interventionBrief.extend({ address: z.string(), position: position.nullable(), slaDueAt: instant, lateRisks: z.array(z.enum(LATE_RISKS)) });
+const liveJob = interventionBrief.extend({
+  address: z.string(),
+  position: position.nullable(),
+  slaDueAt: instant,
+  lateRisks: z.array(z.enum(LATE_RISKS)),
+});
 export type LiveJob = z.output<typeof liveJob>;
 
 const liveStop = liveJob.extend({
@@ -42,7 +47,7 @@ export const liveOperationsEndpoints = {
     response: z.object({
       date: localDate,
       tags: z.array(z.string()),
- technicians: z.array(liveTechnician.extend({ tag: z.string() })),
+      technicians: z.array(liveTechnician.extend({ tag: z.string() })),
       /** The most urgent work that could start today and has no technician. */
       unassigned: z.array(liveJob),
     }),

@@ -7,7 +7,15 @@ import { dayAbsence } from './board';
 import { INTERVENTION_TOPICS, interventionSummary } from './interventions';
 
 /** `noStart`: neither a base nor a depot. `previousStop`: the place that the leg starts from is at fault. */
-export const TRAVEL_PROBLEMS = ['noStart', 'noPosition', 'offRoad', 'previousStop', 'noRoute', 'noRoadData', 'routingFailed'] as const;
+export const TRAVEL_PROBLEMS = [
+  'noStart',
+  'noPosition',
+  'offRoad',
+  'previousStop',
+  'noRoute',
+  'noRoadData',
+  'routingFailed',
+] as const;
 export type TravelProblem = (typeof TRAVEL_PROBLEMS)[number];
 
 const roundStop = interventionSummary.extend({
@@ -31,7 +39,13 @@ const round = z.object({
   absence: dayAbsence,
   start: z.object({ kind: z.enum(['base', 'depot']), position }).nullable(),
   stops: z.array(roundStop),
-  totals: z.object({ travelMin: z.int(), travelKm: z.number(), workMin: z.int(), loadMin: z.int(), capacityMin: z.int() }),
+  totals: z.object({
+    travelMin: z.int(),
+    travelKm: z.number(),
+    workMin: z.int(),
+    loadMin: z.int(),
+    capacityMin: z.int(),
+  }),
 });
 export type Round = z.output<typeof round>;
 

@@ -24,7 +24,12 @@ export const timelineEntry = z.discriminatedUnion('type', [
     status: z.enum(INTERVENTION_STATUSES),
     technicianName: z.string().nullable(),
   }),
-  happening.extend({ type: z.literal('failed'), reason: z.enum(FAILURE_REASONS), note: z.string(), photoIds: z.array(id) }),
+  happening.extend({
+    type: z.literal('failed'),
+    reason: z.enum(FAILURE_REASONS),
+    note: z.string(),
+    photoIds: z.array(id),
+  }),
   happening.extend({ type: z.enum(['pencilled', 'moved']), technicianName: z.string(), date: localDate }),
   happening.extend({ type: z.literal('unassigned'), technicianName: z.string() }),
   happening.extend({ type: z.literal('override'), technicianName: z.string(), warnings: assignmentWarnings }),

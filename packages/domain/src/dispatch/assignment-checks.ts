@@ -74,7 +74,10 @@ export function absenceOver(
   to: LocalDate = from,
 ): 'approved' | 'requested' | null {
   const touching = absences.filter(({ startDate, endDate }) => startDate <= to && endDate >= from);
-  return (['approved', 'requested'] as const).find((status) => touching.some((each) => each.status === status)) ?? null;
+  return (
+    (['approved', 'requested'] as const).find((status) => touching.some((each) => each.status === status)) ??
+    null
+  );
 }
 
 /** Work that ends at midnight sharp does not touch the next day. */
@@ -101,7 +104,9 @@ function timeWarnings(
   const outsideWindow = work.plannedStart >= day.end || missesWindow(scheduleRound([work], day, now)[0]);
   const timingsBefore = scheduleRound(before, day, now);
   const lateAnyway = before.filter((_, at) => missesWindow(timingsBefore[at])).map((stop) => stop.id);
-  const pushedOut = after.filter((stop, at) => at > index && missesWindow(timings[at]) && !lateAnyway.includes(stop.id));
+  const pushedOut = after.filter(
+    (stop, at) => at > index && missesWindow(timings[at]) && !lateAnyway.includes(stop.id),
+  );
   const heldUpBy = !outsideWindow && missesWindow(timings[index]) ? [after[index - 1]] : [];
   const numbers = [...heldUpBy, ...pushedOut].map((stop) => stop.number);
   return [
@@ -119,7 +124,11 @@ export function checkAssignment(
   const index = after.findIndex((stop) => stop.id === proposal.interventionId);
   const work = after[index];
   const timings = scheduleRound(after, day, now);
-  const absence = absenceOver(technician.absences, day.date, lastDayOfWork(timings[index].expectedEnd, timeZone));
+  const absence = absenceOver(
+    technician.absences,
+    day.date,
+    lastDayOfWork(timings[index].expectedEnd, timeZone),
+  );
   const missing = missingSkillIds(work, technician).map((id) => skillNames.get(id) ?? id);
   const load = { loadMin: workloadMin(after), capacityMin: capacityMin(technician) };
 

@@ -1,7 +1,19 @@
 import { addMinutes, type Instant, type LocalDate } from '../company-time';
-import { absenceOver, lastDayOfWork, missingSkillIds, type AbsenceSpan, type Assignee, type SkillNeeds } from './assignment-checks';
+import {
+  absenceOver,
+  lastDayOfWork,
+  missingSkillIds,
+  type AbsenceSpan,
+  type Assignee,
+  type SkillNeeds,
+} from './assignment-checks';
 
-export const DEPLOY_OBSTACLES = ['noTechnician', 'technicianInactive', 'technicianAbsent', 'missingSkills'] as const;
+export const DEPLOY_OBSTACLES = [
+  'noTechnician',
+  'technicianInactive',
+  'technicianAbsent',
+  'missingSkills',
+] as const;
 export type DeployObstacle = (typeof DEPLOY_OBSTACLES)[number];
 
 export interface ScheduledWork {
@@ -17,7 +29,11 @@ export function absenceDuringWork(
   timeZone: string,
 ): 'approved' | 'requested' | null {
   if (!scheduledDate || !scheduledStart || absences.length === 0) return null;
-  return absenceOver(absences, scheduledDate, lastDayOfWork(addMinutes(scheduledStart, estimatedDurationMin), timeZone));
+  return absenceOver(
+    absences,
+    scheduledDate,
+    lastDayOfWork(addMinutes(scheduledStart, estimatedDurationMin), timeZone),
+  );
 }
 
 export function deployObstacle(

@@ -22,7 +22,8 @@ function firstMovableIndex(stops: readonly SchedulableStop[]): number {
 
 function costOf(stops: readonly SchedulableStop[], day: RoundDay, now: Instant): number[] {
   const timings = scheduleRound(stops, day, now);
-  const count = (risk: LateRisk): number => timings.filter(({ lateRisks }) => lateRisks.includes(risk)).length;
+  const count = (risk: LateRisk): number =>
+    timings.filter(({ lateRisks }) => lateRisks.includes(risk)).length;
   return [
     count('window'),
     count('deadline'),

@@ -29,7 +29,9 @@ function rankKey({ warnings, lateRisks, loadMin, capacityMin, addedTravelMin }: 
 }
 
 /** Best first: by skills and availability, then by meeting the deadline, then by added travel and load. */
-export function rankCandidates<Candidate extends RankableCandidate>(candidates: readonly Candidate[]): Candidate[] {
+export function rankCandidates<Candidate extends RankableCandidate>(
+  candidates: readonly Candidate[],
+): Candidate[] {
   return candidates
     .map((candidate) => ({ candidate, key: rankKey(candidate) }))
     .sort((a, b) => compareKeys(a.key, b.key))

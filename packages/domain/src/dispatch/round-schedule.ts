@@ -95,7 +95,9 @@ export function scheduleRound(stops: readonly SchedulableStop[], day: RoundDay, 
       ? ms(stop.onsiteAt)
       : Math.max(departure + stop.travelMinEst * MINUTE_MS, present);
     const start = stop.workingAt ? ms(stop.workingAt) : Math.max(arrival, opening(stop, day), present);
-    const end = stop.doneAt ? ms(stop.doneAt) : Math.max(start + stop.estimatedDurationMin * MINUTE_MS, present);
+    const end = stop.doneAt
+      ? ms(stop.doneAt)
+      : Math.max(start + stop.estimatedDurationMin * MINUTE_MS, present);
     freeAt = Math.max(freeAt ?? end, end);
     return {
       expectedArrival: toInstant(arrival),
@@ -110,11 +112,17 @@ export function scheduleRound(stops: readonly SchedulableStop[], day: RoundDay, 
 export function timetableOf(stops: readonly SchedulableStop[], day: RoundDay, now: Instant): StopTiming[] {
   const expected = scheduleRound(stops, day, now);
   if (now < day.end) return expected;
-  return scheduleRound(stops, day, day.start).map((timing, index) => ({ ...timing, lateRisks: expected[index].lateRisks }));
+  return scheduleRound(stops, day, day.start).map((timing, index) => ({
+    ...timing,
+    lateRisks: expected[index].lateRisks,
+  }));
 }
 
-/** Stops that `ids` leaves out go last. A chosen order replaces any times chosen on the board. */
-export function inChosenOrder<Stop extends SchedulableStop & { id: string }>(stops: readonly Stop[], ids: readonly string[]): Stop[] {
+/** Stops that `ids` leaves out go last. */
+export function inChosenOrder<Stop extends SchedulableStop & { id: string }>(
+  stops: readonly Stop[],
+  ids: readonly string[],
+): Stop[] {
   const place = ({ id }: Stop): number => (ids.includes(id) ? ids.indexOf(id) : ids.length);
-  return inOrderTaken(stops.map((stop) => ({ ...stop, notBefore: null })).sort((a, b) => place(a) - place(b)));
+  return inOrderTaken([...stops].sort((a, b) => place(a) - place(b)));
 }

@@ -23,7 +23,11 @@ interface Agreement {
 
 /** Only another contract, or a change to the booked-ahead mark, sets a new deadline. */
 export function slaDueAtAfterEdit(
-  before: Agreement & { createdAt: Instant; slaDueAt: Instant; firstWindow: Pick<SlaTerms, 'plannedStart' | 'plannedEnd'> },
+  before: Agreement & {
+    createdAt: Instant;
+    slaDueAt: Instant;
+    firstWindow: Pick<SlaTerms, 'plannedStart' | 'plannedEnd'>;
+  },
   { contractId, bookedAhead, slaHours }: Agreement & { slaHours: number },
 ): Instant {
   if (contractId === before.contractId && bookedAhead === before.bookedAhead) return before.slaDueAt;

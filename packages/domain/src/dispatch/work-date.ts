@@ -11,8 +11,14 @@ function earliestWorkDate(plannedStart: Instant, now: Instant, timeZone: string)
 }
 
 /** When nobody chooses a day: the one it is on, unless that is over, or else the first left in its window. */
-export function defaultWorkDate({ scheduledDate, plannedStart }: DatedWork, now: Instant, timeZone: string): LocalDate {
-  return scheduledDate && scheduledDate >= dateIn(now, timeZone) ? scheduledDate : earliestWorkDate(plannedStart, now, timeZone);
+export function defaultWorkDate(
+  { scheduledDate, plannedStart }: DatedWork,
+  now: Instant,
+  timeZone: string,
+): LocalDate {
+  return scheduledDate && scheduledDate >= dateIn(now, timeZone)
+    ? scheduledDate
+    : earliestWorkDate(plannedStart, now, timeZone);
 }
 
 /** Work keeps its day while that day is still to come and within its window. */
@@ -22,5 +28,7 @@ export function workDateAfterRescheduling(
   timeZone: string,
 ): LocalDate {
   const earliest = earliestWorkDate(plannedStart, now, timeZone);
-  return scheduledDate && scheduledDate >= earliest && scheduledDate <= dateIn(plannedEnd, timeZone) ? scheduledDate : earliest;
+  return scheduledDate && scheduledDate >= earliest && scheduledDate <= dateIn(plannedEnd, timeZone)
+    ? scheduledDate
+    : earliest;
 }

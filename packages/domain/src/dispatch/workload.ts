@@ -1,6 +1,8 @@
 import { sumBy } from '../collections';
 
-export function workloadMin(stops: readonly { estimatedDurationMin: number; travelMinEst: number }[]): number {
+export function workloadMin(
+  stops: readonly { estimatedDurationMin: number; travelMinEst: number }[],
+): number {
   return sumBy(stops, (stop) => stop.estimatedDurationMin + stop.travelMinEst);
 }
 

@@ -8,5 +8,12 @@ import { interventionHandlers } from './interventions/handlers';
 import { roundHandlers } from './rounds/handlers';
 
 export const dispatchArea: Area<typeof dispatchEndpoints> = {
-  handlers: { ...interventionHandlers, ...assignmentHandlers, ...boardHandlers, ...roundHandlers, ...deployHandlers, ...liveOperationsHandlers },
+  handlers: {
+    ...interventionHandlers,
+    ...assignmentHandlers,
+    ...boardHandlers,
+    ...roundHandlers,
+    ...deployHandlers,
+    ...liveOperationsHandlers,
+  },
 };

@@ -5,7 +5,8 @@ export type DispatchParams = {
   Interventions: { search?: string; stage?: string; selected?: string } | undefined;
   Intervention: { id: string };
   /** Edits `id`, copies `copyOf`, or starts a new one from whichever of the others are given. */
-  InterventionEditor: { id?: string; copyOf?: string; siteId?: string; date?: string; technicianId?: string } | undefined;
+  InterventionEditor:
+    { id?: string; copyOf?: string; siteId?: string; date?: string; technicianId?: string } | undefined;
   Deploy: { from?: string; to?: string; contractId?: string; rolloutId?: string } | undefined;
 };
 
@@ -21,7 +22,8 @@ export const dispatchRoutes: Routes<DispatchParams> = {
     path: 'interventions/editor',
     roles: OFFICE,
     title: 'dispatch:editor.new',
-    load: async () => (await import('@/modes/dispatcher/screens/intervention-editor-screen')).InterventionEditorScreen,
+    load: async () =>
+      (await import('@/modes/dispatcher/screens/intervention-editor-screen')).InterventionEditorScreen,
   },
   Intervention: {
     path: 'interventions/:id',

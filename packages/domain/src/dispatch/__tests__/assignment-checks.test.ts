@@ -4,7 +4,14 @@ import { deployObstacle } from '../deploy-checks';
 import { rankCandidates } from '../ranking';
 import { at, between, monday, MONDAY, PARIS, stop, technician, THE_DAY_BEFORE, TUESDAY } from './builders';
 
-const setting = { now: THE_DAY_BEFORE, timeZone: PARIS, skillNames: new Map([['e', 'Electrical'], ['f', 'Fibre']]) };
+const setting = {
+  now: THE_DAY_BEFORE,
+  timeZone: PARIS,
+  skillNames: new Map([
+    ['e', 'Electrical'],
+    ['f', 'Fibre'],
+  ]),
+};
 const away = (status, startDate, endDate = startDate) => ({ absences: [{ status, startDate, endDate }] });
 
 function check(details = {}, profile = {}, { earlier = [], later = [] } = {}) {
@@ -28,7 +35,9 @@ describe('an assignment warns', () => {
   });
 
   test('of missing skills by name, unless they were overridden before', () => {
-    expect(check({ requiredSkillIds: ['e', 'f'], overriddenSkillIds: ['f'] })).toEqual([{ kind: 'missingSkills', skillNames: ['Electrical'] }]);
+    expect(check({ requiredSkillIds: ['e', 'f'], overriddenSkillIds: ['f'] })).toEqual([
+      { kind: 'missingSkills', skillNames: ['Electrical'] },
+    ]);
   });
 
   test.each([
@@ -41,12 +50,16 @@ describe('an assignment warns', () => {
 
   test('of the next day’s absence only when the work runs past midnight', () => {
     expect(check(between('23:00', '23:30'), away('approved', TUESDAY))).toEqual([]);
-    expect(check(between('23:01', '23:30'), away('approved', TUESDAY))).toEqual([{ kind: 'absenceApproved' }]);
+    expect(check(between('23:01', '23:30'), away('approved', TUESDAY))).toEqual([
+      { kind: 'absenceApproved' },
+    ]);
   });
 
   test('of overload above 100%, travel included', () => {
     expect(check({ estimatedDurationMin: 450 })).toEqual([]);
-    expect(check({ estimatedDurationMin: 451 })).toEqual([{ kind: 'overload', loadMin: 481, capacityMin: 480 }]);
+    expect(check({ estimatedDurationMin: 451 })).toEqual([
+      { kind: 'overload', loadMin: 481, capacityMin: 480 },
+    ]);
   });
 
   test('of a clash with the stop that holds it up, or that it pushes out', () => {
@@ -61,7 +74,9 @@ describe('an assignment warns', () => {
   });
 
   test.each(['2027-01-08', TUESDAY])('of a day outside a window on %s', (date) => {
-    expect(check({ plannedStart: at('08:00', date), plannedEnd: at('12:00', date) })).toEqual([{ kind: 'outsideWindow' }]);
+    expect(check({ plannedStart: at('08:00', date), plannedEnd: at('12:00', date) })).toEqual([
+      { kind: 'outsideWindow' },
+    ]);
   });
 
   test('of a day off', () => {
@@ -70,7 +85,9 @@ describe('an assignment warns', () => {
 
   test('when the subcontractor flag and the technician’s employment disagree', () => {
     expect(check({ subcontracted: true })).toEqual([{ kind: 'employmentMismatch', employment: 'employee' }]);
-    expect(check({}, { employment: 'subcontractor' })).toEqual([{ kind: 'employmentMismatch', employment: 'subcontractor' }]);
+    expect(check({}, { employment: 'subcontractor' })).toEqual([
+      { kind: 'employmentMismatch', employment: 'subcontractor' },
+    ]);
   });
 });
 
@@ -89,7 +106,11 @@ test('no override gets past an approved absence', () => {
 });
 
 describe('deploying', () => {
-  const work = { ...stop(1, { requiredSkillIds: ['e'] }), scheduledDate: MONDAY, scheduledStart: at('09:00') };
+  const work = {
+    ...stop(1, { requiredSkillIds: ['e'] }),
+    scheduledDate: MONDAY,
+    scheduledStart: at('09:00'),
+  };
   const skilled = (profile) => technician({ skillIds: ['e'], ...profile });
 
   test.each([
@@ -102,12 +123,22 @@ describe('deploying', () => {
   });
 
   test('passes a requested absence and an overridden skill', () => {
-    expect(deployObstacle({ ...work, overriddenSkillIds: ['e'] }, technician(away('requested', MONDAY)), PARIS)).toBeNull();
+    expect(
+      deployObstacle({ ...work, overriddenSkillIds: ['e'] }, technician(away('requested', MONDAY)), PARIS),
+    ).toBeNull();
   });
 });
 
 test('candidates rank by availability and skills, then deadline, then travel and load, in whatever order they come', () => {
-  const candidate = (name, details) => ({ name, warnings: [], lateRisks: [], loadMin: 120, capacityMin: 480, addedTravelMin: 5, ...details });
+  const candidate = (name, details) => ({
+    name,
+    warnings: [],
+    lateRisks: [],
+    loadMin: 120,
+    capacityMin: 480,
+    addedTravelMin: 5,
+    ...details,
+  });
   const best = [
     candidate('near', {}),
     candidate('near and busy', { loadMin: 400 }),

@@ -32,5 +32,13 @@ export function stop(number: number, details: Partial<CheckableStop> = {}): Chec
 export const between = (from: string, to: string) => ({ plannedStart: at(from), plannedEnd: at(to) });
 
 export function technician(details: Partial<Assignee> = {}): Assignee {
-  return { active: true, employment: 'employee', skillIds: [], dailyHours: 8, workingWeekdays: [1, 2, 3, 4, 5], absences: [], ...details };
+  return {
+    active: true,
+    employment: 'employee',
+    skillIds: [],
+    dailyHours: 8,
+    workingWeekdays: [1, 2, 3, 4, 5],
+    absences: [],
+    ...details,
+  };
 }

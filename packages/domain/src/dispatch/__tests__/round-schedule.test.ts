@@ -6,13 +6,23 @@ import { defaultWorkDate, workDateAfterRescheduling } from '../work-date';
 import { totalTravelKm, workloadMin } from '../workload';
 import { at, between, clock, monday, MONDAY, PARIS, stop, THE_DAY_BEFORE, TUESDAY } from './builders';
 
-const starts = (stops, now = THE_DAY_BEFORE) => scheduleRound(stops, monday, now).map(({ expectedStart }) => clock(expectedStart));
+const starts = (stops, now = THE_DAY_BEFORE) =>
+  scheduleRound(stops, monday, now).map(({ expectedStart }) => clock(expectedStart));
 const risks = (stops, now) => scheduleRound(stops, monday, now).map(({ lateRisks }) => lateRisks);
 
 const anyStop = fc
-  .record({ opens: fc.nat(900), width: fc.nat(480), estimatedDurationMin: fc.integer({ min: 1, max: 180 }), travelMinEst: fc.nat(60) })
+  .record({
+    opens: fc.nat(900),
+    width: fc.nat(480),
+    estimatedDurationMin: fc.integer({ min: 1, max: 180 }),
+    travelMinEst: fc.nat(60),
+  })
   .map(({ opens, width, ...rest }) =>
-    stop(0, { ...rest, plannedStart: addMinutes(monday.start, opens), plannedEnd: addMinutes(monday.start, opens + width) }),
+    stop(0, {
+      ...rest,
+      plannedStart: addMinutes(monday.start, opens),
+      plannedEnd: addMinutes(monday.start, opens + width),
+    }),
   );
 const anyRound = fc.array(anyStop, { maxLength: 8 });
 
@@ -22,11 +32,16 @@ describe('scheduled starts', () => {
   });
 
   test('wait for the window, or for a time chosen on the board', () => {
-    expect(starts([stop(1, between('10:00', '12:00')), stop(2, { notBefore: at('14:00') })])).toEqual(['10:00', '14:00']);
+    expect(starts([stop(1, between('10:00', '12:00')), stop(2, { notBefore: at('14:00') })])).toEqual([
+      '10:00',
+      '14:00',
+    ]);
   });
 
   test('are on the chosen day of a window that spans several', () => {
-    expect(starts([stop(1, { plannedStart: at('15:00', '2027-01-08'), travelMinEst: 0 })])).toEqual(['08:00']);
+    expect(starts([stop(1, { plannedStart: at('15:00', '2027-01-08'), travelMinEst: 0 })])).toEqual([
+      '08:00',
+    ]);
   });
 
   test('are never in the past', () => {
@@ -65,7 +80,12 @@ describe('scheduled starts', () => {
 });
 
 describe('late risk', () => {
-  const working = stop(1, { status: 'working', travellingAt: at('08:00'), onsiteAt: at('08:30'), workingAt: at('08:30') });
+  const working = stop(1, {
+    status: 'working',
+    travellingAt: at('08:00'),
+    onsiteAt: at('08:30'),
+    workingAt: at('08:30'),
+  });
   const next = stop(2, between('09:00', '10:30'));
 
   test('reaches later stops as the one under way overruns', () => {
@@ -79,7 +99,11 @@ describe('late risk', () => {
   });
 
   test('counts the travel already done', () => {
-    const travelling = stop(1, { ...between('08:00', '09:30'), status: 'travelling', travellingAt: at('09:00') });
+    const travelling = stop(1, {
+      ...between('08:00', '09:30'),
+      status: 'travelling',
+      travellingAt: at('09:00'),
+    });
     expect(risks([travelling], at('09:25'))).toEqual([[]]);
   });
 
@@ -96,7 +120,9 @@ describe('order', () => {
 
   test('puts what the technician has begun first', () => {
     expect(numbers(inOrderTaken([stop(1), stop(2), begun]))).toEqual([3, 1, 2]);
-    expect(numbers(inChosenOrder([begun, stop(1), stop(2)], ['stop-2', 'stop-1', 'stop-3']))).toEqual([3, 2, 1]);
+    expect(numbers(inChosenOrder([begun, stop(1), stop(2)], ['stop-2', 'stop-1', 'stop-3']))).toEqual([
+      3, 2, 1,
+    ]);
     expect(numbers(insertStop([begun], stop(1), 0))).toEqual([3, 1]);
   });
 
@@ -129,8 +155,12 @@ describe('the day of the work', () => {
   });
 
   test('survives a new window that still holds it', () => {
-    expect(workDateAfterRescheduling({ ...week, scheduledDate: TUESDAY }, THE_DAY_BEFORE, PARIS)).toBe(TUESDAY);
-    expect(workDateAfterRescheduling({ ...week, scheduledDate: '2027-01-18' }, THE_DAY_BEFORE, PARIS)).toBe(MONDAY);
+    expect(workDateAfterRescheduling({ ...week, scheduledDate: TUESDAY }, THE_DAY_BEFORE, PARIS)).toBe(
+      TUESDAY,
+    );
+    expect(workDateAfterRescheduling({ ...week, scheduledDate: '2027-01-18' }, THE_DAY_BEFORE, PARIS)).toBe(
+      MONDAY,
+    );
   });
 });
 

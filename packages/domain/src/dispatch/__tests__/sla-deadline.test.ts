@@ -32,5 +32,7 @@ test.each([
   ['09:01', 'part'],
   ['09:00', 'all'],
 ])('of a morning window for an hour of work due at %s, %s is too late', (due, expected) => {
-  expect(windowPastDeadline({ ...between('08:00', '12:00'), estimatedDurationMin: 60, slaDueAt: at(due) })).toBe(expected);
+  expect(
+    windowPastDeadline({ ...between('08:00', '12:00'), estimatedDurationMin: 60, slaDueAt: at(due) }),
+  ).toBe(expected);
 });

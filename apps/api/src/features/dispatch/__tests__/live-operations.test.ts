@@ -37,29 +37,39 @@ test('work left unfinished, or unassigned, is still in the next day’s live vie
   });
 });
 
-test.each(['getLiveOperations', 'getBoard'])('%s sends only who changed, and the result is always whole', async (name) => {
-  const { admin, api, add, dispatcher, catalogue, tom, una, work, recordAbsence } = await tomAtWork();
-  const other = await add();
-  const fetch = (held?) => api[name]({ query: { from: MONDAY, known: knownTagsOf(held) } });
-  const changes = [
-    [0, () => {}],
-    [1, () => tap(tom, work, 'done')],
-    [1, () => assign(dispatcher, other, una)],
-    [1, () => unassign(dispatcher, other)],
-    [1, () => recordAbsence(admin, una)],
-    [1, () => admin.api.updateClient({ params: catalogue.client, body: { ...catalogue.client, name: 'Acme Group' } })],
-    [2, () => server.setClock(at('08:11'))],
-  ];
+test.each(['getLiveOperations', 'getBoard'])(
+  '%s sends only who changed, and the result is always whole',
+  async (name) => {
+    const { admin, api, add, dispatcher, catalogue, tom, una, work, recordAbsence } = await tomAtWork();
+    const other = await add();
+    const fetch = (held?) => api[name]({ query: { from: MONDAY, known: knownTagsOf(held) } });
+    const changes = [
+      [0, () => {}],
+      [1, () => tap(tom, work, 'done')],
+      [1, () => assign(dispatcher, other, una)],
+      [1, () => unassign(dispatcher, other)],
+      [1, () => recordAbsence(admin, una)],
+      [
+        1,
+        () =>
+          admin.api.updateClient({
+            params: catalogue.client,
+            body: { ...catalogue.client, name: 'Acme Group' },
+          }),
+      ],
+      [2, () => server.setClock(at('08:11'))],
+    ];
 
-  let held = await fetch();
-  for (const [changed, change] of changes) {
-    await change();
-    const reply = await fetch(held);
-    held = withHeldTechnicians(reply, held);
-    expect(reply.technicians).toHaveLength(changed);
-    expect(held).toEqual(await fetch());
-  }
-});
+    let held = await fetch();
+    for (const [changed, change] of changes) {
+      await change();
+      const reply = await fetch(held);
+      held = withHeldTechnicians(reply, held);
+      expect(reply.technicians).toHaveLength(changed);
+      expect(held).toEqual(await fetch());
+    }
+  },
+);
 
 describe('work under way', () => {
   test('takes new instructions, but neither another window nor another day', async () => {
@@ -75,8 +85,14 @@ describe('work under way', () => {
     await expect(assign(dispatcher, work, una, WITHOUT_OVERRIDE)).rejects.toMatchObject({
       details: { warnings: [{ kind: 'interruptsVisit' }] },
     });
-    expect(await assign(dispatcher, work, una)).toMatchObject({ status: 'assigned', scheduledStart: at('08:14') });
-    expect((await read(work)).visits).toMatchObject([{ outcome: 'reassigned', started: true }, { outcome: null, started: false }]);
+    expect(await assign(dispatcher, work, una)).toMatchObject({
+      status: 'assigned',
+      scheduledStart: at('08:14'),
+    });
+    expect((await read(work)).visits).toMatchObject([
+      { outcome: 'reassigned', started: true },
+      { outcome: null, started: false },
+    ]);
   });
 
   test('can be cancelled, which ends the visit and tells the technician', async () => {

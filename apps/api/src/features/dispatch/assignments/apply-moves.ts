@@ -56,10 +56,20 @@ export async function applyMoves(context: Context, plan: MovePlan): Promise<void
   const technicians = indexById(plan.rounds.map(({ technician }) => technician));
   const technicianOf = (move: Move): Technician => technicians.get(move.technicianId)!;
 
-  await withdrawWork(context, moves.filter(changesHands).map(({ work }) => work), 'reassigned');
-  await context.db.updateMany('interventions', moves.map((move) => rowAfter(move, technicianOf(move))));
+  await withdrawWork(
+    context,
+    moves.filter(changesHands).map(({ work }) => work),
+    'reassigned',
+  );
+  await context.db.updateMany(
+    'interventions',
+    moves.map((move) => rowAfter(move, technicianOf(move))),
+  );
   await saveRounds(context, plan.rounds);
   await releaseWork(context, moves.filter(opensVisit).map(asArriving));
   await tellTechnicians(context, 'moved', moves.filter(reschedulesVisit).map(asArriving));
-  await noteHistory(context, moves.flatMap((move) => notesOn(move, technicianOf(move))));
+  await noteHistory(
+    context,
+    moves.flatMap((move) => notesOn(move, technicianOf(move))),
+  );
 }

@@ -1,16 +1,33 @@
-import { bestInsertionIndex, groupBy, inChosenOrder, insertStop, scheduleRound, type Instant } from '@roundbook/domain';
+import {
+  bestInsertionIndex,
+  groupBy,
+  inChosenOrder,
+  insertStop,
+  scheduleRound,
+  type Instant,
+} from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { Work } from '../interventions/queries';
 import { roundId, type Round } from '../rounds/read-rounds';
-import { lookUpTravel, routeRounds, routeStop, tripsAround, tripsOf, type KnownTravel, type Trip } from '../rounds/travel';
+import {
+  lookUpTravel,
+  routeRounds,
+  routeStop,
+  tripsAround,
+  tripsOf,
+  type KnownTravel,
+  type Trip,
+} from '../rounds/travel';
 import { asArriving, type Move, type RoundOrder } from './move';
 
 function indexFor(move: Move, round: Round, travel: KnownTravel, now: Instant): number {
   const { index, notBefore } = move;
   const { stops, day } = round;
   if (index !== undefined) return index;
-  if (notBefore) return scheduleRound(stops, day, now).filter(({ expectedStart }) => expectedStart < notBefore).length;
-  const minutes = (from: Work | undefined, to: Work): number => routeStop(to, from, round, travel).travelMinEst;
+  if (notBefore)
+    return scheduleRound(stops, day, now).filter(({ expectedStart }) => expectedStart < notBefore).length;
+  const minutes = (from: Work | undefined, to: Work): number =>
+    routeStop(to, from, round, travel).travelMinEst;
   return bestInsertionIndex(stops, asArriving(move), { day, now, minutes });
 }
 
@@ -22,10 +39,7 @@ export function withArrival(round: Round, move: Move, travel: KnownTravel, now: 
 function tripsToCompare(round: Round, { work, index, notBefore }: Move, arrivals: Move[]): Trip[] {
   if (index !== undefined || notBefore) return [];
   const others = [...round.stops, ...arrivals.map((move) => move.work)].filter((other) => other !== work);
-  return [
-    ...tripsOf(round),
-    ...tripsAround(work, others, round),
-  ];
+  return [...tripsOf(round), ...tripsAround(work, others, round)];
 }
 
 /** The rounds as they would be after these moves, with their legs routed. Writes no intervention. */
@@ -45,7 +59,9 @@ export async function arrangeRounds(
   }));
   const travel = await lookUpTravel(
     context,
-    changes.flatMap(({ round, arrivals, order }) => (order ? [] : arrivals.flatMap((move) => tripsToCompare(round, move, arrivals)))),
+    changes.flatMap(({ round, arrivals, order }) =>
+      order ? [] : arrivals.flatMap((move) => tripsToCompare(round, move, arrivals)),
+    ),
   );
   return routeRounds(
     context,

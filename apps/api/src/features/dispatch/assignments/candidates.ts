@@ -1,5 +1,14 @@
 import type { AssignmentCandidate } from '@roundbook/contract';
-import { capacityMin, rankCandidates, scheduleRound, sumBy, totalTravelKm, workloadMin, type CheckSetting, type LocalDate } from '@roundbook/domain';
+import {
+  capacityMin,
+  rankCandidates,
+  scheduleRound,
+  sumBy,
+  totalTravelKm,
+  workloadMin,
+  type CheckSetting,
+  type LocalDate,
+} from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { Work } from '../interventions/queries';
 import { readAllRounds, type Round } from '../rounds/read-rounds';
@@ -8,7 +17,12 @@ import { withArrival } from './arrange';
 import { lookUpDetours } from './detours';
 import { checkMove, readCheckSetting } from './plan-moves';
 
-function candidateFor(work: Work, round: Round, travel: KnownTravel, setting: CheckSetting): AssignmentCandidate {
+function candidateFor(
+  work: Work,
+  round: Round,
+  travel: KnownTravel,
+  setting: CheckSetting,
+): AssignmentCandidate {
   const { technician, technicianId, date, day } = round;
   const move = { work, technicianId, date, mode: 'assign' } as const;
   const after = routeRound(withArrival(round, move, travel, setting.now), travel);
@@ -34,11 +48,17 @@ async function roundsWithout(context: CompanyContext, work: Work, date: LocalDat
   const rounds = (await readAllRounds(context, [date])).flat().filter(({ technician }) => technician.active);
   const holder = rounds.find(({ stops }) => stops.some(({ id }) => id === work.id));
   if (!holder) return rounds;
-  const [relieved] = await routeRounds(context, [{ ...holder, stops: holder.stops.filter(({ id }) => id !== work.id) }]);
+  const [relieved] = await routeRounds(context, [
+    { ...holder, stops: holder.stops.filter(({ id }) => id !== work.id) },
+  ]);
   return rounds.map((round) => (round === holder ? relieved : round));
 }
 
-export async function findCandidates(context: CompanyContext, work: Work, date: LocalDate): Promise<AssignmentCandidate[]> {
+export async function findCandidates(
+  context: CompanyContext,
+  work: Work,
+  date: LocalDate,
+): Promise<AssignmentCandidate[]> {
   const setting = await readCheckSetting(context);
   const rounds = await roundsWithout(context, work, date);
   const travel = await lookUpDetours(context, work, rounds);

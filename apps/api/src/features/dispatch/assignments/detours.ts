@@ -13,17 +13,28 @@ function separation(a: Position, b: Position): number {
 }
 
 /** The trips that would fit this work into the most promising of these rounds. */
-export async function lookUpDetours(context: CompanyContext, work: Work, rounds: readonly Round[]): Promise<KnownTravel> {
+export async function lookUpDetours(
+  context: CompanyContext,
+  work: Work,
+  rounds: readonly Round[],
+): Promise<KnownTravel> {
   const site = work.position;
   if (!site) return new Map();
   const promise = ({ technician, date, stops }: Round): number[] => [
     Number(absenceOver(technician.absences, date) === 'approved'),
     missingSkillIds(work, technician).length,
-    Math.min(...[technician.start, ...stops].map((place) => (place?.position ? separation(site, place.position) : Infinity))),
+    Math.min(
+      ...[technician.start, ...stops].map((place) =>
+        place?.position ? separation(site, place.position) : Infinity,
+      ),
+    ),
   ];
   const shortlist = rounds
     .map((round) => ({ round, key: promise(round) }))
     .sort((a, b) => compareKeys(a.key, b.key))
     .slice(0, ROUNDS_ROUTED);
-  return lookUpTravel(context, shortlist.flatMap(({ round }) => tripsAround(work, round.stops, round)));
+  return lookUpTravel(
+    context,
+    shortlist.flatMap(({ round }) => tripsAround(work, round.stops, round)),
+  );
 }

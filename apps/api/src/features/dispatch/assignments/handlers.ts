@@ -29,7 +29,11 @@ export const assignmentHandlers: Handlers<typeof assignmentEndpoints> = {
     await applyMoves(context, plan);
 
     const intervention = await readIntervention(db, work.id);
-    return { intervention, warnings: result.warnings, notified: Boolean(services.notifier) && isNewsToTechnician(result) };
+    return {
+      intervention,
+      warnings: result.warnings,
+      notified: Boolean(services.notifier) && isNewsToTechnician(result),
+    };
   },
 
   async unassignIntervention(context, { params, body }) {

@@ -1,4 +1,9 @@
-import { isDeployed, type AssignmentWarning, type AssignmentWarningKind, type Instant } from '@roundbook/domain';
+import {
+  isDeployed,
+  type AssignmentWarning,
+  type AssignmentWarningKind,
+  type Instant,
+} from '@roundbook/domain';
 import type { Work } from '../interventions/queries';
 import type { RoundKey } from '../rounds/read-rounds';
 
@@ -62,7 +67,13 @@ export function changesHands({ work, technicianId }: Move): boolean {
 
 /** The work as it joins its round. Progress, estimates and overrides were its last technician's. */
 export function asArriving(move: Move): Work {
-  const afresh = { ...NO_TRAVEL, overriddenSkillIds: [], travellingAt: null, onsiteAt: null, workingAt: null };
+  const afresh = {
+    ...NO_TRAVEL,
+    overriddenSkillIds: [],
+    travellingAt: null,
+    onsiteAt: null,
+    workingAt: null,
+  };
   return {
     ...move.work,
     ...(changesHands(move) && afresh),

@@ -31,7 +31,11 @@ const DAY_FORMATS: Record<Language, Intl.DateTimeFormat> = {
 };
 
 /** One message for each intervention, to its technician. */
-export async function tellTechnicians(context: CompanyContext, notice: keyof typeof NOTICES, works: readonly Work[]): Promise<void> {
+export async function tellTechnicians(
+  context: CompanyContext,
+  notice: keyof typeof NOTICES,
+  works: readonly Work[],
+): Promise<void> {
   const notifications = works.flatMap(({ technicianId, scheduledDate, number, clientName, siteLabel }) => {
     if (!technicianId || !scheduledDate) return [];
     const message = (language: Language): string => {

@@ -35,6 +35,10 @@ export async function placeInterventions(
   return placements.map(({ interventionId }) => {
     const move = checked.get(interventionId);
     if (move) return { interventionId, refusal: move.refusal, warnings: move.warnings };
-    return { interventionId, refusal: works.has(interventionId) ? 'versionConflict' : 'notFound', warnings: [] };
+    return {
+      interventionId,
+      refusal: works.has(interventionId) ? 'versionConflict' : 'notFound',
+      warnings: [],
+    };
   });
 }

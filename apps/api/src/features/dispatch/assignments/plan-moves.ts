@@ -1,9 +1,25 @@
-import { checkAssignment, groupBy, isOver, isUnderWay, LIMITS, releaseObstacle, type CheckSetting, type Instant } from '@roundbook/domain';
+import {
+  checkAssignment,
+  groupBy,
+  isOver,
+  isUnderWay,
+  LIMITS,
+  releaseObstacle,
+  type CheckSetting,
+  type Instant,
+} from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import { readSkillNames } from '../interventions/queries';
 import { readRounds, roundId, roundsOf, type Round, type RoundKey } from '../rounds/read-rounds';
 import { arrangeRounds } from './arrange';
-import { changesHands, releases, type Move, type PlacementRefusal, type PlacementResult, type RoundOrder } from './move';
+import {
+  changesHands,
+  releases,
+  type Move,
+  type PlacementRefusal,
+  type PlacementResult,
+  type RoundOrder,
+} from './move';
 
 export type CheckedMove = Move & PlacementResult;
 
@@ -30,7 +46,12 @@ export function checkMove(move: Move, before: Round, after: Round, setting: Chec
     },
     setting,
   );
-  return { ...move, interventionId, warnings, refusal: releases(move) ? releaseObstacle(warnings, move.overrides ?? []) : null };
+  return {
+    ...move,
+    interventionId,
+    warnings,
+    refusal: releases(move) ? releaseObstacle(warnings, move.overrides ?? []) : null,
+  };
 }
 
 function outrightRefusal(move: Move, { technician, day }: Round, now: Instant): PlacementRefusal | null {
@@ -65,7 +86,11 @@ function roundsTouched(moves: readonly Move[], orders: readonly RoundOrder[]): R
  * Checks each move against the rounds as all the moves together would leave them, so that a swap
  * overloads nobody. A refusal changes those rounds, so the rest are then checked again.
  */
-export async function planMoves(context: CompanyContext, moves: readonly Move[], orders: readonly RoundOrder[] = []): Promise<MovePlan> {
+export async function planMoves(
+  context: CompanyContext,
+  moves: readonly Move[],
+  orders: readonly RoundOrder[] = [],
+): Promise<MovePlan> {
   const setting = await readCheckSetting(context);
   const stored = await readRounds(context, roundsTouched(moves, orders));
   const before = roundFinder(stored);
@@ -82,7 +107,12 @@ export async function planMoves(context: CompanyContext, moves: readonly Move[],
     refused.push(...checked.filter(({ refusal }) => refusal));
     const remaining = checked.filter(({ refusal }) => !refusal);
     const touched = new Set(roundsTouched(remaining, orders).map(roundId));
-    const rounds = await arrangeRounds(context, stored.filter((round) => touched.has(roundId(round))), remaining, orders);
+    const rounds = await arrangeRounds(
+      context,
+      stored.filter((round) => touched.has(roundId(round))),
+      remaining,
+      orders,
+    );
     const after = roundFinder(rounds);
     checked = remaining.map((move) => checkMove(move, before(move), after(move), setting));
     if (checked.every(({ refusal }) => !refusal)) return { moves: [...checked, ...refused], rounds };

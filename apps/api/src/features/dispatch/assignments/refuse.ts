@@ -10,6 +10,9 @@ export async function throwIfRefused(
   { number, technicianId }: { number: number; technicianId: string | null },
 ): Promise<void> {
   if (!refusal) return;
-  const [technicianName]: string[] = await db.table('users').where({ id: technicianId }).pluck('display_name');
+  const [technicianName]: string[] = await db
+    .table('users')
+    .where({ id: technicianId })
+    .pluck('display_name');
   throw new AppError(refusal, { number, technicianName, warnings, limit: LIMITS.stopsPerRound });
 }

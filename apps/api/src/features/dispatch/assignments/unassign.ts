@@ -24,8 +24,13 @@ export async function unassignInterventions(context: Context, ids: readonly stri
   );
   await recordStatusEvents(
     context,
-    works.filter(({ status }) => isDeployed(status)).map(({ id }) => ({ interventionId: id, status: 'planned' })),
+    works
+      .filter(({ status }) => isDeployed(status))
+      .map(({ id }) => ({ interventionId: id, status: 'planned' })),
   );
-  await noteHistory(context, works.map(({ id, technicianName }) => ({ id, type: 'unassigned', technicianName: technicianName ?? '' })));
+  await noteHistory(
+    context,
+    works.map(({ id, technicianName }) => ({ id, type: 'unassigned', technicianName: technicianName ?? '' })),
+  );
   await refreshRounds(context, roundsOf(works));
 }

@@ -1,5 +1,13 @@
 import type { BoardDay, boardEndpoints, BoardFilters } from '@roundbook/contract';
-import { absenceOver, addDays, capacityMin, datesBetween, timetableOf, workloadMin, type Instant } from '@roundbook/domain';
+import {
+  absenceOver,
+  addDays,
+  capacityMin,
+  datesBetween,
+  timetableOf,
+  workloadMin,
+  type Instant,
+} from '@roundbook/domain';
 import type { Handlers } from '../../../platform/http/handlers';
 import { ON_DATES, readRoundsOf, type Round } from '../rounds/read-rounds';
 import { readTechnicians, type Technician } from '../rounds/technicians';
@@ -7,11 +15,18 @@ import { briefOf } from './brief';
 import { tagTechnicians } from './tags';
 import { readUnassigned } from './unassigned';
 
-function passes(technician: Technician, { skillId, employment = technician.employment }: BoardFilters): boolean {
+function passes(
+  technician: Technician,
+  { skillId, employment = technician.employment }: BoardFilters,
+): boolean {
   return technician.employment === employment && (!skillId || technician.skillIds.includes(skillId));
 }
 
-function boardDay({ technician, date, day, stops }: Round, clientId: string | undefined, now: Instant): BoardDay {
+function boardDay(
+  { technician, date, day, stops }: Round,
+  clientId: string | undefined,
+  now: Instant,
+): BoardDay {
   const timings = timetableOf(stops, day, now);
   return {
     date,
@@ -31,7 +46,11 @@ export const boardHandlers: Handlers<typeof boardEndpoints> = {
     const { from, days, clientId, known } = query;
     const dates = datesBetween(from, addDays(from, days - 1));
     const chosen = (await readTechnicians(context, from)).filter((technician) => passes(technician, query));
-    const { tags, unknown } = await tagTechnicians(context, chosen, { work: ON_DATES, bindings: { dates, clientId: clientId ?? null }, known });
+    const { tags, unknown } = await tagTechnicians(context, chosen, {
+      work: ON_DATES,
+      bindings: { dates, clientId: clientId ?? null },
+      known,
+    });
     const weeks = await readRoundsOf(context, unknown, dates);
     const technicians = unknown.map((technician, index) => ({
       ...technician,

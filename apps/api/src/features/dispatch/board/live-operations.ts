@@ -1,5 +1,17 @@
 import type { LiveJob, liveOperationsEndpoints, LiveTechnician } from '@roundbook/contract';
-import { absenceOver, dateIn, groupBy, inOrderTaken, LIMITS, positionOf, roundDay, scheduleRound, type Instant, type RoundDay } from '@roundbook/domain';
+import {
+  absenceOver,
+  dateIn,
+  groupBy,
+  inOrderTaken,
+  LIMITS,
+  positionOf,
+  roundDay,
+  scheduleRound,
+  type Instant,
+  type RoundDay,
+  type StopTiming,
+} from '@roundbook/domain';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import type { Handlers } from '../../../platform/http/handlers';
 import { selectWork, type Work } from '../interventions/queries';
@@ -16,7 +28,9 @@ const TODAYS_WORK = `(${ON_DATES} or (i.status in ('assigned', 'travelling', 'on
   and (i.scheduled_date < :date or i.status <> 'assigned')))`;
 
 async function readLastEvents(db: CompanyDb, today: RoundDay): Promise<Map<string, LastEvent>> {
-  const rows = await db.rows<Omit<LastEvent, 'position'> & { id: string; lat: number | null; lng: number | null }>(
+  const rows = await db.rows<
+    Omit<LastEvent, 'position'> & { id: string; lat: number | null; lng: number | null }
+  >(
     `select u.id, e.status, e.at, e.lat, e.lng from users u,
      lateral (
        select * from visits v where (v.company_id, v.technician_id) = (u.company_id, u.id) and v.work_date <= :date
@@ -35,7 +49,13 @@ async function readLastEvents(db: CompanyDb, today: RoundDay): Promise<Map<strin
 }
 
 function liveJob(work: Work, { lateRisks }: StopTiming): LiveJob {
-  return { ...briefOf(work), address: work.address, position: work.position, slaDueAt: work.slaDueAt, lateRisks };
+  return {
+    ...briefOf(work),
+    address: work.address,
+    position: work.position,
+    slaDueAt: work.slaDueAt,
+    lateRisks,
+  };
 }
 
 function liveStops(stops: readonly Work[], day: RoundDay, now: Instant): LiveTechnician['stops'] {

@@ -30,7 +30,16 @@ export async function tagTechnicians<Shown extends Technician>(
   const minute = Math.ceil(Date.parse(now) / MINUTE_MS);
   const shown = technicians.filter(({ id, active }) => active || writes.has(id));
   const tags = shown.map((technician) =>
-    hash('sha256', JSON.stringify([technician, writes.get(technician.id), bindings, minute]), 'base64url').slice(0, TECHNICIAN_TAG_LENGTH),
+    hash(
+      'sha256',
+      JSON.stringify([technician, writes.get(technician.id), bindings, minute]),
+      'base64url',
+    ).slice(0, TECHNICIAN_TAG_LENGTH),
   );
-  return { tags, unknown: shown.flatMap((technician, index) => (known.includes(tags[index]) ? [] : { ...technician, tag: tags[index] })) };
+  return {
+    tags,
+    unknown: shown.flatMap((technician, index) =>
+      known.includes(tags[index]) ? [] : { ...technician, tag: tags[index] },
+    ),
+  };
 }

@@ -10,7 +10,10 @@ import { roundsOf } from '../rounds/read-rounds';
 import { refreshRounds } from '../rounds/refresh-rounds';
 import { withReadiness } from './readiness';
 
-const UNKNOWN_ITEM = { en: 'One of these interventions does not exist', fr: 'L’une de ces interventions n’existe pas' };
+const UNKNOWN_ITEM = {
+  en: 'One of these interventions does not exist',
+  fr: 'L’une de ces interventions n’existe pas',
+};
 
 function wasDeployed({ status }: Work): boolean {
   return status === 'done' || isDeployed(status);
@@ -19,7 +22,14 @@ function wasDeployed({ status }: Work): boolean {
 async function deploy(context: Context, works: readonly Work[]): Promise<void> {
   await context.db.updateMany(
     'interventions',
-    works.map(({ id, version, scheduledDate, roundOrder, notBefore }) => ({ id, version: version + 1, status: 'assigned', scheduledDate, roundOrder, notBefore })),
+    works.map(({ id, version, scheduledDate, roundOrder, notBefore }) => ({
+      id,
+      version: version + 1,
+      status: 'assigned',
+      scheduledDate,
+      roundOrder,
+      notBefore,
+    })),
   );
   await releaseWork(context, works);
   await refreshRounds(context, roundsOf(works));
@@ -42,7 +52,10 @@ export const deployHandlers: Handlers<typeof deployEndpoints> = {
       `${chosen} order by coalesce(i.scheduled_start, i.planned_start), i.number limit ${LIMITS.batchSize + 1}`,
       { ...query, start: from ? startOfDay(from, timeZone) : null, end: to ? endOfDay(to, timeZone) : null },
     );
-    return { items: await withReadiness(context, works.slice(0, LIMITS.batchSize)), more: works.length > LIMITS.batchSize };
+    return {
+      items: await withReadiness(context, works.slice(0, LIMITS.batchSize)),
+      more: works.length > LIMITS.batchSize,
+    };
   },
 
   async deployInterventions(context, { body }) {
@@ -52,7 +65,10 @@ export const deployHandlers: Handlers<typeof deployEndpoints> = {
 
     const ready: Work[] = [];
     const failed: DeployFailure[] = [];
-    for (const work of await withReadiness(context, works.filter((each) => !wasDeployed(each)))) {
+    for (const work of await withReadiness(
+      context,
+      works.filter((each) => !wasDeployed(each)),
+    )) {
       const asSeen = work.status === 'planned' && work.version === seenVersions.get(work.id);
       const reason = asSeen ? work.obstacle : 'changed';
       if (reason) failed.push({ ...work, reason });

@@ -1,11 +1,21 @@
 import type { Deployable } from '@roundbook/contract';
-import { absenceDuringWork, dateIn, deployObstacle, indexById, missingSkillIds, unique } from '@roundbook/domain';
+import {
+  absenceDuringWork,
+  dateIn,
+  deployObstacle,
+  indexById,
+  missingSkillIds,
+  unique,
+} from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import { readSkillNames, type Work } from '../interventions/queries';
 import { readTechnicians } from '../rounds/technicians';
 
 /** Each intervention as it would be deployed, with what would stop it. Work from a past day moves to today. */
-export async function withReadiness(context: CompanyContext, works: readonly Work[]): Promise<(Work & Deployable)[]> {
+export async function withReadiness(
+  context: CompanyContext,
+  works: readonly Work[],
+): Promise<(Work & Deployable)[]> {
   const { db, now, company } = context;
   const today = dateIn(now, company.timeZone);
   const technicianIds = unique(works.flatMap(({ technicianId }) => technicianId ?? []));
@@ -14,7 +24,9 @@ export async function withReadiness(context: CompanyContext, works: readonly Wor
 
   return works.map((stored) => {
     const overdue = stored.scheduledDate !== null && stored.scheduledDate < today;
-    const work = overdue ? { ...stored, scheduledDate: today, scheduledStart: now, roundOrder: null, notBefore: null } : stored;
+    const work = overdue
+      ? { ...stored, scheduledDate: today, scheduledStart: now, roundOrder: null, notBefore: null }
+      : stored;
     const technician = technicians.get(work.technicianId ?? '');
     const missing = technician ? missingSkillIds(work, technician) : [];
     return {

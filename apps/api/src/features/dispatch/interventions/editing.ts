@@ -13,11 +13,20 @@ import { lockAsSeen } from './lock';
 import { readIntervention, type FullWork } from './queries';
 
 /** A draft remembers who it is meant for, but joins their round only once it is planned. */
-async function earmarkDraft({ db, company }: Context, id: string, technicianId: string, plannedStart: string): Promise<void> {
+async function earmarkDraft(
+  { db, company }: Context,
+  id: string,
+  technicianId: string,
+  plannedStart: string,
+): Promise<void> {
   await db
     .table('interventions')
     .where({ id, status: 'draft' })
-    .update({ technicianId, scheduledDate: dateIn(plannedStart, company.timeZone), scheduledStart: plannedStart });
+    .update({
+      technicianId,
+      scheduledDate: dateIn(plannedStart, company.timeZone),
+      scheduledStart: plannedStart,
+    });
 }
 
 export async function createIntervention(context: Context, input: InterventionInput): Promise<FullWork> {
@@ -27,10 +36,13 @@ export async function createIntervention(context: Context, input: InterventionIn
   if (technicianId) await checkIsTechnician(context, technicianId);
   const [{ id, number }] = await insertInterventions(context, [input]);
 
-  if (technicianId && input.status === 'draft') await earmarkDraft(context, id, technicianId, input.plannedStart);
+  if (technicianId && input.status === 'draft')
+    await earmarkDraft(context, id, technicianId, input.plannedStart);
   else if (technicianId) {
     const date = defaultWorkDate({ ...input, scheduledDate: null }, now, company.timeZone);
-    const [result] = await placeInterventions(context, [{ interventionId: id, technicianId, date, mode: 'pencil' }]);
+    const [result] = await placeInterventions(context, [
+      { interventionId: id, technicianId, date, mode: 'pencil' },
+    ]);
     await throwIfRefused(context, result, { number, technicianId });
   }
   return readIntervention(db, id);

@@ -2,9 +2,18 @@ import type { TimelineEntry } from '@roundbook/contract';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
 
-export const HISTORY_TYPES = ['pencilled', 'moved', 'unassigned', 'override', 'rescheduled', 'edited'] as const;
+export const HISTORY_TYPES = [
+  'pencilled',
+  'moved',
+  'unassigned',
+  'override',
+  'rescheduled',
+  'edited',
+] as const;
 
-type Noted<Entry> = Entry extends { type: (typeof HISTORY_TYPES)[number] } ? Omit<Entry, 'at' | 'byName'> : never;
+type Noted<Entry> = Entry extends { type: (typeof HISTORY_TYPES)[number] }
+  ? Omit<Entry, 'at' | 'byName'>
+  : never;
 
 /** What a dispatcher did to the intervention `id`, beyond changing its status. */
 export type HistoryNote = Noted<TimelineEntry> & { id: string };
@@ -14,5 +23,8 @@ export function historyAction(type: HistoryNote['type']): string {
 }
 
 export function noteHistory(context: Context, notes: readonly HistoryNote[]): Promise<void> {
-  return audit(context, notes.map(({ id, ...details }) => ({ action: historyAction(details.type), subjectId: id, details })));
+  return audit(
+    context,
+    notes.map(({ id, ...details }) => ({ action: historyAction(details.type), subjectId: id, details })),
+  );
 }

@@ -70,6 +70,9 @@ export async function insertInterventions(
     };
   });
   await db.insertMany('interventions', rows);
-  await recordStatusEvents(context, rows.map(({ id, status }) => ({ interventionId: id, status })));
+  await recordStatusEvents(
+    context,
+    rows.map(({ id, status }) => ({ interventionId: id, status })),
+  );
   return rows.map(({ id, number }) => ({ id, number }));
 }

@@ -23,7 +23,10 @@ export async function lockInterventions(
   await lockTechnicians(db, [...locked]);
   const holders = await techniciansOf(db, ids, 'order by id for no key update');
   // Work may have changed hands while we waited.
-  await lockTechnicians(db, holders.filter((id) => !locked.has(id)));
+  await lockTechnicians(
+    db,
+    holders.filter((id) => !locked.has(id)),
+  );
   return readInterventions(db, ids);
 }
 

@@ -1,4 +1,10 @@
-import type { interventionEndpoints, InterventionStage, InterventionSummary, Page, ValidRequestOf } from '@roundbook/contract';
+import type {
+  interventionEndpoints,
+  InterventionStage,
+  InterventionSummary,
+  Page,
+  ValidRequestOf,
+} from '@roundbook/contract';
 import { unique } from '@roundbook/domain';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import { allOf, selectWork } from './queries';
@@ -24,7 +30,12 @@ const SITES_WITH_CLIENT = `sites s join (
 const REFERENCE_MATCHES = `(i.reference_head ^@ fold(:search) or i.reference_tail ^@ reverse(fold(:search)))`;
 
 function filtersOf({ stage, siteId, rolloutId }: Query): string {
-  return allOf('i.company_id = :companyId', stage && STAGES[stage], siteId && 'i.site_id = :siteId', rolloutId && 'i.rollout_id = :rolloutId');
+  return allOf(
+    'i.company_id = :companyId',
+    stage && STAGES[stage],
+    siteId && 'i.site_id = :siteId',
+    rolloutId && 'i.rollout_id = :rolloutId',
+  );
 }
 
 /**
@@ -39,7 +50,12 @@ async function matchingNumbers(db: CompanyDb, query: Query, count: number): Prom
   const filtered = `from interventions i where ${filtersOf(query)}`;
   const number = TYPED_NUMBER.exec(query.search)?.[1] ?? null;
   const newest = async (sql: string): Promise<number[]> => {
-    const rows = await db.rows<{ number: number }>(`${sql} order by number desc limit :count`, { ...query, ...words, number, count });
+    const rows = await db.rows<{ number: number }>(`${sql} order by number desc limit :count`, {
+      ...query,
+      ...words,
+      number,
+      count,
+    });
     return rows.map((row) => row.number);
   };
 

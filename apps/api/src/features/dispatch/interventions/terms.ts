@@ -23,8 +23,14 @@ interface UnderTerms {
 const UNKNOWN: Wording = { en: 'This does not exist', fr: 'Cet élément n’existe pas' };
 
 /** Reads the contracts and services of these interventions, and returns a way to look each one's up. */
-export async function readTerms(db: CompanyDb, works: readonly UnderTerms[]): Promise<(work: UnderTerms) => Terms> {
-  const read = async <Row extends { id: string }>(table: string, key: keyof UnderTerms): Promise<Map<string, Row>> =>
+export async function readTerms(
+  db: CompanyDb,
+  works: readonly UnderTerms[],
+): Promise<(work: UnderTerms) => Terms> {
+  const read = async <Row extends { id: string }>(
+    table: string,
+    key: keyof UnderTerms,
+  ): Promise<Map<string, Row>> =>
     indexById<Row>(await db.table(table).whereRaw('id = any(?)', [unique(works.map((work) => work[key]))]));
   const contracts = await read<Terms['contract']>('contracts', 'contractId');
   const services = await read<Terms['service']>('services', 'serviceId');

@@ -33,7 +33,9 @@ export function roundId({ technicianId, date }: RoundKey): string {
 
 /** The rounds that these interventions are on, one entry for each that has a technician. */
 export function roundsOf(works: readonly Pick<Work, 'technicianId' | 'scheduledDate'>[]): RoundKey[] {
-  return works.flatMap(({ technicianId, scheduledDate: date }) => (technicianId && date ? { technicianId, date } : []));
+  return works.flatMap(({ technicianId, scheduledDate: date }) =>
+    technicianId && date ? { technicianId, date } : [],
+  );
 }
 
 /** Zone arithmetic is slow, so those who share a shift share their days. */
@@ -43,11 +45,18 @@ export function dayMaker(timeZone: string): (technician: Technician, date: Local
 }
 
 function roundMaker(stops: Work[], timeZone: string): (technician: Technician, date: LocalDate) => Round {
-  const stopsByRound = groupBy(stops, (stop) => roundId({ technicianId: stop.technicianId!, date: stop.scheduledDate! }));
+  const stopsByRound = groupBy(stops, (stop) =>
+    roundId({ technicianId: stop.technicianId!, date: stop.scheduledDate! }),
+  );
   const dayOf = dayMaker(timeZone);
   return (technician, date) => {
     const key = { technicianId: technician.id, date };
-    return { ...key, technician, day: dayOf(technician, date), stops: inOrderTaken(stopsByRound.get(roundId(key)) ?? []) };
+    return {
+      ...key,
+      technician,
+      day: dayOf(technician, date),
+      stops: inOrderTaken(stopsByRound.get(roundId(key)) ?? []),
+    };
   };
 }
 
@@ -68,14 +77,24 @@ export async function readRounds(context: CompanyContext, keys: readonly RoundKe
 }
 
 /** For each of these technicians, their round on each of these days. */
-export async function readRoundsOf({ db, company }: CompanyContext, technicians: readonly Technician[], dates: readonly LocalDate[]): Promise<Round[][]> {
+export async function readRoundsOf(
+  { db, company }: CompanyContext,
+  technicians: readonly Technician[],
+  dates: readonly LocalDate[],
+): Promise<Round[][]> {
   const ids = technicians.map(({ id }) => id);
-  const stops = await selectWork(db, `${ON_DATES} and i.technician_id = any(:ids) ${IN_ROUND_ORDER}`, { dates, ids });
+  const stops = await selectWork(db, `${ON_DATES} and i.technician_id = any(:ids) ${IN_ROUND_ORDER}`, {
+    dates,
+    ids,
+  });
   const makeRound = roundMaker(stops, company.timeZone);
   return technicians.map((technician) => dates.map((date) => makeRound(technician, date)));
 }
 
 /** The same for every technician, by name. */
-export async function readAllRounds(context: CompanyContext, dates: readonly LocalDate[]): Promise<Round[][]> {
+export async function readAllRounds(
+  context: CompanyContext,
+  dates: readonly LocalDate[],
+): Promise<Round[][]> {
   return readRoundsOf(context, await readTechnicians(context, dates[0]), dates);
 }

@@ -5,7 +5,10 @@ import { readRounds, type Round, type RoundKey } from './read-rounds';
 import { routeRounds } from './travel';
 
 /** Stores each stop's place, estimates and start. Nobody edited those, so no version rises. */
-export async function saveRounds({ db, now, announce }: CompanyContext, rounds: readonly Round[]): Promise<void> {
+export async function saveRounds(
+  { db, now, announce }: CompanyContext,
+  rounds: readonly Round[],
+): Promise<void> {
   if (rounds.length === 0) return;
   const rows = rounds.flatMap(({ stops, day }) => {
     const timings = timetableOf(stops, day, now);

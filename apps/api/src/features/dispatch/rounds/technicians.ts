@@ -43,7 +43,11 @@ export async function readTechnicians(
   const depot = company.depot && ({ kind: 'depot', position: company.depot } as const);
   return rows.map((row) => {
     const base = positionOf(row);
-    return { ...row, absences: absencesByUser.get(row.id) ?? [], start: base ? { kind: 'base', position: base } : depot };
+    return {
+      ...row,
+      absences: absencesByUser.get(row.id) ?? [],
+      start: base ? { kind: 'base', position: base } : depot,
+    };
   });
 }
 

@@ -36,7 +36,10 @@ export function tripsOf(round: Round): Trip[] {
 
 /** The trips that a stop may need, wherever it goes among the others. */
 export function tripsAround(stop: Work, others: readonly Work[], round: Round): Trip[] {
-  return [tripTo(stop, undefined, round), ...others.flatMap((other) => [tripTo(stop, other, round), tripTo(other, stop, round)])];
+  return [
+    tripTo(stop, undefined, round),
+    ...others.flatMap((other) => [tripTo(stop, other, round), tripTo(other, stop, round)]),
+  ];
 }
 
 export async function lookUpTravel(context: CompanyContext, trips: readonly Trip[]): Promise<KnownTravel> {
@@ -57,7 +60,10 @@ export function routeStop(stop: Work, previous: Work | undefined, round: Round, 
 }
 
 export function routeRound(round: Round, travel: KnownTravel): Round {
-  return { ...round, stops: round.stops.map((stop, index) => routeStop(stop, round.stops[index - 1], round, travel)) };
+  return {
+    ...round,
+    stops: round.stops.map((stop, index) => routeStop(stop, round.stops[index - 1], round, travel)),
+  };
 }
 
 export async function routeRounds(context: CompanyContext, rounds: readonly Round[]): Promise<Round[]> {

@@ -3,7 +3,9 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useApiMutation, useApiQuery } from '@/api';
 
-export function useDeployable(query: ApiRequest<'listDeployable'>['query']): UseQueryResult<ApiReply<'listDeployable'>> {
+export function useDeployable(
+  query: ApiRequest<'listDeployable'>['query'],
+): UseQueryResult<ApiReply<'listDeployable'>> {
   return useApiQuery('listDeployable', { query });
 }
 
@@ -18,7 +20,10 @@ interface Deployment {
 export function useDeployment(): Deployment {
   const { mutateAsync, data, reset } = useApiMutation('deployInterventions');
   return {
-    deploy: (works) => mutateAsync({ body: { operationId: randomUUID(), items: works.map(({ id, version }) => ({ id, version })) } }),
+    deploy: (works) =>
+      mutateAsync({
+        body: { operationId: randomUUID(), items: works.map(({ id, version }) => ({ id, version })) },
+      }),
     pendingIds: new Set(),
     result: data,
     dismissResult: reset,

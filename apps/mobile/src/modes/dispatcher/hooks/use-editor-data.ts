@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useApi, useApiQuery } from '@/api';
 
 export function useSlaHours(contractId: string | undefined): number | undefined {
-  return useApiQuery('listContracts', contractId ? { query: { ids: [contractId] } } : null).data?.items[0]?.slaHours;
+  return useApiQuery('listContracts', contractId ? { query: { ids: [contractId] } } : null).data?.items[0]
+    ?.slaHours;
 }
 
 export function useStartingSite(id: string | undefined): UseQueryResult<Site> {
@@ -30,7 +31,10 @@ export function useSoleChoices(): (clientId: string) => Promise<{ contractId?: s
   const api = useApi();
   return async (clientId) => {
     const query = { clientId, limit: 2 };
-    const [contractId, siteId] = await Promise.all([soleId(api.listContracts({ query })), soleId(api.listSites({ query }))]);
+    const [contractId, siteId] = await Promise.all([
+      soleId(api.listContracts({ query })),
+      soleId(api.listSites({ query })),
+    ]);
     return { contractId, siteId };
   };
 }

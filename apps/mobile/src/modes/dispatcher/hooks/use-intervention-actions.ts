@@ -1,4 +1,10 @@
-import { ApiError, assignmentWarnings, type ApiRequest, type Intervention, type InterventionSummary } from '@roundbook/contract';
+import {
+  ApiError,
+  assignmentWarnings,
+  type ApiRequest,
+  type Intervention,
+  type InterventionSummary,
+} from '@roundbook/contract';
 import { isDeployed, isUnderWay, type AssignmentWarningKind } from '@roundbook/domain';
 import { useTranslation } from 'react-i18next';
 import { useWarningText } from '../components/assignment-warnings/use-warning-text';
@@ -6,10 +12,9 @@ import { useApiMutation } from '@/api';
 import { confirm, toast } from '@/components/kit';
 
 type Held = Pick<InterventionSummary, 'id' | 'version' | 'status' | 'technicianName'>;
-type Change<Name extends 'updateIntervention' | 'rescheduleIntervention' | 'cancelIntervention' | 'pinIntervention'> = (
-  id: string,
-  body: ApiRequest<Name>['body'],
-) => Promise<Intervention>;
+type Change<
+  Name extends 'updateIntervention' | 'rescheduleIntervention' | 'cancelIntervention' | 'pinIntervention',
+> = (id: string, body: ApiRequest<Name>['body']) => Promise<Intervention>;
 type Attempt = (overrides: AssignmentWarningKind[]) => Promise<Intervention>;
 
 /** Sends a change. If the server warns of it, asks, and sends it again with the override. */
@@ -30,7 +35,9 @@ function useOverriding(): (attempt: Attempt) => Promise<Intervention> {
     });
 }
 
-export function useCreateIntervention(): (body: ApiRequest<'createIntervention'>['body']) => Promise<Intervention> {
+export function useCreateIntervention(): (
+  body: ApiRequest<'createIntervention'>['body'],
+) => Promise<Intervention> {
   const { mutateAsync } = useApiMutation('createIntervention');
   return (body) => mutateAsync({ body });
 }
@@ -38,13 +45,15 @@ export function useCreateIntervention(): (body: ApiRequest<'createIntervention'>
 export function useUpdateIntervention(): Change<'updateIntervention'> {
   const { mutateAsync } = useApiMutation('updateIntervention');
   const overriding = useOverriding();
-  return (id, body) => overriding((overrides) => mutateAsync({ params: { id }, body: { ...body, overrides } }));
+  return (id, body) =>
+    overriding((overrides) => mutateAsync({ params: { id }, body: { ...body, overrides } }));
 }
 
 export function useReschedule(): Change<'rescheduleIntervention'> {
   const { mutateAsync } = useApiMutation('rescheduleIntervention');
   const overriding = useOverriding();
-  return (id, body) => overriding((overrides) => mutateAsync({ params: { id }, body: { ...body, overrides } }));
+  return (id, body) =>
+    overriding((overrides) => mutateAsync({ params: { id }, body: { ...body, overrides } }));
 }
 
 export function useCancelIntervention(): Change<'cancelIntervention'> {
@@ -61,7 +70,9 @@ export function usePin(): Change<'pinIntervention'> {
 export function useWithdrawalText(): (work: Held) => string | undefined {
   const { t } = useTranslation('dispatch');
   return ({ status, technicianName: name }) =>
-    isDeployed(status) ? t(isUnderWay(status) ? 'detail.endsVisit' : 'detail.leavesPhone', { name }) : undefined;
+    isDeployed(status)
+      ? t(isUnderWay(status) ? 'detail.endsVisit' : 'detail.leavesPhone', { name })
+      : undefined;
 }
 
 export function useUnassign(): (work: Held) => Promise<void> {

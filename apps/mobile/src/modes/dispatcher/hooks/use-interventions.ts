@@ -1,8 +1,16 @@
-import type { InterventionDetail, InterventionStage, InterventionSummary, VisitReport } from '@roundbook/contract';
+import type {
+  InterventionDetail,
+  InterventionStage,
+  InterventionSummary,
+  VisitReport,
+} from '@roundbook/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useApiQuery, usePagedQuery, type PagedQuery } from '@/api';
 
-export function useInterventionSearch(search: string, stage?: InterventionStage): PagedQuery<InterventionSummary> {
+export function useInterventionSearch(
+  search: string,
+  stage?: InterventionStage,
+): PagedQuery<InterventionSummary> {
   return usePagedQuery('searchInterventions', { query: { search, stage } });
 }
 

@@ -1,4 +1,10 @@
-import { knownTagsOf, withHeldTechnicians, type ApiReply, type ApiRequest, type TaggedTechnicians } from '@roundbook/contract';
+import {
+  knownTagsOf,
+  withHeldTechnicians,
+  type ApiReply,
+  type ApiRequest,
+  type TaggedTechnicians,
+} from '@roundbook/contract';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from '@/api';
 import { callEndpoint } from '@/api/call-endpoint';
@@ -16,7 +22,10 @@ export function useTaggedQuery<Name extends 'getBoard' | 'getLiveOperations'>(
     async queryFn({ client, queryKey, signal }) {
       const held = client.getQueryData<Reply>(queryKey);
       const query = { ...request.query, known: knownTagsOf(held) };
-      return withHeldTechnicians((await callEndpoint(api, name, { ...request, query }, { signal })) as Reply, held);
+      return withHeldTechnicians(
+        (await callEndpoint(api, name, { ...request, query }, { signal })) as Reply,
+        held,
+      );
     },
     ...options,
   });

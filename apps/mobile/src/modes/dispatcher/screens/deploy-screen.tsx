@@ -17,7 +17,14 @@ function NothingToDeploy(): ReactNode {
   const action = filtered
     ? { label: t('list.showAll'), onPress: () => navigation.replaceParams({}) }
     : { label: t('deploy.openBoard'), onPress: () => navigation.navigate('Board') };
-  return <EmptyState icon="send" title={t('deploy.empty')} hint={t(filtered ? 'deploy.emptyFiltered' : 'deploy.emptyHint')} action={action} />;
+  return (
+    <EmptyState
+      icon="send"
+      title={t('deploy.empty')}
+      hint={t(filtered ? 'deploy.emptyFiltered' : 'deploy.emptyHint')}
+      action={action}
+    />
+  );
 }
 
 function UnassignedNotice({ works }: { works: readonly Deployable[] }): ReactNode {
@@ -25,7 +32,10 @@ function UnassignedNotice({ works }: { works: readonly Deployable[] }): ReactNod
   const navigation = useAppNavigation();
   const { from, to, rolloutId } = useParams<'Deploy'>();
   const count = works.filter(({ obstacle }) => obstacle === 'noTechnician').length;
-  const action = { label: t('deploy.autoPlan'), onPress: () => navigation.navigate('AutoPlan', { from, to, rolloutId }) };
+  const action = {
+    label: t('deploy.autoPlan'),
+    onPress: () => navigation.navigate('AutoPlan', { from, to, rolloutId }),
+  };
   return count > 0 && <Banner message={t('deploy.unassigned', { count })} action={action} />;
 }
 
@@ -56,7 +66,12 @@ export function DeployScreen(): ReactNode {
     <>
       <SelectionNotices selected={selected} onLeaveOut={(works) => tick(works, false)} />
       <BulkBar count={count} total={selectable.length} onSelectAll={(all) => tick(selectable, all)}>
-        <Button icon="send" label={count > 0 ? t('deploy.action', { count }) : t('deploy.title')} disabled={count === 0} onPress={deploySelected} />
+        <Button
+          icon="send"
+          label={count > 0 ? t('deploy.action', { count }) : t('deploy.title')}
+          disabled={count === 0}
+          onPress={deploySelected}
+        />
       </BulkBar>
     </>
   );
@@ -69,12 +84,24 @@ export function DeployScreen(): ReactNode {
         isSelected={({ id }) => ticked.has(id)}
         onRowPress={({ id }) => navigation.navigate('Intervention', { id })}
         leading={(work) => (
-          <Checkbox hideLabel label={t('deploy.select', { number: work.number })} value={ticked.has(work.id)} disabled={pendingIds.has(work.id)} onChange={(on) => tick([work], on)} />
+          <Checkbox
+            hideLabel
+            label={t('deploy.select', { number: work.number })}
+            value={ticked.has(work.id)}
+            disabled={pendingIds.has(work.id)}
+            onChange={(on) => tick([work], on)}
+          />
         )}
         header={
           <>
             <DeployFilters />
-            {pendingIds.size > 0 && <Banner tone="amber" icon="cloud-upload" message={t('deploy.pendingBanner', { count: pendingIds.size })} />}
+            {pendingIds.size > 0 && (
+              <Banner
+                tone="amber"
+                icon="cloud-upload"
+                message={t('deploy.pendingBanner', { count: pendingIds.size })}
+              />
+            )}
             {list.data?.more && <Banner message={t('deploy.more', { limit: LIMITS.batchSize })} />}
             <UnassignedNotice works={selectable} />
           </>

@@ -13,17 +13,29 @@ import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 import { useIdentity } from '@/stores/session';
 
 function Waiting({ query }: { query: { error: unknown; refetch(): unknown } }): ReactNode {
-  return <Screen>{query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <SkeletonCards />}</Screen>;
+  return (
+    <Screen>
+      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <SkeletonCards />}
+    </Screen>
+  );
 }
 
 function SetupNeeded(): ReactNode {
   const { t } = useTranslation('dispatch');
   const navigation = useAppNavigation();
   const { user } = useIdentity();
-  const configure = { label: t('editor.openConfiguration'), onPress: () => navigation.navigate('Configuration') };
+  const configure = {
+    label: t('editor.openConfiguration'),
+    onPress: () => navigation.navigate('Configuration'),
+  };
   return (
     <Screen>
-      <EmptyState icon="tune" title={t('editor.needsSetup')} hint={t('editor.needsSetupHint')} action={MANAGERS.includes(user.role) ? configure : undefined} />
+      <EmptyState
+        icon="tune"
+        title={t('editor.needsSetup')}
+        hint={t('editor.needsSetupHint')}
+        action={MANAGERS.includes(user.role) ? configure : undefined}
+      />
     </Screen>
   );
 }
@@ -33,7 +45,11 @@ function NewIntervention({ window }: { window: WorkWindow }): ReactNode {
   const site = useStartingSite(siteId);
   if (useLacksSetup()) return <SetupNeeded />;
   if (siteId && !site.data) return <Waiting query={site} />;
-  return <InterventionForm initial={{ ...BLANK_VALUES, ...window, technicianId, siteId, clientId: site.data?.clientId ?? '' }} />;
+  return (
+    <InterventionForm
+      initial={{ ...BLANK_VALUES, ...window, technicianId, siteId, clientId: site.data?.clientId ?? '' }}
+    />
+  );
 }
 
 function CopiedIntervention({ id, window }: { id: string; window: WorkWindow }): ReactNode {
@@ -57,7 +73,10 @@ function EditedIntervention({ id }: { id: string }): ReactNode {
   const query = useIntervention(id);
   const work = query.data;
   if (!work) return <Waiting query={query} />;
-  const duplicate = { label: t('detail.duplicate'), onPress: () => navigation.replace('InterventionEditor', { copyOf: id }) };
+  const duplicate = {
+    label: t('detail.duplicate'),
+    onPress: () => navigation.replace('InterventionEditor', { copyOf: id }),
+  };
   return (
     <>
       <ScreenHeader title={t('editor.edit', { number: work.number })} />
@@ -76,5 +95,9 @@ export function InterventionEditorScreen(): ReactNode {
   const { id, copyOf, date } = useParams<'InterventionEditor'>();
   const window = startingWindow(localDate.safeParse(date).data, useNow(), useIdentity().company.timeZone);
   if (id) return <EditedIntervention key={id} id={id} />;
-  return copyOf ? <CopiedIntervention key={copyOf} id={copyOf} window={window} /> : <NewIntervention window={window} />;
+  return copyOf ? (
+    <CopiedIntervention key={copyOf} id={copyOf} window={window} />
+  ) : (
+    <NewIntervention window={window} />
+  );
 }

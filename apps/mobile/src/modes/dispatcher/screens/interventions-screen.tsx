@@ -5,7 +5,17 @@ import { View } from 'react-native';
 import { InterventionCard } from '../components/intervention/intervention-card';
 import { InterventionDetail } from '../components/intervention/intervention-detail';
 import { useInterventionSearch } from '../hooks/use-interventions';
-import { Button, ChipRow, EmptyState, FilterChip, IconButton, PagedList, Screen, SearchBox, SplitView } from '@/components/kit';
+import {
+  Button,
+  ChipRow,
+  EmptyState,
+  FilterChip,
+  IconButton,
+  PagedList,
+  Screen,
+  SearchBox,
+  SplitView,
+} from '@/components/kit';
 import { useDebounced, useIsDesk, useNow } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
@@ -22,7 +32,8 @@ export function InterventionsScreen(): ReactNode {
   const selectedId = params.selected ?? found.data?.[0]?.id;
 
   useEffect(() => {
-    if (search !== (params.search ?? '')) navigation.setParams({ search: search || undefined, selected: undefined });
+    if (search !== (params.search ?? ''))
+      navigation.setParams({ search: search || undefined, selected: undefined });
   }, [navigation, params.search, search]);
 
   function open(id: string): void {
@@ -35,7 +46,11 @@ export function InterventionsScreen(): ReactNode {
     navigation.setParams({ stage: undefined });
   }
 
-  const create = { label: t('editor.new'), icon: 'add', onPress: () => navigation.navigate('InterventionEditor') } as const;
+  const create = {
+    label: t('editor.new'),
+    icon: 'add',
+    onPress: () => navigation.navigate('InterventionEditor'),
+  } as const;
   const CreateButton = isDesk ? Button : IconButton;
   const hasNone = found.data?.length === 0 && !found.isPlaceholderData && !typed && !search && !stage;
   const list = (
@@ -48,7 +63,9 @@ export function InterventionsScreen(): ReactNode {
               key={each}
               label={t(`list.stages.${each}`)}
               selected={each === stage}
-              onPress={() => navigation.setParams({ stage: each === stage ? undefined : each, selected: undefined })}
+              onPress={() =>
+                navigation.setParams({ stage: each === stage ? undefined : each, selected: undefined })
+              }
             />
           ))}
         </ChipRow>
@@ -57,10 +74,20 @@ export function InterventionsScreen(): ReactNode {
         query={found}
         keyOf={({ id }) => id}
         renderItem={(work) => (
-          <InterventionCard work={work} now={now} selected={isDesk && work.id === selectedId} onPress={() => open(work.id)} />
+          <InterventionCard
+            work={work}
+            now={now}
+            selected={isDesk && work.id === selectedId}
+            onPress={() => open(work.id)}
+          />
         )}
         empty={
-          <EmptyState icon="search-off" title={t('list.noMatch')} hint={t('list.noMatchHint')} action={{ label: t('list.showAll'), onPress: showAll }} />
+          <EmptyState
+            icon="search-off"
+            title={t('list.noMatch')}
+            hint={t('list.noMatchHint')}
+            action={{ label: t('list.showAll'), onPress: showAll }}
+          />
         }
       />
     </>
@@ -72,7 +99,11 @@ export function InterventionsScreen(): ReactNode {
       {hasNone ? (
         <EmptyState icon="assignment" title={t('list.empty')} hint={t('list.emptyHint')} action={create} />
       ) : (
-        <SplitView list={list} detail={selectedId && <InterventionDetail key={selectedId} id={selectedId} />} listWidth={420} />
+        <SplitView
+          list={list}
+          detail={selectedId && <InterventionDetail key={selectedId} id={selectedId} />}
+          listWidth={420}
+        />
       )}
     </Screen>
   );

@@ -30,7 +30,10 @@ export function DeployFilters(): ReactNode {
         </Columns>
       </View>
       {rolloutId ? (
-        <Banner message={t('deploy.oneRollout')} action={{ label: t('list.showAll'), onPress: () => setParams({ rolloutId: undefined }) }} />
+        <Banner
+          message={t('deploy.oneRollout')}
+          action={{ label: t('list.showAll'), onPress: () => setParams({ rolloutId: undefined }) }}
+        />
       ) : null}
     </>
   );

@@ -53,7 +53,11 @@ function FailureCard({ failure, mended }: { failure: DeployFailure; mended: bool
           compact
           label={label}
           aria-label={`${label} ${t('number', { number })}`}
-          onPress={() => (reason === 'changed' ? navigation.navigate('Intervention', { id }) : navigation.navigate('Assign', { interventionId: id }))}
+          onPress={() =>
+            reason === 'changed'
+              ? navigation.navigate('Intervention', { id })
+              : navigation.navigate('Assign', { interventionId: id })
+          }
         />
       )}
     </Card>
@@ -64,10 +68,15 @@ export function DeploySummary({ result, onDone }: { result: DeployResult; onDone
   const { t } = useTranslation(['dispatch', 'common']);
   const { data: waiting, refetch } = useDeployable({});
   const isMended = ({ id, reason }: DeployFailure): boolean =>
-    reason !== 'changed' && waiting?.more === false && !waiting.items.some((work) => work.id === id && work.obstacle);
+    reason !== 'changed' &&
+    waiting?.more === false &&
+    !waiting.items.some((work) => work.id === id && work.obstacle);
 
   return (
-    <Screen scroll={false} footer={<Button label={t('common:actions.done')} className="tablet:min-w-28" onPress={onDone} />}>
+    <Screen
+      scroll={false}
+      footer={<Button label={t('common:actions.done')} className="tablet:min-w-28" onPress={onDone} />}
+    >
       <PagedList
         query={{ data: result.failed, error: null, refetch }}
         keyOf={({ id }) => id}

@@ -40,7 +40,10 @@ export function useDeployColumns(pendingIds: ReadonlySet<string>): Column<Deploy
           </View>
         ),
     },
-    { title: t('deploy.check'), render: (work) => <ReadinessTag work={work} pending={pendingIds.has(work.id)} /> },
+    {
+      title: t('deploy.check'),
+      render: (work) => <ReadinessTag work={work} pending={pendingIds.has(work.id)} />,
+    },
   ];
   return useIsDesk() ? sideBySide : [stacked];
 }

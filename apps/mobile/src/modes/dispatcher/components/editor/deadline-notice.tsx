@@ -15,7 +15,8 @@ interface DeadlineNoticeProps {
 export function DeadlineNotice({ plannedStart, plannedEnd, ...work }: DeadlineNoticeProps): ReactNode {
   const { t } = useTranslation('dispatch');
   const format = useFormat();
-  const past = plannedStart && plannedEnd ? windowPastDeadline({ ...work, plannedStart, plannedEnd }) : 'none';
+  const past =
+    plannedStart && plannedEnd ? windowPastDeadline({ ...work, plannedStart, plannedEnd }) : 'none';
   const title = t('editor.deadline', { time: format.dateTime(work.slaDueAt) });
   if (past === 'none') return <Banner icon="timer" title={title} />;
   return <Banner tone="warning" title={title} message={t(`editor.pastDeadline.${past}`)} />;

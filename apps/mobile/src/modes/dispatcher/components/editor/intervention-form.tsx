@@ -8,7 +8,16 @@ import { editorSchema, type EditorForm, type EditorValues } from './editor-value
 import { PlaceSection } from './place-section';
 import { TimingSection } from './timing-section';
 import { WorkSection } from './work-section';
-import { Banner, Button, Columns, FormScreen, SectionCard, toast, ToggleField, useAppForm } from '@/components/kit';
+import {
+  Banner,
+  Button,
+  Columns,
+  FormScreen,
+  SectionCard,
+  toast,
+  ToggleField,
+  useAppForm,
+} from '@/components/kit';
 import { TechnicianField } from '@/components/pickers/technician-picker';
 import { useAppNavigation } from '@/navigation';
 
@@ -34,8 +43,11 @@ export function InterventionForm({ initial, edited }: InterventionFormProps): Re
     async onSubmit(values, { version }) {
       const input = { ...values, status: saveAs.current };
       // Saving over someone else's change must not undo an assignment that they made meanwhile.
-      const technicianId = values.technicianId === form.formState.defaultValues?.technicianId ? undefined : values.technicianId;
-      const { id, number } = await (edited ? update(edited.id, { ...input, technicianId, version }) : create(input));
+      const technicianId =
+        values.technicianId === form.formState.defaultValues?.technicianId ? undefined : values.technicianId;
+      const { id, number } = await (edited
+        ? update(edited.id, { ...input, technicianId, version })
+        : create(input));
       toast.success(t('editor.saved', { number }));
       if (edited) navigation.goBack();
       else navigation.replace('Intervention', { id });
@@ -53,7 +65,11 @@ export function InterventionForm({ initial, edited }: InterventionFormProps): Re
       form={form}
       width="wide"
       submitLabel={status === 'draft' ? t('editor.savePlanned') : undefined}
-      actions={status === 'draft' && <Button variant="secondary" label={t('editor.saveDraft')} onPress={saveAsDraft} />}
+      actions={
+        status === 'draft' && (
+          <Button variant="secondary" label={t('editor.saveDraft')} onPress={saveAsDraft} />
+        )
+      }
     >
       {underWay && <Banner message={t('editor.underWay')} />}
       <Columns minWidth={480}>
@@ -67,7 +83,13 @@ export function InterventionForm({ initial, edited }: InterventionFormProps): Re
             <SectionCard icon="person" tone="success" title={t('editor.who')}>
               <ToggleField form={form} name="subcontracted" label={t('fields.subcontracted')} />
               {!isDeployed(status) && (
-                <TechnicianField form={form} name="technicianId" label={t('fields.technicianId')} hint={t('editor.technicianHint')} optional />
+                <TechnicianField
+                  form={form}
+                  name="technicianId"
+                  label={t('fields.technicianId')}
+                  hint={t('editor.technicianHint')}
+                  optional
+                />
               )}
             </SectionCard>
           </View>

@@ -34,10 +34,28 @@ export function PlaceSection({ form, disabled }: { form: EditorForm; disabled: b
   return (
     <SectionCard icon="place" tone="cyan" title={t('editor.where')}>
       <Columns minWidth={240}>
-        <ClientField {...field} name="clientId" label={t('fields.clientId')} onPick={(client) => adoptClient(client?.id)} />
-        <ContractField {...field} name="contractId" label={t('fields.contractId')} clientId={clientId} onPick={(contract) => adoptClient(contract?.clientId, 'contractId')} />
+        <ClientField
+          {...field}
+          name="clientId"
+          label={t('fields.clientId')}
+          onPick={(client) => adoptClient(client?.id)}
+        />
+        <ContractField
+          {...field}
+          name="contractId"
+          label={t('fields.contractId')}
+          clientId={clientId}
+          onPick={(contract) => adoptClient(contract?.clientId, 'contractId')}
+        />
       </Columns>
-      <SiteField {...field} name="siteId" label={t('fields.siteId')} clientId={clientId} canAdd onPick={(site) => adoptClient(site?.clientId, 'siteId')} />
+      <SiteField
+        {...field}
+        name="siteId"
+        label={t('fields.siteId')}
+        clientId={clientId}
+        canAdd
+        onPick={(site) => adoptClient(site?.clientId, 'siteId')}
+      />
     </SectionCard>
   );
 }

@@ -17,7 +17,13 @@ interface Props {
 
 function ResultingDeadline({ form, edited }: Props): ReactNode {
   const now = useNow();
-  const { contractId, plannedStart, plannedEnd, bookedAhead = false, estimatedDurationMin } = useWatch({ control: form.control });
+  const {
+    contractId,
+    plannedStart,
+    plannedEnd,
+    bookedAhead = false,
+    estimatedDurationMin,
+  } = useWatch({ control: form.control });
   const slaHours = useSlaHours(contractId);
   if (!contractId || !slaHours || !plannedStart || !plannedEnd) return null;
   const terms = { contractId, slaHours, bookedAhead, plannedStart, plannedEnd };
@@ -35,7 +41,12 @@ export function TimingSection({ form, edited }: Props): ReactNode {
   return (
     <SectionCard icon="event" title={t('editor.when')}>
       <WindowFields form={form} />
-      <ToggleField form={form} name="bookedAhead" label={t('fields.bookedAhead')} hint={t('editor.bookedAheadHint')} />
+      <ToggleField
+        form={form}
+        name="bookedAhead"
+        label={t('fields.bookedAhead')}
+        hint={t('editor.bookedAheadHint')}
+      />
       <ResultingDeadline form={form} edited={edited} />
     </SectionCard>
   );

@@ -32,7 +32,8 @@ export function WindowFields<Values extends WorkWindow>({ form }: { form: AppFor
 
   /** The end follows the start from day to day. */
   function changeStart(plannedStart: Instant | null): void {
-    if (plannedStart && isWhole) choose({ ...movedToDay(typed, dateIn(plannedStart, timeZone), timeZone), plannedStart });
+    if (plannedStart && isWhole)
+      choose({ ...movedToDay(typed, dateIn(plannedStart, timeZone), timeZone), plannedStart });
     else start.control.onChange(plannedStart);
   }
 
@@ -43,7 +44,9 @@ export function WindowFields<Values extends WorkWindow>({ form }: { form: AppFor
           <FilterChip
             key={label}
             label={label}
-            selected={shortcut.plannedStart === typed.plannedStart && shortcut.plannedEnd === typed.plannedEnd}
+            selected={
+              shortcut.plannedStart === typed.plannedStart && shortcut.plannedEnd === typed.plannedEnd
+            }
             onPress={() => choose(shortcut)}
           />
         ))}

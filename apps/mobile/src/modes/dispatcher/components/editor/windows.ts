@@ -1,4 +1,12 @@
-import { addDays, atTime, dateIn, daysBetween, timeIn, type Instant, type LocalDate } from '@roundbook/domain';
+import {
+  addDays,
+  atTime,
+  dateIn,
+  daysBetween,
+  timeIn,
+  type Instant,
+  type LocalDate,
+} from '@roundbook/domain';
 
 export interface WorkWindow {
   plannedStart: Instant;
@@ -29,6 +37,7 @@ export function startingWindow(date: LocalDate | undefined, now: Instant, timeZo
 /** The same times of day and the same number of days, opening on `date`. */
 export function movedToDay(window: WorkWindow, date: LocalDate, timeZone: string): WorkWindow {
   const days = daysBetween(dateIn(window.plannedStart, timeZone), date);
-  const move = (instant: Instant): Instant => atTime(addDays(dateIn(instant, timeZone), days), timeIn(instant, timeZone), timeZone);
+  const move = (instant: Instant): Instant =>
+    atTime(addDays(dateIn(instant, timeZone), days), timeIn(instant, timeZone), timeZone);
   return { plannedStart: move(window.plannedStart), plannedEnd: move(window.plannedEnd) };
 }

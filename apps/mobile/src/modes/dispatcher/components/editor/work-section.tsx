@@ -18,11 +18,29 @@ export function WorkSection({ form, underWay }: { form: EditorForm; underWay: bo
   return (
     <SectionCard icon="build" tone="violet" title={t('editor.what')}>
       <Columns minWidth={240}>
-        <ServiceField form={form} name="serviceId" label={t('fields.serviceId')} disabled={underWay} onPick={fillFrom} />
-        <NumberField form={form} name="estimatedDurationMin" label={t('fields.estimatedDurationMin')} unit={t('editor.minutes')} whole />
+        <ServiceField
+          form={form}
+          name="serviceId"
+          label={t('fields.serviceId')}
+          disabled={underWay}
+          onPick={fillFrom}
+        />
+        <NumberField
+          form={form}
+          name="estimatedDurationMin"
+          label={t('fields.estimatedDurationMin')}
+          unit={t('editor.minutes')}
+          whole
+        />
       </Columns>
       <Columns minWidth={240}>
-        <SkillsField form={form} name="requiredSkillIds" label={t('fields.requiredSkillIds')} disabled={underWay} optional />
+        <SkillsField
+          form={form}
+          name="requiredSkillIds"
+          label={t('fields.requiredSkillIds')}
+          disabled={underWay}
+          optional
+        />
         <TextField form={form} name="reference" label={t('fields.reference')} optional />
       </Columns>
       <TextField form={form} name="instructions" label={t('fields.instructions')} multiline optional />

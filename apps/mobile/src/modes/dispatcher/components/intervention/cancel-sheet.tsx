@@ -22,7 +22,13 @@ export function CancelSheet({ work, onClose }: { work: Intervention; onClose(): 
     },
   });
   return (
-    <FormSheet form={form} title={t('detail.cancelTitle', { number })} submitLabel={t('detail.cancel')} destructive onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('detail.cancelTitle', { number })}
+      submitLabel={t('detail.cancel')}
+      destructive
+      onClose={onClose}
+    >
       {consequence ? <Banner tone="warning" message={consequence} /> : null}
       <TextField form={form} name="reason" label={t('detail.cancelReason')} multiline />
     </FormSheet>

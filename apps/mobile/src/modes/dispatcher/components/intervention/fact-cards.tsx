@@ -32,7 +32,9 @@ export function WorkCard({ work }: Props): ReactNode {
         <Fact label={t('fields.serviceId')} value={work.serviceName} />
         <Fact label={t('fields.contractId')} value={work.contractName} />
         {work.reference ? <Fact wide label={t('fields.reference')} value={work.reference} /> : null}
-        {work.requiredSkills.length > 0 && <Fact wide label={t('fields.requiredSkillIds')} value={<Skills work={work} />} />}
+        {work.requiredSkills.length > 0 && (
+          <Fact wide label={t('fields.requiredSkillIds')} value={<Skills work={work} />} />
+        )}
         {work.instructions ? <Fact wide label={t('fields.instructions')} value={work.instructions} /> : null}
       </Facts>
       {(work.subcontracted || work.bookedAhead) && (
@@ -53,7 +55,15 @@ export function SiteCard({ work }: Props): ReactNode {
       icon="place"
       tone="cyan"
       title={work.siteLabel}
-      action={<Button compact variant="link" label={t('detail.openSite')} className="-my-1" onPress={() => navigation.navigate('Site', { id: work.siteId })} />}
+      action={
+        <Button
+          compact
+          variant="link"
+          label={t('detail.openSite')}
+          className="-my-1"
+          onPress={() => navigation.navigate('Site', { id: work.siteId })}
+        />
+      }
     >
       <Facts>
         <Fact wide label={t('detail.address')} value={work.address} />

@@ -24,9 +24,19 @@ function MenuSheet({ work, onDuplicate, onShow }: MenuProps): ReactNode {
     <Sheet title={t('detail.numbered', { number: work.number })} onClose={() => onShow(null)}>
       <ListGroup>
         {!isUnderWay(work.status) && (
-          <ListRow icon="update" title={t('detail.reschedule')} subtitle={t('detail.rescheduleHint')} onPress={() => onShow('reschedule')} />
+          <ListRow
+            icon="update"
+            title={t('detail.reschedule')}
+            subtitle={t('detail.rescheduleHint')}
+            onPress={() => onShow('reschedule')}
+          />
         )}
-        <ListRow icon="content-copy" title={t('detail.duplicate')} subtitle={t('detail.duplicateHint')} onPress={onDuplicate} />
+        <ListRow
+          icon="content-copy"
+          title={t('detail.duplicate')}
+          subtitle={t('detail.duplicateHint')}
+          onPress={onDuplicate}
+        />
         {work.technicianId ? (
           <ListRow
             icon="person-off"
@@ -35,7 +45,13 @@ function MenuSheet({ work, onDuplicate, onShow }: MenuProps): ReactNode {
             onPress={() => unassign(work).then(() => onShow(null), toast.error)}
           />
         ) : null}
-        <ListRow icon="block" tone="danger" title={t('detail.cancel')} subtitle={t('detail.cancelHint')} onPress={() => onShow('cancel')} />
+        <ListRow
+          icon="block"
+          tone="danger"
+          title={t('detail.cancel')}
+          subtitle={t('detail.cancelHint')}
+          onPress={() => onShow('cancel')}
+        />
       </ListGroup>
     </Sheet>
   );
@@ -53,10 +69,19 @@ export function InterventionActions({ work }: { work: Intervention }): ReactNode
     navigation.navigate('InterventionEditor', { copyOf: work.id });
   }
 
-  if (isOver(work.status)) return <Button variant="secondary" icon="content-copy" label={t('detail.duplicate')} onPress={duplicate} />;
+  if (isOver(work.status))
+    return (
+      <Button variant="secondary" icon="content-copy" label={t('detail.duplicate')} onPress={duplicate} />
+    );
   return (
     <View className="flex-row flex-wrap gap-2">
-      <IconButton variant="neutral" icon="more-horiz" label={t('detail.moreActions')} className="min-h-[50px] min-w-[50px] desk:min-h-[44px]" onPress={() => setSheet('menu')} />
+      <IconButton
+        variant="neutral"
+        icon="more-horiz"
+        label={t('detail.moreActions')}
+        className="min-h-[50px] min-w-[50px] desk:min-h-[44px]"
+        onPress={() => setSheet('menu')}
+      />
       {work.status === 'draft' ? (
         <Button icon="event" label={t('detail.plan')} className="grow" onPress={edit} />
       ) : (

@@ -22,7 +22,8 @@ export function InterventionCard({ work, now, selected, onPress }: InterventionC
     <Card tone={STATUS_TONES[work.status]} selected={selected} onPress={onPress} className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label" tabular>
-          {t('number', { number: work.number })} · {format.dateTime(work.doneAt ?? work.scheduledStart ?? work.plannedStart)}
+          {t('number', { number: work.number })} ·{' '}
+          {format.dateTime(work.doneAt ?? work.scheduledStart ?? work.plannedStart)}
         </Text>
         <StatusChip status={work.status} />
       </View>
@@ -37,7 +38,11 @@ export function InterventionCard({ work, now, selected, onPress }: InterventionC
         {work.technicianName ? <Tag icon="person" label={work.technicianName} /> : null}
         {work.reference ? <Tag icon="sell" label={work.reference} /> : null}
         {work.returnReason && !isOver(work.status) && (
-          <Tag icon="undo" tone="orange" label={t('list.cameBack', { reason: t(`common:failureReasons.${work.returnReason}`) })} />
+          <Tag
+            icon="undo"
+            tone="orange"
+            label={t('list.cameBack', { reason: t(`common:failureReasons.${work.returnReason}`) })}
+          />
         )}
         {late && <Tag icon="schedule" tone="danger" label={t(work.doneAt ? 'sla.missedTag' : 'sla.late')} />}
       </View>

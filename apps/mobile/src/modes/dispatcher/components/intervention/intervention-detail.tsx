@@ -31,10 +31,20 @@ function Heading({ work }: { work: Intervention }): ReactNode {
         </Text>
       </View>
       {work.status === 'cancelled' && (
-        <Banner tone="neutral" icon="block" title={t('common:statuses.cancelled')} message={work.cancelReason} />
+        <Banner
+          tone="neutral"
+          icon="block"
+          title={t('common:statuses.cancelled')}
+          message={work.cancelReason}
+        />
       )}
       {work.returnReason && !isOver(work.status) && (
-        <Banner tone="warning" icon="undo" title={t('list.cameBack', { reason: t(`common:failureReasons.${work.returnReason}`) })} message={work.returnNote} />
+        <Banner
+          tone="warning"
+          icon="undo"
+          title={t('list.cameBack', { reason: t(`common:failureReasons.${work.returnReason}`) })}
+          message={work.returnNote}
+        />
       )}
     </>
   );
@@ -43,7 +53,11 @@ function Heading({ work }: { work: Intervention }): ReactNode {
 export function InterventionDetail({ id }: { id: string }): ReactNode {
   const query = useIntervention(id);
   return (
-    <Screen width="wide" onRefresh={query.refetch} footer={query.data && <InterventionActions work={query.data} />}>
+    <Screen
+      width="wide"
+      onRefresh={query.refetch}
+      footer={query.data && <InterventionActions work={query.data} />}
+    >
       <QueryView query={query}>
         {(work) => (
           <>

@@ -22,7 +22,12 @@ export function RescheduleSheet({ work, onClose }: { work: Intervention; onClose
   });
   const typed = useWatch({ control: form.control });
   return (
-    <FormSheet form={form} title={t('detail.reschedule')} submitLabel={t('detail.reschedule')} onClose={onClose}>
+    <FormSheet
+      form={form}
+      title={t('detail.reschedule')}
+      submitLabel={t('detail.reschedule')}
+      onClose={onClose}
+    >
       <WindowFields form={form} />
       <DeadlineNotice {...work} {...typed} />
     </FormSheet>

@@ -16,7 +16,11 @@ function Assignee({ work: { technicianName, status, visits } }: { work: Interven
   const note = openedAt ? t('detail.opened', { time: format.dateTime(openedAt) }) : unseen;
   return (
     <View className="flex-row items-center gap-3 rounded-input bg-page p-3">
-      {technicianName ? <Avatar name={technicianName} size={36} /> : <IconDisc name="person-off" tone="neutral" />}
+      {technicianName ? (
+        <Avatar name={technicianName} size={36} />
+      ) : (
+        <IconDisc name="person-off" tone="neutral" />
+      )}
       <View className="flex-1">
         <Text variant="strong">{technicianName ?? t('noTechnician')}</Text>
         {technicianName && note ? <Text variant="secondary">{note}</Text> : null}
@@ -31,26 +35,52 @@ export function ScheduleCard({ work }: { work: InterventionDetail }): ReactNode 
   const navigation = useAppNavigation();
   const pin = usePin();
   const { technicianId, scheduledDate: date, scheduledStart, status, doneAt } = work;
-  const round = technicianId && date && status !== 'draft' && status !== 'cancelled' ? { technicianId, date } : null;
+  const round =
+    technicianId && date && status !== 'draft' && status !== 'cancelled' ? { technicianId, date } : null;
 
   return (
     <SectionCard
       icon="event"
       title={t('detail.schedule')}
-      action={round && <Button compact variant="link" icon="route" label={t('detail.round')} className="-my-1" onPress={() => navigation.navigate('Round', round)} />}
+      action={
+        round && (
+          <Button
+            compact
+            variant="link"
+            icon="route"
+            label={t('detail.round')}
+            className="-my-1"
+            onPress={() => navigation.navigate('Round', round)}
+          />
+        )
+      }
     >
       <Assignee work={work} />
       <Facts>
-        <Fact wide label={t('detail.window')} value={format.dateTimeRange(work.plannedStart, work.plannedEnd)} />
+        <Fact
+          wide
+          label={t('detail.window')}
+          value={format.dateTimeRange(work.plannedStart, work.plannedEnd)}
+        />
         {doneAt ? <Fact label={t('detail.finished')} value={format.dateTime(doneAt)} /> : null}
-        {round && scheduledStart && !doneAt ? <Fact label={t('detail.scheduledStart')} value={format.dateTime(scheduledStart)} /> : null}
+        {round && scheduledStart && !doneAt ? (
+          <Fact label={t('detail.scheduledStart')} value={format.dateTime(scheduledStart)} />
+        ) : null}
         <Fact label={t('fields.estimatedDurationMin')} value={format.duration(work.estimatedDurationMin)} />
         {round && work.travelKmEst > 0 && (
-          <Fact label={t('detail.travel')} value={`${format.duration(work.travelMinEst)} · ${format.km(work.travelKmEst)}`} />
+          <Fact
+            label={t('detail.travel')}
+            value={`${format.duration(work.travelMinEst)} · ${format.km(work.travelKmEst)}`}
+          />
         )}
       </Facts>
       {round && (status === 'planned' || status === 'assigned') && (
-        <Switch label={t('detail.pinned')} hint={t('detail.pinnedHint')} value={work.pinned} onChange={(pinned) => pin(work.id, { pinned }).catch(toast.error)} />
+        <Switch
+          label={t('detail.pinned')}
+          hint={t('detail.pinnedHint')}
+          value={work.pinned}
+          onChange={(pinned) => pin(work.id, { pinned }).catch(toast.error)}
+        />
       )}
     </SectionCard>
   );

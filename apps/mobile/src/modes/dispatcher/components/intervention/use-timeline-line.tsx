@@ -33,7 +33,11 @@ export function useTimelineLine(entry: TimelineEntry): TimelineLine {
   const names = { technicianName: 'technicianName' in entry ? entry.technicianName : null };
   if (entry.type === 'status') {
     const { status } = entry;
-    return { icon: STATUS_ICONS[status], tone: STATUS_TONES[status], title: t(`timeline.statuses.${status}`, names) };
+    return {
+      icon: STATUS_ICONS[status],
+      tone: STATUS_TONES[status],
+      title: t(`timeline.statuses.${status}`, names),
+    };
   }
   if (entry.type === 'failed') {
     const title = t('timeline.failed', { reason: t(`common:failureReasons.${entry.reason}`) });

@@ -19,7 +19,9 @@ function VisitReport({ visitId }: { visitId: string }): ReactNode {
 }
 
 export function VisitReports({ visits }: Props): ReactNode {
-  return visits.filter(({ reportStatus }) => reportStatus).map(({ id }) => <VisitReport key={id} visitId={id} />);
+  return visits
+    .filter(({ reportStatus }) => reportStatus)
+    .map(({ id }) => <VisitReport key={id} visitId={id} />);
 }
 
 /** Leads a manager to each visit's times and amounts. */

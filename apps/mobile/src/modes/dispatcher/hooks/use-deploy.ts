@@ -1,7 +1,8 @@
 import type { ApiReply, ApiRequest, Deployable, DeployResult } from '@roundbook/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useApiMutation, useApiQuery } from '@/api';
+import { useState } from 'react';
+import { useApiQuery } from '@/api';
+import { useOffline, usePendingInterventionIds, useQueue } from '@/offline';
 
 export function useDeployable(
   query: ApiRequest<'listDeployable'>['query'],
@@ -10,22 +11,21 @@ export function useDeployable(
 }
 
 interface Deployment {
-  deploy(works: readonly Deployable[]): Promise<unknown>;
+  deploy(works: Deployable[]): Promise<unknown>;
   /** Queued, and not yet answered by the server. */
   pendingIds: ReadonlySet<string>;
-  result: DeployResult | undefined;
+  result: DeployResult | null;
   dismissResult(): unknown;
 }
 
 export function useDeployment(): Deployment {
-  const { mutateAsync, data, reset } = useApiMutation('deployInterventions');
+  const { dispatch, queue } = useOffline();
+  const [answer, setAnswer] = useState<DeployResult | null>(null);
+  const late = useQueue().results.find((op) => op.entity === 'deployInterventions');
   return {
-    deploy: (works) =>
-      mutateAsync({
-        body: { operationId: randomUUID(), items: works.map(({ id, version }) => ({ id, version })) },
-      }),
-    pendingIds: new Set(),
-    result: data,
-    dismissResult: reset,
+    deploy: (works) => dispatch.deploy(works).then(setAnswer),
+    pendingIds: usePendingInterventionIds(),
+    result: answer ?? late?.reply ?? null,
+    dismissResult: () => (answer || !late ? setAnswer(null) : queue.discard(late.id)),
   };
 }

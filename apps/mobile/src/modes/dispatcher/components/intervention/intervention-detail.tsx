@@ -11,9 +11,11 @@ import { TimelineCard } from './timeline-card';
 import { VisitReports, VisitReviews } from './visit-cards';
 import { Banner, Columns, QueryView, Screen, StatusChip, Text } from '@/components/kit';
 import { SlaCountdown } from '@/components/sla-countdown';
+import { usePendingInterventionIds } from '@/offline';
 
 function Heading({ work }: { work: Intervention }): ReactNode {
   const { t } = useTranslation(['dispatch', 'common']);
+  const isPending = usePendingInterventionIds().has(work.id);
   return (
     <>
       <View className="gap-1">
@@ -30,6 +32,7 @@ function Heading({ work }: { work: Intervention }): ReactNode {
           {work.serviceName} · {work.siteLabel}
         </Text>
       </View>
+      {isPending && <Banner tone="amber" icon="cloud-upload" message={t('detail.pendingAssignment')} />}
       {work.status === 'cancelled' && (
         <Banner
           tone="neutral"

@@ -54,6 +54,13 @@ module.exports = defineConfig([
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'import/no-restricted-paths': ['error', { zones: layers }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.property.name='pluck'] > Literal[value=/[A-Z]/]",
+          message: 'Knex plucks before it renames columns: write this one in snake_case.',
+        },
+      ],
       'max-lines': ['error', 300],
     },
   },

@@ -46,6 +46,9 @@ export const LIMITS = {
   planTechnicians: 500,
   planDays: 31,
   planSeconds: 120,
+  planTechnicianDays: 6200,
+  plansAtOnce: 3,
+  planRecordDays: 7,
 
   importBytes: 10 * MB,
   importUnpackedBytes: 100 * MB,

@@ -41,6 +41,17 @@ export const templateInput = z.object({
     .array(fieldInput)
     .max(LIMITS.templateFields)
     .refine(
+      (fields) =>
+        fields.filter(({ type, required }) => type === 'photo' && required).length <= LIMITS.photosPerReport,
+      says(
+        {
+          en: 'A report holds {{limit}} photos at most, so no more can be required',
+          fr: 'Un rapport contient {{limit}} photos au maximum\u00a0: n’en exigez pas davantage',
+        },
+        { limit: LIMITS.photosPerReport },
+      ),
+    )
+    .refine(
       (fields) => fields.length > 0,
       says({ en: 'Add at least one field', fr: 'Ajoutez au moins un champ' }),
     )

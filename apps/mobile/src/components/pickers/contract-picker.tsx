@@ -23,14 +23,7 @@ export function ContractPicker({
     return { value: id, label: name, detail: facts.filter(Boolean).join(' · ') };
   }
 
-  return (
-    <RecordPicker
-      {...props}
-      endpoint="listContracts"
-      filter={{ clientId: clientId || undefined }}
-      toOption={toOption}
-    />
-  );
+  return <RecordPicker {...props} endpoint="listContracts" clientId={clientId} toOption={toOption} />;
 }
 
 export const ContractField = asField(ContractPicker);

@@ -1,11 +1,12 @@
 import { siteDetailsInput, typedPosition, type Site } from '@roundbook/contract';
-import { positionOf } from '@roundbook/domain';
+import { MANAGERS, positionOf } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientField } from '../pickers/client-picker';
 import { PositionField, positionText } from '../position/position-field';
 import { useSaveRecord, type EditorProps } from '../records/use-save-record';
 import { Columns, FormSheet, TextField, useAppForm } from '@/components/kit';
+import { useIdentity } from '@/stores/session';
 
 const siteForm = siteDetailsInput
   .extend({ position: typedPosition })
@@ -16,6 +17,7 @@ const BLANK = { address: '', reference: '', contactName: '', contactPhone: '', a
 export function SiteFormSheet(props: EditorProps<Site>): ReactNode {
   const { t } = useTranslation('setup');
   const { record, defaults, onClose } = props;
+  const { user } = useIdentity();
   const form = useAppForm({
     schema: siteForm,
     defaultValues: {
@@ -37,6 +39,7 @@ export function SiteFormSheet(props: EditorProps<Site>): ReactNode {
         name="clientId"
         label={t('collections.clients.one')}
         disabled={Boolean(record)}
+        canAdd={MANAGERS.includes(user.role)}
       />
       <Columns minWidth={200}>
         <TextField form={form} name="label" label={t('site.label')} />

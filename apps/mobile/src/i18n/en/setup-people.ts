@@ -52,6 +52,7 @@ export const setupPeople = {
       'They are signed out and cannot sign in again. Anything not yet sent stays on their phone, and arrives if you reactivate them.',
     stillHolds_one: '{{count, number}} intervention stays theirs until you reassign it.',
     stillHolds_other: '{{count, number}} interventions stay theirs until you reassign them.',
+    inUse: 'Past work refers to this person. Deactivate the account instead',
     reactivate: 'Reactivate',
     deactivateDone: 'Account deactivated',
     reactivateDone: 'Account reactivated',

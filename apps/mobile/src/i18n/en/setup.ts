@@ -78,6 +78,8 @@ export const setup = {
   contract: {
     example: 'e.g. Annual maintenance',
     sla: 'SLA',
+    recurring: 'Recurring plans',
+    recurringHint: 'Visits that repeat under this contract',
     terms: 'Terms',
     slaHint: 'Hours from an intervention’s creation to its deadline, nights and weekends included.',
     slaOf: 'SLA {{hours}}\u00a0h',
@@ -126,6 +128,7 @@ export const setup = {
     noPositionHint: 'Travel to this site cannot be estimated or billed until it has one.',
     arrival: '{{name}} arrived here on {{date}}',
     useArrival: 'Use this position',
+    newIntervention: 'New intervention at this site',
     access: 'Contact and access',
     import: 'Import a spreadsheet',
   },

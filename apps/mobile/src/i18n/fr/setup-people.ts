@@ -55,6 +55,7 @@ export const setupPeople: typeof en = {
     stillHolds_one: '{{count, number}} intervention lui reste affectée tant que vous ne la réaffectez pas.',
     stillHolds_other:
       '{{count, number}} interventions lui restent affectées tant que vous ne les réaffectez pas.',
+    inUse: 'L’historique mentionne cette personne. Désactivez plutôt son compte',
     reactivate: 'Réactiver',
     deactivateDone: 'Compte désactivé',
     reactivateDone: 'Compte réactivé',

@@ -83,6 +83,8 @@ export const setup: typeof en = {
   contract: {
     example: 'Ex. Maintenance annuelle',
     sla: 'SLA',
+    recurring: 'Plans récurrents',
+    recurringHint: 'Les visites qui se répètent dans ce contrat',
     terms: 'Conditions',
     slaHint: 'Heures entre la création d’une intervention et son échéance, nuits et week-ends compris.',
     slaOf: 'SLA {{hours}}\u00a0h',
@@ -132,6 +134,7 @@ export const setup: typeof en = {
     noPositionHint: 'Tant qu’elle manque, les trajets vers ce site ne sont ni estimés ni facturés.',
     arrival: '{{name}} a signalé son arrivée ici le {{date}}',
     useArrival: 'Utiliser cette position',
+    newIntervention: 'Nouvelle intervention sur ce site',
     access: 'Contact et accès',
     import: 'Importer un tableur',
   },

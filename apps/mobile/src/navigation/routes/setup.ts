@@ -3,7 +3,7 @@ import type { Route, Routes } from '../route';
 import type * as screens from '@/modes/manager/screens/setup';
 
 /** `selected` is the record that is open beside the list at desk width. */
-type ListParams = { selected?: string; clientId?: string } | undefined;
+type ListParams = { selected?: string; clientId?: string; withoutPosition?: string } | undefined;
 type RecordRoute = 'Skill' | 'Service' | 'Client' | 'Contract' | 'Site' | 'Template' | 'Technician' | 'User';
 
 export type SetupParams = Record<`${RecordRoute}s` | 'AbsenceApprovals', ListParams> &

@@ -72,6 +72,11 @@ describe('report templates', () => {
 
   it.each([
     ['no fields', [], 'fields'],
+    [
+      'more required photos than a report holds',
+      [...'abcdefghijk'].map((key) => field(key, 'photo', { required: true })),
+      'fields',
+    ],
     ['a repeated key', [field('a'), field('a')], 'fields'],
     ['a key that every object has', [field('constructor')], 'fields.0.key'],
     ['a choice of one', [field('a', 'choice', { options: ['Good', 'Good'] })], 'fields.0.options'],

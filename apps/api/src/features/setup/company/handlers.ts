@@ -4,8 +4,7 @@ import { checkVersion, invalidField } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import type { Handlers } from '../../../platform/http/handlers';
-import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
-import { openRounds } from '../open-work/open-rounds';
+import { recalculateTravel } from '../open-work/affected-travel';
 import { lockRecord, saveNextVersion } from '../records/writing';
 import { announceToTechnicians } from '../technicians/queries';
 import { setupProgress } from './progress';
@@ -58,7 +57,7 @@ export const companyHandlers: Handlers<typeof companyEndpoints> = {
     });
     const after = await loadSettings(db);
     if (!isSamePosition(before.depot, depot)) {
-      await refreshRounds({ ...context, company: after }, await openRounds(context, 'startingAtDepot'));
+      await recalculateTravel({ ...context, company: after }, 'depot');
     }
     await audit(context, [{ action: 'company.changed', subjectId: before.id, details: { before, after } }]);
     await announceToTechnicians(context, 'company');

@@ -32,7 +32,8 @@ export async function searchRecords<Row>(
     page,
   );
   const pageIds = items.map(({ id }) => id);
-  return { nextOffset, items: await listing.select(db).whereIn('r.id', pageIds).orderByRaw(order) };
+  const records: Knex.QueryBuilder = listing.select(db).whereIn('r.id', pageIds).orderByRaw(order);
+  return { nextOffset, items: await records };
 }
 
 export async function findRecord<Row>(db: CompanyDb, listing: Listing, id: string): Promise<Row> {

@@ -1,13 +1,12 @@
 import type { Site } from '@roundbook/contract';
 import type { CompanyDb } from '../../../platform/database/company-db';
-import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
 import {
   ARCHIVED_WITH_CLIENT,
   checkClient,
   requireCurrentClient,
   selectWithClient,
 } from '../clients/client-owned';
-import { openRounds } from '../open-work/open-rounds';
+import { openRounds, recalculateTravel } from '../open-work/affected-travel';
 import { recordHandlers } from '../records/record-handlers';
 
 async function arrivalToOffer(db: CompanyDb, siteId: string): Promise<Site['arrival']> {
@@ -43,8 +42,8 @@ export const siteHandlers = recordHandlers('Site', {
     return site;
   },
   async afterUpdate(context, before, { lat, lng }) {
-    const rounds = await openRounds(context, 'callingAtSite', before.id);
-    if (lat !== before.lat || lng !== before.lng) await refreshRounds(context, rounds);
+    if (lat !== before.lat || lng !== before.lng) await recalculateTravel(context, 'site', before.id);
+    const rounds = await openRounds(context, 'site', before.id);
     context.announce(
       ['interventions'],
       rounds.map(({ technicianId }) => technicianId),

@@ -2,8 +2,7 @@ import type { technicianEndpoints } from '@roundbook/contract';
 import { isSamePosition } from '@roundbook/domain';
 import { checkVersion } from '../../../platform/app-error';
 import type { Handlers } from '../../../platform/http/handlers';
-import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
-import { openRounds } from '../open-work/open-rounds';
+import { recalculateTravel } from '../open-work/affected-travel';
 import { technicianRates } from '../rates/rate-history';
 import { searchRecords } from '../records/listing';
 import { lockRecord, saveNextVersion } from '../records/writing';
@@ -27,7 +26,7 @@ export const technicianHandlers: Handlers<typeof technicianEndpoints> = {
     await saveNextVersion(db, 'users', id, profileRow(body));
     await technicianRates.change(context, id, termsOf(body), body.effectiveFrom);
     if (!isSamePosition(before.base, body.base) || before.shiftStart !== body.shiftStart) {
-      await refreshRounds(context, await openRounds(context, 'ofTechnician', id));
+      await recalculateTravel(context, 'base', id);
     }
     context.announce(['users'], [id]);
     return loadTechnician(db, id);

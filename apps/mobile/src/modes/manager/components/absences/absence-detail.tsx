@@ -1,7 +1,10 @@
 import type { AbsenceImpact } from '@roundbook/contract';
-import { addDays, LIMITS, MANAGERS } from '@roundbook/domain';
+import { MANAGERS } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HeldWorkList } from '../held-work/held-work-list';
+import { AbsenceHeading } from './absence-heading';
+import { DecisionButtons } from './decision-buttons';
 import { useApiMutation, useApiQuery } from '@/api';
 import {
   Avatar,
@@ -19,16 +22,12 @@ import {
 import { useFormat, useToday } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 import { useIdentity } from '@/stores/session';
-import { HeldWorkList } from '../held-work/held-work-list';
-import { AbsenceHeading } from './absence-heading';
-import { DecisionButtons } from './decision-buttons';
 
 function OverlappingWork({ absence }: { absence: AbsenceImpact }): ReactNode {
   const { t } = useTranslation('setup');
   const navigation = useAppNavigation();
   const { userId, status, start, end, assignments } = absence;
-  const [, from] = [start, useToday()].sort();
-  const [to] = [end, addDays(from, LIMITS.planDays - 1)].sort();
+  const today = useToday();
   if (assignments.total === 0) return <Banner tone="success" message={t('absence.noWork')} />;
   return (
     <>
@@ -36,12 +35,12 @@ function OverlappingWork({ absence }: { absence: AbsenceImpact }): ReactNode {
         title={t(status === 'approved' ? 'absence.toReassign' : 'absence.work')}
         work={assignments}
       />
-      {from <= to && (
+      {end >= today && (
         <Button
           variant="secondary"
           icon="auto-fix-high"
           label={t('absence.cover')}
-          onPress={() => navigation.navigate('AutoPlan', { from, to, coverTechnicianId: userId })}
+          onPress={() => navigation.navigate('AutoPlan', { from: start, to: end, coverTechnicianId: userId })}
         />
       )}
     </>

@@ -9,6 +9,8 @@ import { RoleField } from './role-field';
 import { useApiMutation } from '@/api';
 import { Columns, FormSheet, TextField, useAppForm } from '@/components/kit';
 
+const PROFILE_FIELDS = Object.keys(TECHNICIAN_DEFAULTS) as (keyof typeof TECHNICIAN_DEFAULTS)[];
+
 interface NewAccountSheetProps {
   /** Leaves out the choice of role. */
   forTechnician?: boolean;
@@ -28,13 +30,18 @@ export function NewAccountSheet({ forTechnician, onClose, onCreated }: NewAccoun
     },
     onSubmit: (body) => creation.mutateAsync({ body }),
   });
-  const { control, setValue, getFieldState } = form;
+  const { control, setValue, getFieldState, resetField } = form;
   const [role, displayName] = useWatch({ control, name: ['role', 'displayName'] });
 
   useEffect(() => {
     const { isTouched, invalid } = getFieldState('username');
     if (!isTouched) setValue('username', suggestUsername(displayName), { shouldValidate: invalid });
   }, [displayName, getFieldState, setValue]);
+
+  // A profile that is no longer shown must neither be saved nor hold the form back.
+  useEffect(() => {
+    if (role !== 'technician') PROFILE_FIELDS.forEach((name) => resetField(name));
+  }, [role, resetField]);
 
   if (creation.data) return <CredentialsSheet issued={creation.data} onClose={onClose} />;
   return (

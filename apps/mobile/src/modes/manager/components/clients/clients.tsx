@@ -6,8 +6,8 @@ import type { Collection } from '../records/collection';
 import { CollectionRow } from '../records/collection-row';
 import { SummaryLine } from '../records/summary-line';
 import { sites } from '../sites/sites';
-import { ClientFormSheet } from './client-form-sheet';
 import { ListGroup } from '@/components/kit';
+import { ClientFormSheet } from '@/components/records/client-form-sheet';
 
 export const clients: Collection<Client, ApiReply<'getClient'>> = {
   kind: 'Client',

@@ -2,8 +2,6 @@ import type { SetupProgress } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Card, ProgressBar, Text } from '@/components/kit';
-import { useAppNavigation } from '@/navigation';
 import { clients } from '../clients/clients';
 import { contracts } from '../contracts/contracts';
 import type { Collection } from '../records/collection';
@@ -14,6 +12,8 @@ import { skills } from '../skills/skills';
 import { technicians } from '../technicians/technicians';
 import { templates } from '../templates/templates';
 import { ChecklistStep, type StepPlace } from './checklist-step';
+import { Button, Card, ProgressBar, Text } from '@/components/kit';
+import { useAppNavigation } from '@/navigation';
 
 /** Each comes after whatever its form asks for. */
 const STEPS: Collection[] = [skills, services, clients, contracts, sites, templates, technicians];
@@ -27,7 +27,7 @@ function CollectionStep({ collection, ...place }: StepPlace & { collection: Coll
         {...place}
         title={t(`collections.${collection.name}.add`)}
         hint={canCreate ? t(`collections.${collection.name}.hint`) : t('checklist.askAdmin')}
-        onPress={canCreate ? () => open() : undefined}
+        onPress={canCreate ? open : undefined}
       />
       {sheet}
     </>

@@ -50,6 +50,7 @@ export function ContractFormSheet(props: EditorProps<Contract>): ReactNode {
         name="clientId"
         label={t('collections.clients.one')}
         disabled={Boolean(record)}
+        canAdd
       />
       <TextField form={form} name="name" label={t('records.name')} placeholder={t('contract.example')} />
       <NumberField

@@ -7,8 +7,9 @@ import { ArchiveButtons } from '../records/archive-buttons';
 import type { Collection } from '../records/collection';
 import { SummaryLine } from '../records/summary-line';
 import { ContractFormSheet } from './contract-form-sheet';
-import { Fact, Facts, SectionCard, Tag } from '@/components/kit';
+import { Fact, Facts, ListGroup, ListRow, SectionCard, Tag } from '@/components/kit';
 import { useFormat, useToday } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
 
 function ContractLine({ record: { clientName, slaHours, endDate } }: { record: ContractSummary }): ReactNode {
   const { t } = useTranslation('setup');
@@ -25,6 +26,7 @@ function ContractLine({ record: { clientName, slaHours, endDate } }: { record: C
 
 function ContractDetails({ record }: { record: Contract }): ReactNode {
   const { t } = useTranslation('setup');
+  const navigation = useAppNavigation();
   const { money, date, duration } = useFormat();
   return (
     <>
@@ -42,6 +44,14 @@ function ContractDetails({ record }: { record: Contract }): ReactNode {
           <Fact label={t('contract.sla')} value={duration(record.slaHours * 60)} />
         </Facts>
       </SectionCard>
+      <ListGroup>
+        <ListRow
+          icon="event-repeat"
+          title={t('contract.recurring')}
+          subtitle={t('contract.recurringHint')}
+          onPress={() => navigation.navigate('RecurringPlans', { contractId: record.id })}
+        />
+      </ListGroup>
       <RateHistory
         history={record.rateHistory}
         describe={({ hourlyRate, overtimeRate, travelRatePerKm }) =>

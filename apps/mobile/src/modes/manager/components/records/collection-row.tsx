@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Collection } from './collection';
 import { useRecordEditor } from './use-record-editor';
-import { Button, ListRow } from '@/components/kit';
+import { Button, Icon, IconButton, ListRow } from '@/components/kit';
 import { useAppNavigation } from '@/navigation';
+import { colors } from '@/theme';
 
 interface CollectionRowProps {
   collection: Collection;
@@ -20,6 +21,12 @@ export function CollectionRow({ collection, count, remark, clientId }: Collectio
   const navigation = useAppNavigation();
   const editor = useRecordEditor(collection, { clientId });
   const size = count > 0 ? t(`collections.${name}.count`, { count }) : t(`collections.${name}.empty`);
+  const add = {
+    variant: 'secondary',
+    icon: 'add',
+    label: t(`collections.${name}.add`),
+    onPress: editor.open,
+  } as const;
   return (
     <>
       <ListRow
@@ -28,17 +35,16 @@ export function CollectionRow({ collection, count, remark, clientId }: Collectio
         title={t(`collections.${name}.title`)}
         subtitle={remark ? `${size} · ${remark}` : size}
         onPress={() => navigation.navigate(`${kind}s`, clientId ? { clientId } : undefined)}
+        trailing={
+          editor.canCreate && count > 0 && <Icon name="chevron-right" size={22} color={colors.ink.faint} />
+        }
         actions={
-          editor.canCreate && (
-            <Button
-              compact
-              variant="link"
-              icon="add"
-              label={t('common:actions.add')}
-              aria-label={t(`collections.${name}.add`)}
-              onPress={() => editor.open()}
-            />
-          )
+          editor.canCreate &&
+          (count > 0 ? (
+            <IconButton {...add} />
+          ) : (
+            <Button compact {...add} aria-label={add.label} label={t('common:actions.add')} />
+          ))
         }
       />
       {editor.sheet}

@@ -1,4 +1,4 @@
-import type { RecordKind } from '@roundbook/contract';
+import { ApiError, type RecordKind } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Identified, LifecycleProps } from './collection';
@@ -18,7 +18,12 @@ export function DeleteButton({ kind, name, record, onDeleted }: DeleteButtonProp
   async function askAndDelete(): Promise<void> {
     const question = { title: t('records.deleteTitle', { name }), message: t('records.deleteMessage') };
     if (!(await confirm({ ...question, confirmLabel: label, destructive: true }))) return;
-    await deletion.mutateAsync({ params: { id: record.id } });
+    try {
+      await deletion.mutateAsync({ params: { id: record.id } });
+    } catch (error) {
+      const hasHistory = kind === 'User' && error instanceof ApiError && error.code === 'inUse';
+      return toast.error(hasHistory ? t('account.inUse') : error);
+    }
     toast.success(t('records.deleteDone'));
     onDeleted();
   }

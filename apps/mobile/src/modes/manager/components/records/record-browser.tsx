@@ -47,12 +47,21 @@ export function RecordBrowser({ collection, filter = {}, chips, children }: Reco
   const records = usePagedQuery(`list${kind}s`, { query });
 
   const select = (record?: Identified): void => navigation.setParams({ selected: record?.id });
-  const editor = useRecordEditor(collection, { clientId: filter.clientId, onCreated: select });
+  const editor = useRecordEditor(collection, { clientId: filter.clientId, onSaved: select });
   const add: ButtonProps | undefined = editor.canCreate
-    ? { label: t(`collections.${name}.add`), icon: 'add', onPress: () => editor.open() }
+    ? { label: t(`collections.${name}.add`), icon: 'add', onPress: editor.open }
     : undefined;
+  const hint = t(`collections.${name}.hint`);
   const isFiltered = Object.values(query).some(Boolean);
   const hasNoneYet = records.data?.length === 0 && !isFiltered && !records.isPlaceholderData;
+  const invitation = (
+    <EmptyState
+      icon={icon}
+      title={t(`collections.${name}.empty`)}
+      hint={add ? hint : t('checklist.askAdmin')}
+      action={add}
+    />
+  );
 
   const list = (
     <PagedList<Identified>
@@ -87,27 +96,25 @@ export function RecordBrowser({ collection, filter = {}, chips, children }: Reco
       )}
       empty={
         hasNoneYet ? (
-          <EmptyState
-            icon={icon}
-            title={t(`collections.${name}.empty`)}
-            hint={add ? t(`collections.${name}.hint`) : t('checklist.askAdmin')}
-            action={add}
-          />
+          (!isDesk || selected) && invitation
         ) : (
           <EmptyState icon="search-off" title={t('records.noMatches')} hint={t('records.noMatchesHint')} />
         )
       }
     />
   );
-  const detail = selected ? (
-    <RecordDetail key={selected} collection={collection} id={selected} onDeleted={() => select()} />
+  const placeholder = hasNoneYet ? (
+    invitation
   ) : (
-    !hasNoneYet && <EmptyState icon={icon} title={t('records.choose')} hint={t(`collections.${name}.hint`)} />
+    <EmptyState icon={icon} title={t('records.choose')} hint={hint} />
+  );
+  const detail = selected && (
+    <RecordDetail key={selected} collection={collection} id={selected} onDeleted={() => select()} />
   );
 
   return (
     <Screen width="full" scroll={false} footer={!isDesk && add && !hasNoneYet && <Button {...add} />}>
-      <SplitView list={list} detail={detail} listWidth={440} />
+      <SplitView list={list} detail={detail || placeholder} listWidth={440} />
       {editor.sheet}
     </Screen>
   );

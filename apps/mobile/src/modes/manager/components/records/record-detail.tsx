@@ -19,10 +19,8 @@ export function RecordDetail({ collection, id, onDeleted }: RecordDetailProps): 
   const { t } = useTranslation(['setup', 'common']);
   const isDesk = useIsDesk();
   const query = useApiQuery(`get${collection.kind}`, { params: { id } });
-  const editor = useRecordEditor(collection);
-  const edit = query.data && (
-    <Button icon="edit" label={t('common:actions.edit')} onPress={() => editor.open(query.data)} />
-  );
+  const editor = useRecordEditor(collection, { record: query.data });
+  const edit = query.data && <Button icon="edit" label={t('common:actions.edit')} onPress={editor.open} />;
 
   return (
     <Screen footer={!isDesk && edit} onRefresh={query.refetch}>

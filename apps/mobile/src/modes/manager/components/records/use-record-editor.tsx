@@ -4,40 +4,30 @@ import { useApiQuery } from '@/api';
 import { useAppNavigation } from '@/navigation';
 import { useIdentity } from '@/stores/session';
 
-interface RecordEditor {
-  canCreate: boolean;
-  /** With no record, opens the form for a new one. */
-  open(record?: Identified): void;
-  sheet: ReactNode;
-}
-
 interface EditorOptions {
-  /** The client of a new contract or site. A company that has only one needs not choose it. */
-  clientId?: string | null;
-  onCreated?(record: Identified): void;
+  /** Without one, the form creates a record. */
+  record?: Identified;
+  /** The client of a new contract or site. A company that has only one need not choose it. */
+  clientId?: string;
+  onSaved?(record: Identified): void;
 }
 
 export function useRecordEditor(
   { Editor, creators }: Collection,
-  { clientId, onCreated }: EditorOptions = {},
-): RecordEditor {
+  { record, clientId, onSaved }: EditorOptions = {},
+): { canCreate: boolean; open(): void; sheet: ReactNode } {
   const navigation = useAppNavigation();
   const { user } = useIdentity();
-  const [editing, setEditing] = useState<{ record?: Identified } | null>(null);
+  const [isOpen, setOpen] = useState(false);
   const clients = useApiQuery('listClients', { query: { limit: 2 } }).data?.items;
-  const onlyClientId = clients?.length === 1 ? clients[0].id : null;
+  const defaults = { clientId: clientId ?? (clients?.length === 1 ? clients[0].id : null) };
 
   return {
     canCreate: creators.includes(user.role),
-    open: (record) =>
-      Editor ? setEditing({ record }) : navigation.navigate('TemplateBuilder', record && { id: record.id }),
-    sheet: Editor && editing && (
-      <Editor
-        record={editing.record}
-        defaults={{ clientId: clientId ?? onlyClientId }}
-        onClose={() => setEditing(null)}
-        onSaved={editing.record ? undefined : onCreated}
-      />
+    open: () =>
+      Editor ? setOpen(true) : navigation.navigate('TemplateBuilder', record && { id: record.id }),
+    sheet: Editor && isOpen && (
+      <Editor record={record} defaults={defaults} onClose={() => setOpen(false)} onSaved={onSaved} />
     ),
   };
 }

@@ -1,8 +1,8 @@
 import { serviceInput, type Service } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SkillChoiceField } from '../skills/skill-choice-field';
 import { FormSheet, NumberField, TextField, useAppForm } from '@/components/kit';
+import { SkillsField } from '@/components/pickers/skills-picker';
 import { useSaveRecord, type EditorProps } from '@/components/records/use-save-record';
 
 export function ServiceFormSheet(props: EditorProps<Service>): ReactNode {
@@ -28,7 +28,7 @@ export function ServiceFormSheet(props: EditorProps<Service>): ReactNode {
         autoFocus={!record}
       />
       <NumberField form={form} name="defaultDurationMin" label={t('service.duration')} unit="min" whole />
-      <SkillChoiceField form={form} name="requiredSkillIds" label={t('service.skills')} />
+      <SkillsField optional canAdd form={form} name="requiredSkillIds" label={t('service.skills')} />
     </FormSheet>
   );
 }

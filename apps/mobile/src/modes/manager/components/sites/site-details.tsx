@@ -3,9 +3,10 @@ import { formatPosition, positionOf } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/api';
-import { Banner, Fact, Facts, SectionCard } from '@/components/kit';
+import { Banner, Fact, Facts, ListGroup, ListRow, SectionCard } from '@/components/kit';
 import { RoadCheck } from '@/components/position/road-check';
 import { useFormat } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
 
 function MissingPosition({ site }: { site: Site }): ReactNode {
   const { t } = useTranslation('setup');
@@ -30,6 +31,7 @@ function MissingPosition({ site }: { site: Site }): ReactNode {
 
 export function SiteDetails({ record }: { record: Site }): ReactNode {
   const { t } = useTranslation('setup');
+  const navigation = useAppNavigation();
   const position = positionOf(record);
   return (
     <>
@@ -43,6 +45,15 @@ export function SiteDetails({ record }: { record: Site }): ReactNode {
           <Fact wide label={t('site.accessNotes')} value={record.accessNotes} />
         </Facts>
       </SectionCard>
+      {!record.archived && (
+        <ListGroup>
+          <ListRow
+            icon="add"
+            title={t('site.newIntervention')}
+            onPress={() => navigation.navigate('InterventionEditor', { siteId: record.id })}
+          />
+        </ListGroup>
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { ArchiveButtons } from '../records/archive-buttons';
 import type { Collection } from '../records/collection';
 import { SummaryLine } from '../records/summary-line';
 import { QualifiedTechnicians } from './qualified-technicians';
-import { SkillFormSheet } from './skill-form-sheet';
+import { SkillFormSheet } from '@/components/records/skill-form-sheet';
 
 function SkillSummary({ record: { technicianCount: count } }: { record: Skill }): ReactNode {
   const { t } = useTranslation('setup');

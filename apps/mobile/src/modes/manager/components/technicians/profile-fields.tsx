@@ -5,7 +5,6 @@ import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { asTyped } from '../rates/as-typed';
-import { SkillChoiceField } from '../skills/skill-choice-field';
 import {
   ChipsField,
   Columns,
@@ -17,6 +16,7 @@ import {
   useField,
   type BoundFieldProps,
 } from '@/components/kit';
+import { SkillsField } from '@/components/pickers/skills-picker';
 import { PositionField, positionText } from '@/components/position/position-field';
 import { useFormat } from '@/hooks';
 
@@ -51,7 +51,7 @@ export function ProfileFields<Values extends Profile>({
 
   return (
     <>
-      <SkillChoiceField {...field('skillIds')} />
+      <SkillsField optional canAdd {...field('skillIds')} />
       <SegmentedField
         {...field('employment')}
         options={EMPLOYMENTS.map((value) => ({ value, label: t(`common:employments.${value}`) }))}

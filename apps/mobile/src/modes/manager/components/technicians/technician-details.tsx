@@ -3,6 +3,7 @@ import { formatPosition, type WorkingTerms } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RateHistory } from '../rates/rate-history';
+import { UpcomingAbsences } from './upcoming-absences';
 import { Fact, Facts, SectionCard } from '@/components/kit';
 import { useFormat } from '@/hooks';
 
@@ -46,6 +47,7 @@ export function TechnicianDetails({ record }: { record: Technician }): ReactNode
           </Facts>
         </SectionCard>
       )}
+      {record.active && <UpcomingAbsences technicianId={record.id} />}
       <RateHistory history={record.rateHistory} describe={describe} />
     </>
   );

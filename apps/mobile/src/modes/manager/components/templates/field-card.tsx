@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Field, IconButton, IconDisc, Input, Text, TextField, ToggleField } from '@/components/kit';
 import { FIELD_ICONS } from './field-icons';
 import type { TemplateForm } from './template-form';
+import { Card, Field, FieldError, IconButton, IconDisc, Input, Text, ToggleField } from '@/components/kit';
 
 function OptionsField({ form, index }: { form: TemplateForm; index: number }): ReactNode {
   const { t } = useTranslation('setup');
@@ -49,9 +49,13 @@ export function FieldCard({
   onRemove,
 }: FieldCardProps): ReactNode {
   const { t } = useTranslation(['setup', 'common']);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name: `fields.${index}.label` });
   return (
     <View role="group" aria-label={t('template.field', { number: index + 1 })}>
-      <Card flush className="gap-1 px-4 pb-2 pt-1.5">
+      <Card flush className="gap-1.5 px-4 pb-3 pt-1.5">
         <View className="-mr-2.5 flex-row items-center">
           <IconDisc name={FIELD_ICONS[type]} size={28} />
           <Text variant="overline" className="ml-2 flex-1">
@@ -74,16 +78,18 @@ export function FieldCard({
           )}
           <IconButton icon="delete-outline" label={t('common:actions.remove')} onPress={onRemove} />
         </View>
-        <View className="gap-3">
-          <TextField
-            form={form}
-            name={`fields.${index}.label`}
-            label={t('template.label')}
-            onSubmitEditing={undefined}
-          />
-          {type === 'choice' && <OptionsField form={form} index={index} />}
-        </View>
-        <View className="self-start">
+        <View className="flex-row flex-wrap items-start gap-x-4">
+          <View className="grow basis-56 gap-1.5">
+            <Input
+              ref={ref}
+              label={t('template.label')}
+              placeholder={t(`template.examples.${type}`)}
+              invalid={fieldState.invalid}
+              value={value}
+              onChangeText={onChange}
+            />
+            <FieldError error={fieldState.error?.message} />
+          </View>
           <ToggleField
             form={form}
             name={`fields.${index}.required`}
@@ -91,6 +97,7 @@ export function FieldCard({
             look="checkbox"
           />
         </View>
+        {type === 'choice' && <OptionsField form={form} index={index} />}
       </Card>
     </View>
   );

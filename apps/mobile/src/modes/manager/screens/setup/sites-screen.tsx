@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientFilter } from '../../components/records/client-filter';
 import { RecordBrowser } from '../../components/records/record-browser';
@@ -8,9 +8,9 @@ import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
 export function SitesScreen(): ReactNode {
   const { t } = useTranslation('setup');
-  const navigation = useAppNavigation();
-  const { clientId } = useParams<'Sites'>();
-  const [withoutPosition, setWithoutPosition] = useState(false);
+  const navigation = useAppNavigation<'Sites'>();
+  const { clientId, ...params } = useParams<'Sites'>();
+  const withoutPosition = params.withoutPosition === 'true';
   return (
     <>
       <ScreenHeader>
@@ -18,7 +18,7 @@ export function SitesScreen(): ReactNode {
           variant="onDark"
           icon="upload-file"
           label={t('site.import')}
-          onPress={() => navigation.navigate('Import')}
+          onPress={() => navigation.navigate('Import', { kind: 'sites', clientId })}
         />
       </ScreenHeader>
       <RecordBrowser
@@ -28,7 +28,7 @@ export function SitesScreen(): ReactNode {
           <FilterChip
             label={t('site.noPosition')}
             selected={withoutPosition}
-            onPress={() => setWithoutPosition(!withoutPosition)}
+            onPress={() => navigation.setParams({ withoutPosition: withoutPosition ? undefined : 'true' })}
           />
         }
       >

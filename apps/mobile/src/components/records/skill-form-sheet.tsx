@@ -1,8 +1,8 @@
 import { skillInput, type Skill } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSaveRecord, type EditorProps } from './use-save-record';
 import { FormSheet, TextField, useAppForm } from '@/components/kit';
-import { useSaveRecord, type EditorProps } from '@/components/records/use-save-record';
 
 export function SkillFormSheet(props: EditorProps<Skill>): ReactNode {
   const { t } = useTranslation('setup');

@@ -1,15 +1,15 @@
 import { clientInput, type ApiReply } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSaveRecord, type EditorProps } from './use-save-record';
 import { FormSheet, TextField, useAppForm } from '@/components/kit';
-import { useSaveRecord, type EditorProps } from '@/components/records/use-save-record';
 
 export function ClientFormSheet(props: EditorProps<ApiReply<'getClient'>>): ReactNode {
   const { t } = useTranslation('setup');
-  const { record, onClose } = props;
+  const { record, defaults, onClose } = props;
   const form = useAppForm({
     schema: clientInput,
-    defaultValues: record ?? { name: '', billingRef: '' },
+    defaultValues: record ?? { name: defaults?.label ?? '', billingRef: '' },
     version: record?.version,
     onSubmit: useSaveRecord('Client', props),
   });

@@ -9,10 +9,10 @@ import { sessionOf } from './sessions';
 
 const schema = z.object({ name: requiredText(), rate: moneyInput });
 
-function ContractSheet({ save = jest.fn(), onClose = jest.fn(), version = 3 }) {
+function ContractSheet({ save = jest.fn(), onClose = jest.fn(), version = 3, name = 'Ovens' }) {
   const form = useAppForm({
     schema,
-    defaultValues: { name: 'Ovens', rate: '60.00' },
+    defaultValues: { name, rate: '60.00' },
     version,
     onSubmit: save,
   });
@@ -67,20 +67,20 @@ it('keeps what was typed when there is no connection', async () => {
   expect(screen.getByLabelText('Rate')).toHaveDisplayValue('45,5');
 });
 
-it('overwrites someone else’s change only after saying so', async () => {
+it('says that someone else changed the record, then saves both people’s changes', async () => {
   const save = jest
     .fn()
     .mockRejectedValueOnce(refusal(409, { code: 'versionConflict', details: { current: { version: 4 } } }));
   render(<ContractSheet save={save} version={3} />);
   await type('Rate', '45,5');
-  screen.rerender(<ContractSheet save={save} version={4} />);
+  screen.rerender(<ContractSheet save={save} version={4} name="Fridges" />);
   await press('Save');
   expect(screen.getByText(/Someone else changed this/)).toBeOnTheScreen();
   await press('Save');
   const typed = { name: 'Ovens', rate: '45.50' };
   expect(save.mock.calls).toEqual([
     [typed, { version: 3 }],
-    [typed, { version: 4 }],
+    [{ ...typed, name: 'Fridges' }, { version: 4 }],
   ]);
 });
 

@@ -1,11 +1,11 @@
 import { ApiError, type Api } from '@roundbook/contract';
-import { onlineManager } from '@tanstack/react-query';
+import { noop, onlineManager } from '@tanstack/react-query';
 import { isUnreachable } from './errors';
 import { endSession, useSession } from '@/stores/session';
 
 type Call = (...request: unknown[]) => Promise<unknown>;
 
-function watchCall(call: Call): Call {
+function watchCall(call: Call, onUnreachable: () => void): Call {
   return async (...request) => {
     const token = useSession.getState().session?.token;
     try {
@@ -13,7 +13,7 @@ function watchCall(call: Call): Call {
       onlineManager.setOnline(true);
       return reply;
     } catch (error) {
-      if (isUnreachable(error)) onlineManager.setOnline(false);
+      if (isUnreachable(error)) onUnreachable();
       if (error instanceof ApiError) {
         onlineManager.setOnline(true);
         // A late refusal of an earlier token must not end the session that replaced it.
@@ -27,6 +27,11 @@ function watchCall(call: Call): Call {
 
 /** The same API, whose replies now decide whether the app is online and still signed in. */
 export function watchApi(api: Api): Api {
-  const calls = Object.entries(api).map(([name, call]) => [name, watchCall(call as Call)]);
-  return Object.fromEntries(calls) as Api;
+  const getHealth = watchCall(api.getHealth as Call, () => onlineManager.setOnline(false));
+  // One request can fail alone, such as a large upload, so a second and trivial one has to agree.
+  function checkHealth(): void {
+    if (onlineManager.isOnline()) void getHealth().catch(noop);
+  }
+  const calls = Object.entries(api).map(([name, call]) => [name, watchCall(call as Call, checkHealth)]);
+  return { ...Object.fromEntries(calls), getHealth } as Api;
 }

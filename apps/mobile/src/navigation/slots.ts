@@ -8,7 +8,6 @@ interface Slots {
   OfflineStrip: ComponentType;
   /** Shown to technicians, under the header of the screen in view. */
   RunningJobBar?: ComponentType;
-  countPendingWork?(): number;
 }
 
 export const slots: Slots = { Provider: OfflineProvider, OfflineStrip };

@@ -118,6 +118,8 @@ export const common = {
     checkFields: 'Check the highlighted fields',
     conflict:
       'Someone else changed this while you were working on it. What you typed is still here: save again to replace their changes.',
+    conflictMerged:
+      'Someone else changed this while you were working on it. Their changes are now shown, and what you typed is kept. Check and save again.',
     discardTitle: 'Discard your changes?',
     discardMessage: 'What you typed has not been saved.',
     discard: 'Discard',

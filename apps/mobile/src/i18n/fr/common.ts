@@ -125,6 +125,8 @@ export const common: typeof en = {
     checkFields: 'Vérifiez les champs signalés',
     conflict:
       'Quelqu’un a modifié cet élément entre-temps. Votre saisie est conservée\u00a0: enregistrez à nouveau pour remplacer ses modifications.',
+    conflictMerged:
+      'Quelqu’un a modifié cet élément entre-temps. Ses modifications sont affichées et votre saisie est conservée. Vérifiez, puis enregistrez à nouveau.',
     discardTitle: 'Abandonner vos modifications\u00a0?',
     discardMessage: 'Votre saisie n’a pas été enregistrée.',
     discard: 'Abandonner',

@@ -3,7 +3,6 @@ import Constants from 'expo-constants';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SiteMapContext } from '../site-map';
-import { slots } from '../slots';
 import { useAppNavigation } from '../use-navigation';
 import { LanguageRow } from '@/account/language-choice';
 import { ProfileCard } from '@/account/profile-card';
@@ -11,6 +10,7 @@ import { useSignOut } from '@/account/use-sign-out';
 import { Button, ListGroup, ListRow, Screen, Text } from '@/components/kit';
 import { useIsDesk } from '@/hooks';
 import { useAnyText } from '@/hooks/use-any-text';
+import { useUnsentCount } from '@/offline';
 
 function OtherDestinations(): ReactNode {
   const text = useAnyText();
@@ -39,6 +39,7 @@ function OtherDestinations(): ReactNode {
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation('shell');
   const navigation = useAppNavigation();
+  const unsent = useUnsentCount();
   const signOut = useSignOut();
   return (
     <Screen>
@@ -59,7 +60,7 @@ export function MoreScreen(): ReactNode {
         icon="logout"
         label={t('signOut.action')}
         className="tablet:self-center"
-        onPress={() => signOut(slots.countPendingWork?.())}
+        onPress={() => signOut(unsent)}
       />
       <Text variant="caption" className="text-center font-normal">
         {t('more.version', { version: Constants.expoConfig?.version })}

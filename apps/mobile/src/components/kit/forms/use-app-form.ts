@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError, describeIssue } from '@roundbook/contract';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -42,19 +42,34 @@ const versioned = z.object({ version: z.number() });
 export function useAppForm<Input extends FieldValues, Output>({
   schema,
   defaultValues,
-  version: openedVersion = 1,
+  version: latestVersion = 1,
   onSubmit,
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
   const { t } = useTranslation();
-  const [version, setVersion] = useState(openedVersion);
+  const [version, setVersion] = useState(latestVersion);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const [conflicted, setConflicted] = useState(false);
   const [shownFields] = useState(() => new Set<string>());
   const submitting = useRef(false);
   const form = useForm<Input, unknown, Output>({
     defaultValues,
     resolver: zodResolver(schema, { error: (issue) => wordProblem(describeIssue(issue)) }),
   });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const { errors, dirtyFields, isDirty, isSubmitting } = form.formState;
+
+  // Once the other person's record has been refetched, the fields untouched here take their values.
+  const merged = conflicted && latestVersion === version;
+  const merge = useEffectEvent(() =>
+    form.reset(defaultValues, { keepDirtyValues: Object.keys(dirtyFields).length > 0 }),
+  );
+  useEffect(() => {
+    if (merged) merge();
+  }, [merged]);
+
+  function describeFailure(): string | null {
+    if (conflicted) return t(merged ? 'form.conflictMerged' : 'form.conflict');
+    return refusal ?? (Object.keys(errors).length > 0 ? t('form.checkFields') : null);
+  }
 
   function adoptVersionOf(record: unknown): void {
     setVersion(versioned.safeParse(record).data?.version ?? version);
@@ -63,7 +78,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   function showRefusal(error: unknown): void {
     if (error instanceof ApiError && error.code === 'versionConflict' && error.details.current) {
       adoptVersionOf(error.details.current);
-      return setRefusal(t('form.conflict'));
+      return setConflicted(true);
     }
     const fields = error instanceof ApiError ? error.fields : [];
     const placed = fields.filter(({ path }) => shownFields.has(path));
@@ -89,6 +104,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     if (submitting.current) return;
     submitting.current = true;
     setRefusal(null);
+    setConflicted(false);
     await form
       .handleSubmit(save)()
       .finally(() => (submitting.current = false));
@@ -98,7 +114,7 @@ export function useAppForm<Input extends FieldValues, Output>({
     ...form,
     submit,
     shownFields,
-    failure: refusal ?? (Object.keys(errors).length > 0 ? t('form.checkFields') : null),
+    failure: describeFailure(),
     isSaving: isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting,
   };

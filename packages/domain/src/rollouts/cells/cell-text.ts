@@ -27,7 +27,12 @@ export function shortened(text: string, length: number): string {
 
 /** A code that has been through a spreadsheet as a number comes back as "87345496.0". */
 export function withoutZeroFraction(code: string): string {
-  return code.replace(/^(\d+)[.,]0+$/, '$1');
+  return code.replace(/^(\d+|\d{1,3}(?:[ ,.]\d{3})+)[.,]00?$/, '$1');
+}
+
+/** Or as "44 000", "44,000" or "44.000", in a column formatted for amounts. */
+export function withoutThousands(code: string): string {
+  return /^[1-9]\d{0,2}(?:[ ,.]\d{3})+$/.test(code) ? code.replace(/\D/g, '') : code;
 }
 
 /** Excel saves a long number as "8.73E+07", and the other digits are gone. */

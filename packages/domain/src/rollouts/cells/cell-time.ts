@@ -1,6 +1,6 @@
 import type { TimeOfDay } from '../../company-time';
 import { readCellNumber } from './cell-number';
-import { plainLetters } from './cell-text';
+import { plainLetters, withoutThousands } from './cell-text';
 
 const DAY_MIN = 24 * 60;
 const CLOCK = /^(\d{1,2})(?: ?[:h.] ?([0-5]\d)(?::[0-5]\d(?:[.,]\d+)?)?| ?h)? ?(?:([ap])\.?m\.?)?$/;
@@ -49,6 +49,6 @@ export function readCellDuration(cell: string, unit: 'minutes' | 'hours'): numbe
   const amount = readCellNumber(digits);
   if (amount === null) return null;
   if (saysHours || (unit === 'hours' && !saysMinutes)) return Math.round(amount * 60);
-  const mayBeThousands = /^\d[.,]\d{3}$/.test(digits);
-  return Number.isInteger(amount) && !mayBeThousands ? amount : null;
+  const wholeMinutes = readCellNumber(withoutThousands(digits));
+  return Number.isInteger(wholeMinutes) ? wholeMinutes : null;
 }

@@ -47,7 +47,7 @@ export function readTable(
   match: ColumnMatch,
   calendar: { timeZone: string; dateOrder: DateOrder | null },
 ): ReadRow[] {
-  const isListOfAddresses = !match.includes('label') && !match.includes('siteReference');
+  const isListOfAddresses = !match.includes('label');
   return table.rows.map(({ row, cells }) => {
     const reader = new RowReader(cells, match);
     const site = readSiteCells(reader);

@@ -1,5 +1,12 @@
 import { LIMITS } from '../../limits';
-import { cellLine, cellParagraphs, isRoundedCode, shortened, withoutZeroFraction } from '../cells/cell-text';
+import {
+  cellLine,
+  cellParagraphs,
+  isRoundedCode,
+  shortened,
+  withoutThousands,
+  withoutZeroFraction,
+} from '../cells/cell-text';
 import type { ColumnMatch, ImportField } from './import-fields';
 import type { ImportNote, ImportNoteCode } from './import-notes';
 
@@ -46,7 +53,7 @@ export class RowReader {
   code(field: ImportField): string | undefined {
     const code = this.line(field);
     if (code && isRoundedCode(code)) return this.note('roundedReference', field);
-    return code && withoutZeroFraction(code);
+    return code && withoutThousands(withoutZeroFraction(code));
   }
 
   parsed<Value>(

@@ -18,6 +18,8 @@ export interface SheetTable {
 /** How many filled rows of titles and export details may come before the header. */
 export const HEADER_SEARCH_ROWS = 30;
 
+const UNIT = /^(?:\(.*\)|\[.*\]|-|°|deg(?:rees|rés)?|min(?:utes)?|h|hh:mm|[jdmya/.-]{8,10})$/i;
+
 function filledCells({ cells }: Pick<SheetRow, 'cells'>): string[] {
   return cells.filter((cell) => cell.trim());
 }
@@ -41,14 +43,15 @@ function isTotal(row: SheetRow): boolean {
   return /^(?:grand total|total general|totals?|totaux|sum|somme)[\d ]*$/.test(looseKey(row.cells.join(' ')));
 }
 
-/** The table inside a sheet: no titles above it, no empty rows or repeated headers, no total below. */
+/** The table inside a sheet: no titles above, no units, empty rows or repeated headers, no total below. */
 export function findTable(sheet: SheetRow[], chosenHeaderRow?: number): SheetTable {
-  const filled = sheet.filter(({ cells }) => cells.some((cell) => cell.trim()));
+  const filled = sheet.filter(({ cells }) => cells.some((cell) => cell && looseKey(cell)));
   const headerRow = chosenHeaderRow ?? findHeaderRow(filled);
   const header = filled.find(({ row }) => row === headerRow);
   const rows = filled.filter(
     ({ row, cells }) => row > headerRow && !header?.cells.every((cell, index) => cell === cells[index]),
   );
+  if (rows.length > 1 && filledCells(rows[0]).every((cell) => UNIT.test(cell.trim()))) rows.shift();
   if (rows.length > 1 && isTotal(rows[rows.length - 1])) rows.pop();
 
   const widest = rows.reduce((width, { cells }) => Math.max(width, cells.length), 0);

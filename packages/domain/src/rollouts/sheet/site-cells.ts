@@ -15,13 +15,13 @@ export interface SiteCells {
   accessNotes?: string;
 }
 
-function joined(parts: string[], separator: string): string {
+function joined(parts: (string | undefined)[], separator: string): string {
   return parts.filter(Boolean).join(separator);
 }
 
 function readAddress(reader: RowReader): string | undefined {
-  const street = joined([withoutZeroFraction(reader.text('houseNumber')), reader.text('address')], ' ');
-  const town = joined([withoutZeroFraction(reader.text('postcode')), reader.text('city')], ' ');
+  const street = joined([reader.code('houseNumber'), reader.text('address')], ' ');
+  const town = joined([reader.code('postcode'), reader.text('city')], ' ');
   // "Route de Nantes" in Nantes still needs its town; "1 Quai Baco, 44000 Nantes" does not.
   const ending = looseKey(street.slice(street.search(/,[^,]*$|\d{4}/)));
   const namesTown = town !== '' && ` ${ending}`.endsWith(` ${looseKey(town)}`);
@@ -48,13 +48,14 @@ function readPosition(reader: RowReader): Position | undefined {
 }
 
 export function readSiteCells(reader: RowReader): SiteCells {
+  const phone = reader.line('contactPhone');
   return {
     reference: reader.code('siteReference'),
     label: reader.line('label'),
     address: readAddress(reader),
     position: readPosition(reader),
     contactName: reader.line('contactName'),
-    contactPhone: reader.code('contactPhone'),
+    contactPhone: phone && withoutZeroFraction(phone),
     accessNotes: reader.paragraphs('accessNotes'),
   };
 }

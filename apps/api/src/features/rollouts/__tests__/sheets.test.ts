@@ -33,7 +33,9 @@ test.each([
 });
 
 test('rows are numbered as a spreadsheet shows them', async () => {
-  const { rows } = await read(csvOf('Name;Address', '"Two\nlines";1 Quay', '', '12" pipe yard;2 Quay'));
+  const { rows } = await read(
+    csvOf('Name;Address', '"Two\nlines";1 Quay', '', '12" pipe yard;"Les Pins" 2 Quay'),
+  );
   expect(rows.map(({ row, site }) => [row, site.label])).toEqual([
     [2, 'Two lines'],
     [4, '12" pipe yard'],
@@ -77,6 +79,11 @@ describe('what cannot be read is refused with its cause', () => {
     ['nothing', () => csvOf(''), 'sheetEmpty'],
     ['only a header', () => csvOf('Name,Address'), 'sheetEmpty'],
     ['an open quote', () => csvOf('Name,Address', '"Mill,1 Quay', 'Farm,2 Quay'), 'sheetQuoteBroken'],
+    [
+      'a quote that a later row closes',
+      () => csvOf('Name,Address', '"Mill,1 Quay', 'Farm,"2 Quay"'),
+      'sheetQuoteBroken',
+    ],
     ['20,001 rows', () => csvOf('Name\n' + 'Mill\n'.repeat(20_001)), 'sheetTooLong'],
     ['201 columns', () => csvOf('Name' + ',x'.repeat(200), 'Mill'), 'sheetTooWide'],
     [

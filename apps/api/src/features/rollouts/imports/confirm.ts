@@ -37,7 +37,7 @@ export async function importSites(
     query.fingerprint,
     () => prepareSiteImport(context, file, query),
   );
-  await writeSites(context, writes);
+  await writeSites(context, query.clientId, writes);
   return { counts: preview.counts, rolloutId: null, unmoved: [] };
 }
 
@@ -54,7 +54,7 @@ export async function importInterventions(
     () => prepareInterventionImport(context, file, query, contract),
   );
 
-  const newSiteIds = await writeSites(context, writes);
+  const newSiteIds = await writeSites(context, contract.clientId, writes);
   const realSiteId = (id: string): string => newSiteIds.get(id) ?? id;
   const unmoved = await amendInBulk(
     context,

@@ -36,12 +36,13 @@ async function updateSites(context: Context, sites: ImportedSite[]): Promise<voi
 /** Returns the real id of each new site, by its id in the plan. */
 export async function writeSites(
   context: Context,
+  clientId: string,
   { newSites, changedSites }: ImportWrites,
 ): Promise<Map<string, string>> {
   const ids = new Map(newSites.map(({ id }) => [id, randomUUID()]));
   await context.db.insertMany(
     'sites',
-    newSites.map((site) => ({ ...siteRow(site), id: ids.get(site.id) })),
+    newSites.map((site) => ({ ...siteRow(site), id: ids.get(site.id), clientId })),
   );
   await updateSites(context, changedSites);
   return ids;

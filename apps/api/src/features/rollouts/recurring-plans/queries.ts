@@ -53,8 +53,11 @@ export function withNextDates<Plan extends StoredPlan>(
 export async function readPlan(context: CompanyContext, id: string): Promise<RecurringPlan & StoredPlan> {
   const { db } = context;
   const plan = found<StoredPlan>(await selectPlans(db).where('p.id', id).first());
-  const siteIds = await db.table('recurring_plan_sites').where({ planId: id }).pluck<string[]>('siteId');
-  return withNextDates(context, { ...plan, siteIds });
+  const sites: { siteId: string }[] = await db
+    .table('recurring_plan_sites')
+    .where({ planId: id })
+    .select('siteId');
+  return withNextDates(context, { ...plan, siteIds: sites.map(({ siteId }) => siteId) });
 }
 
 export async function currentSiteIds(db: CompanyDb, planId: string): Promise<string[]> {

@@ -11,7 +11,7 @@ const AS_PEOPLE_SAVE: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
   relax_quotes: true,
-  trim: true,
+  ltrim: true,
 };
 
 function decode(bytes: Uint8Array): string {
@@ -30,8 +30,12 @@ function withoutEmptyEnd(text: string): string {
   return text.slice(0, end + restOfLine);
 }
 
+/** The parser leaves the quotes on a cell that has a space after them. */
 function numbered(records: string[][]): SheetRow[] {
-  return records.map((cells, index) => ({ row: index + 1, cells }));
+  return records.map((cells, index) => ({
+    row: index + 1,
+    cells: cells.map((cell) => cell.replace(/^"(.*)" +$/s, '$1')),
+  }));
 }
 
 /** The one that yields the most known headers, or else the most rows of one width. */

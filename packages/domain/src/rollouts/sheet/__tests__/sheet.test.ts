@@ -26,6 +26,11 @@ describe('finding the table', () => {
     expect(table.rows.map(({ row }) => row)).toEqual([5, 8]);
   });
 
+  test('skips a row of units, and ruled lines', () => {
+    const table = tableOf('Site;Date;Duration', ';jj/mm/aaaa;(min)', '---;---;---', 'A;2027-03-02;30');
+    expect(table.rows.map(({ row }) => row)).toEqual([4]);
+  });
+
   test('keeps a last site that is called Total', () => {
     expect(tableOf('Name;Address', 'Esso;1 Quay', 'Total;2 Quay').rows).toHaveLength(2);
   });
@@ -124,6 +129,15 @@ describe('reading rows', () => {
       'Rezé',
       '2 Quai Baco 44000 Nantes',
     ]);
+  });
+
+  test('codes formatted as amounts keep all their digits', () => {
+    const rows = rowsOf('sites', 'Code;Name;Postcode', '12,000;A;44.000', '12 000,00;B;44 000');
+    for (const { site } of rows) expect(site).toMatchObject({ reference: '12000', address: '44000' });
+  });
+
+  test('a list with no names calls each site by its address', () => {
+    expect(rowsOf('sites', 'Code;Address', '7;1 Quay')[0].site.label).toBe('1 Quay');
   });
 
   test('notes what it cannot read', () => {

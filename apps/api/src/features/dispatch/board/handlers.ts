@@ -22,7 +22,7 @@ function passes(
   return technician.employment === employment && (!skillId || technician.skillIds.includes(skillId));
 }
 
-function boardDay(
+export function boardDay(
   { technician, date, day, stops }: Round,
   clientId: string | undefined,
   now: Instant,

@@ -1,0 +1,2 @@
+/** An installed app carries its own files. */
+export async function keepAppFiles(): Promise<void> {}

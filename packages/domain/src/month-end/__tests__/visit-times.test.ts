@@ -1,4 +1,4 @@
-import { checkVisitMoments, visitDurations } from '../visit-times';
+import { alignVisitMoments, checkVisitMoments, visitDurations } from '../visit-times';
 
 const at = (time) => time && `2027-03-15T${time}:00.000Z`;
 const moments = (travelling, onsite, working, ended) => ({
@@ -29,4 +29,12 @@ it.each([
   [moments('08:00', '08:30', '08:40', '12:01'), true, [{ moment: 'endedAt', problem: 'inFuture' }]],
 ])('checks corrected times %j', (visit, finished, problems) => {
   expect(checkVisitMoments(visit, finished, at('12:00'))).toEqual(problems);
+});
+
+it('takes a typed minute to mean the tap within it, when that keeps the steps in order', () => {
+  const onsiteAt = '2027-03-15T08:30:40.000Z';
+  expect(alignVisitMoments({ ...moments('08:00', null, '08:30', '08:29'), onsiteAt })).toMatchObject({
+    workingAt: onsiteAt,
+    endedAt: at('08:29'),
+  });
 });

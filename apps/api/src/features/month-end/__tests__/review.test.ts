@@ -153,6 +153,15 @@ describe('a correction', () => {
     expect((await reviewOf(later)).entry).toMatchObject({ overtimeMin: 0, km: 2 });
   });
 
+  it('of times settles a doubt about the phone’s clock', async () => {
+    const visit = await work('03-15 08:00', { until: 'working' });
+    await server.setClock(paris('03-15 11:00'));
+    await tap(technician, visit, 'done', { at: paris('03-15 10:30'), sentAt: paris('03-15 12:00') });
+    expect(await queue('all')).toEqual([[1, 'missingReport', 'clockSuspect']]);
+    await decide('correctVisit', visit, { endedAt: paris('03-15 09:30') });
+    expect(await queue('all')).toEqual([[1, 'missingReport']]);
+  });
+
   it('supplies a missing distance, which then stays', async () => {
     await setDepot(admin, null);
     const visit = await work('03-15 10:00');

@@ -8,6 +8,7 @@ import {
   type Wording,
 } from '@roundbook/contract';
 import {
+  alignVisitMoments,
   checkVisitMoments,
   dateIn,
   startOfMonth,
@@ -51,9 +52,10 @@ async function holdVisit(context: Context, visitId: string, seenVersion: number)
 async function checkedMoments(
   context: Context,
   visit: VisitReview,
-  { travellingAt, onsiteAt, workingAt, endedAt }: VisitMoments,
+  given: VisitMoments,
 ): Promise<EndedVisitMoments> {
-  const moments = { travellingAt, onsiteAt, workingAt, endedAt };
+  const moments = alignVisitMoments(given);
+  const { travellingAt, endedAt } = moments;
   const problems = checkVisitMoments(moments, (visit.outcome ?? 'done') === 'done', context.now);
   if (!travellingAt || !endedAt || problems.length > 0) {
     throw new AppError(
@@ -78,7 +80,12 @@ async function retime(
   moments: EndedVisitMoments,
 ): Promise<void> {
   await db.updateMany('visits', [
-    { id: visit.visitId, ...moments, workDate: dateIn(moments.travellingAt, company.timeZone) },
+    {
+      id: visit.visitId,
+      ...moments,
+      clockSuspect: false,
+      workDate: dateIn(moments.travellingAt, company.timeZone),
+    },
   ]);
   if (visit.outcome === 'done')
     await db.updateMany('interventions', [{ id: visit.interventionId, doneAt: moments.endedAt }]);
@@ -101,7 +108,7 @@ export async function correctVisit(
 
   const moments = await checkedMoments(context, visit, { ...visit, ...after });
   if (visit.outcome === null) await finishVisit(context, visitId, moments as Record<VisitMoment, Instant>);
-  else await retime(context, visit, moments);
+  if (changed.some((key) => key !== 'km')) await retime(context, visit, moments);
   if ('km' in after)
     await context.db.updateMany('time_entries', [{ id: visitId, km: after.km, kmEntered: true }]);
   await settleVisits(context, [visitId]);

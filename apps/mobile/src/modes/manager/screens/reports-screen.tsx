@@ -1,6 +1,7 @@
 import { STATEMENTS } from '@roundbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ExportSheet } from '../components/figures/export-sheet';
 import { FigureNotices } from '../components/figures/figure-notices';
 import { Overview } from '../components/figures/overview';
@@ -10,6 +11,7 @@ import { HoursStatement } from '../components/statements/hours-statement';
 import { SubcontractStatement } from '../components/statements/subcontract-statement';
 import { useKpis, usePeriodExports, usePeriodFilter } from '../hooks/use-figures';
 import { Button, Screen, Segmented } from '@/components/kit';
+import { useIsDesk } from '@/hooks';
 import { useAppNavigation, useParams } from '@/navigation';
 
 const SECTIONS = {
@@ -22,6 +24,7 @@ const SECTIONS = {
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation(['monthEnd', 'common']);
   const navigation = useAppNavigation<'Reports'>();
+  const isDesk = useIsDesk();
   const params = useParams<'Reports'>();
   const filter = usePeriodFilter(params);
   const kpis = useKpis(filter);
@@ -39,16 +42,20 @@ export function ReportsScreen(): ReactNode {
     />
   );
   return (
-    <Screen width="wide" footer={exportButton} onRefresh={kpis.refetch}>
-      <Segmented
-        label={t('reports.section')}
-        value={statement ?? 'overview'}
-        onChange={(section) => navigation.setParams({ section })}
-        options={(['overview', ...STATEMENTS] as const).map((value) => ({
-          value,
-          label: t(`reports.sections.${value}`),
-        }))}
-      />
+    <Screen width="wide" footer={!isDesk && exportButton} onRefresh={kpis.refetch}>
+      <View className="desk:flex-row desk:items-center desk:justify-between">
+        <Segmented
+          className="desk:min-w-[520px]"
+          label={t('reports.section')}
+          value={statement ?? 'overview'}
+          onChange={(section) => navigation.setParams({ section })}
+          options={(['overview', ...STATEMENTS] as const).map((value) => ({
+            value,
+            label: t(`reports.sections.${value}`),
+          }))}
+        />
+        {isDesk && exportButton}
+      </View>
       <PeriodFilters filter={filter} onChange={(change) => navigation.setParams({ ...filter, ...change })} />
       {kpis.data && <FigureNotices kpis={kpis.data} />}
       <Section filter={filter} />

@@ -1,11 +1,13 @@
 import type { PeriodFilter } from '@roundbook/contract';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useKpis } from '../../hooks/use-figures';
 import { NoFigures } from './figure-notices';
 import { KpiCharts } from './kpi-charts';
 import { KpiTile } from './kpi-tile';
 import { MEASURES, type MeasureName } from './measures';
-import { Columns, QueryView } from '@/components/kit';
+import { Columns, QueryView, Text } from '@/components/kit';
+import { useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 
 const TILE_ROWS: MeasureName[][] = [
@@ -14,6 +16,8 @@ const TILE_ROWS: MeasureName[][] = [
 ];
 
 export function Overview({ filter }: { filter: PeriodFilter }): ReactNode {
+  const { t } = useTranslation('monthEnd');
+  const format = useFormat();
   const navigation = useAppNavigation<'Reports'>();
   const openRows = (name: MeasureName): void =>
     navigation.navigate('PeriodInterventions', { ...filter, select: MEASURES[name].rows });
@@ -30,6 +34,9 @@ export function Overview({ filter }: { filter: PeriodFilter }): ReactNode {
                 ))}
               </Columns>
             ))}
+            <Text variant="caption" className="-mt-2 text-right">
+              {t('reports.comparedWith', { period: format.dateRange(kpis.previous.from, kpis.previous.to) })}
+            </Text>
             {kpis.current.visits > 0 && (
               <KpiCharts kpis={kpis} onPickClient={(clientId) => navigation.setParams({ clientId })} />
             )}

@@ -6,7 +6,7 @@ import { useReportUnderReview, useVisitReview } from '../../hooks/use-review';
 import { AmountsCard } from './amounts-card';
 import { CorrectionSheet } from './correction-sheet';
 import { DecisionsCard } from './decisions-card';
-import { FlagCard } from './flag-card';
+import { FlagsCard } from './flags-card';
 import { ReportVerdict } from './report-verdict';
 import { TimesCard } from './times-card';
 import { Banner, Columns, IconButton, QueryView, Screen, Text } from '@/components/kit';
@@ -48,6 +48,7 @@ export function VisitReviewPane({ visitId, onSettled }: VisitReviewPaneProps): R
   const report = useReportUnderReview(visitId);
   const [correcting, setCorrecting] = useState(false);
   const correct = (): void => setCorrecting(true);
+  const hasReport = Boolean(review.data?.report);
 
   const verdict = review.data && report.data?.status === 'submitted' && (
     <ReportVerdict
@@ -63,13 +64,15 @@ export function VisitReviewPane({ visitId, onSettled }: VisitReviewPaneProps): R
           <>
             <VisitHeading visit={visit} />
             {visit.monthClosed && <Banner tone="neutral" icon="lock" message={t('review.monthClosed')} />}
-            {visit.flags.map((flag) => (
-              <FlagCard key={flag} flag={flag} visit={visit} onCorrect={correct} />
-            ))}
+            {visit.flags.length > 0 && <FlagsCard visit={visit} onCorrect={correct} />}
             <Columns minWidth={330}>
-              <QueryView query={report}>{(data) => <ReportCard report={data} />}</QueryView>
-              <View className="gap-4">
+              {hasReport ? (
+                <QueryView query={report}>{(data) => <ReportCard report={data} />}</QueryView>
+              ) : (
                 <TimesCard visit={visit} onCorrect={correct} />
+              )}
+              <View className="gap-4">
+                {hasReport && <TimesCard visit={visit} onCorrect={correct} />}
                 {visit.entry && <AmountsCard visit={visit} entry={visit.entry} />}
                 {visit.decisions.length > 0 && <DecisionsCard decisions={visit.decisions} />}
               </View>

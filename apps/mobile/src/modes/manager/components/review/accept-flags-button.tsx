@@ -6,13 +6,18 @@ import { Button, FormSheet, TextField, toast, useAppForm } from '@/components/ki
 
 const acceptanceReason = flagAcceptance.pick({ reason: true });
 
-interface AcceptFlagProps {
-  flag: FlagAcceptance['flags'][number];
+interface AcceptFlagsProps {
+  flags: FlagAcceptance['flags'];
   visit: VisitReview;
   label: string;
 }
 
-function AcceptFlagSheet({ flag, visit, label, onClose }: AcceptFlagProps & { onClose(): void }): ReactNode {
+function AcceptFlagsSheet({
+  flags,
+  visit,
+  label,
+  onClose,
+}: AcceptFlagsProps & { onClose(): void }): ReactNode {
   const { t } = useTranslation(['monthEnd', 'common']);
   const accept = useAcceptFlags();
   const form = useAppForm({
@@ -20,7 +25,7 @@ function AcceptFlagSheet({ flag, visit, label, onClose }: AcceptFlagProps & { on
     defaultValues: { reason: '' },
     version: visit.version,
     async onSubmit({ reason }, { version }) {
-      await accept.mutateAsync({ params: { id: visit.visitId }, body: { version, reason, flags: [flag] } });
+      await accept.mutateAsync({ params: { id: visit.visitId }, body: { version, reason, flags } });
       toast.success(t('history.visit.flagsAccepted'));
       onClose();
     },
@@ -32,12 +37,12 @@ function AcceptFlagSheet({ flag, visit, label, onClose }: AcceptFlagProps & { on
   );
 }
 
-export function AcceptFlagButton(props: AcceptFlagProps): ReactNode {
+export function AcceptFlagsButton(props: AcceptFlagsProps): ReactNode {
   const [asking, setAsking] = useState(false);
   return (
     <>
       <Button compact variant="neutral" label={props.label} onPress={() => setAsking(true)} />
-      {asking && <AcceptFlagSheet {...props} onClose={() => setAsking(false)} />}
+      {asking && <AcceptFlagsSheet {...props} onClose={() => setAsking(false)} />}
     </>
   );
 }

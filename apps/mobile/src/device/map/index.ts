@@ -1,0 +1,2 @@
+export { PinMap } from './pin-map';
+export type { MapPin } from './types';

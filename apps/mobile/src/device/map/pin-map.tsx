@@ -1,0 +1,57 @@
+import type { Position } from '@roundbook/domain';
+import clsx from 'clsx';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useApiQuery } from '@/api';
+import { frameAround } from './frame';
+import { MapCanvas } from './map-canvas';
+import type { MapCanvasProps } from './types';
+
+const WORLD = { south: -50, west: -130, north: 65, east: 150 };
+const NO_ROUTES: Position[][] = [];
+const SAME_PLACE_DEGREES = 0.0001;
+
+interface PinMapProps extends Omit<MapCanvasProps, 'frame' | 'routes'> {
+  routes?: readonly Position[][];
+  /** The map frames its pins again when this changes. Without it, whenever their outline does. */
+  frameKey?: string;
+  /** Gives it its size. */
+  className: string;
+}
+
+function isSamePlace(a: Position, b: Position): boolean {
+  return Math.hypot(a.lat - b.lat, a.lng - b.lng) < SAME_PLACE_DEGREES;
+}
+
+export function PinMap({
+  routes = NO_ROUTES,
+  frameKey,
+  className,
+  onPlace,
+  ...props
+}: PinMapProps): ReactNode {
+  const positions = props.pins.map(({ position }) => position);
+  const outline = positions.length > 0 ? frameAround([...positions, ...routes.flat()]) : undefined;
+  const key = outline && (frameKey ?? JSON.stringify(outline));
+  const roads = useApiQuery('getRoadMap', outline ? null : {}).data?.bounds;
+
+  const [tapped, setTapped] = useState<Position>();
+  const wanted = { key: key ?? roads, frame: outline ?? roads ?? WORLD };
+  const [framed, setFramed] = useState(wanted);
+  if (framed.key !== wanted.key) {
+    // The map stays still under a pin that was just placed on it.
+    const wasTapped = tapped && positions.some((position) => isSamePlace(position, tapped));
+    setFramed(wasTapped ? { ...framed, key } : wanted);
+  }
+
+  function place(position: Position): void {
+    setTapped(position);
+    onPlace?.(position);
+  }
+
+  return (
+    <View className={clsx('overflow-hidden bg-map-land', className)}>
+      <MapCanvas {...props} routes={routes} frame={framed.frame} onPlace={onPlace && place} />
+    </View>
+  );
+}

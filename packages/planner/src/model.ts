@@ -1,0 +1,139 @@
+import { UNREACHABLE, type Job, type Problem } from './problem';
+
+/** The problem as flat arrays, with one more place, no distance from any other, where open rounds end. */
+export class Model {
+  readonly jobCount: number;
+  readonly vehicleCount: number;
+  readonly places: number;
+  readonly times: Int32Array;
+  readonly costs: Int32Array;
+  /** Transposed, so that the legs into a place lie side by side in memory too. */
+  readonly timesInto: Int32Array;
+  readonly costsInto: Int32Array;
+
+  readonly place: Int32Array;
+  readonly duration: Int32Array;
+  readonly earliest: Int32Array;
+  readonly latest: Int32Array;
+  /** The last start that meets the job's deadline. */
+  readonly lastOnTime: Int32Array;
+  readonly load: Int32Array;
+  readonly moveCost: Int32Array;
+  readonly locked: Int32Array;
+  readonly held: Int32Array;
+  /** The vehicle that has the job before planning, or -1. */
+  readonly home: Int32Array;
+  /** A start that a held job may always have on its home vehicle. */
+  readonly toleratedStart: Int32Array;
+
+  readonly end: Int32Array;
+  /** Like `capacity`, stretched where a vehicle's held jobs need it. */
+  readonly endBy: Int32Array;
+  readonly capacity: Int32Array;
+
+  /** Roughly what a unit of travel time costs. */
+  readonly costOfTime: number;
+  readonly missPenalty: number;
+  readonly leftOverPenalty: Float64Array;
+  private readonly eligible: Uint8Array;
+
+  constructor(readonly problem: Problem) {
+    const { travel, jobs, vehicles } = problem;
+    this.jobCount = jobs.length;
+    this.vehicleCount = vehicles.length;
+    this.places = travel.places + 1;
+    [this.times, this.timesInto] = bothWays(travel.times, travel.places);
+    [this.costs, this.costsInto] =
+      travel.costs === travel.times ? [this.times, this.timesInto] : bothWays(travel.costs, travel.places);
+
+    this.place = Int32Array.from(jobs, (job) => job.place);
+    this.duration = Int32Array.from(jobs, (job) => job.duration);
+    this.earliest = Int32Array.from(jobs, (job) => clampTime(job.earliest));
+    this.latest = Int32Array.from(jobs, (job) => clampTime(job.latest));
+    this.lastOnTime = Int32Array.from(jobs, (job) => clampTime(dueOf(job) - job.duration - 1));
+    this.load = Int32Array.from(jobs, (job) => job.load ?? 0);
+    this.moveCost = Int32Array.from(jobs, (job) => job.moveCost ?? 0);
+    this.locked = Int32Array.from(jobs, (job) => Number(job.hold === 'locked'));
+    this.held = Int32Array.from(jobs, (job) => Number(job.hold !== undefined));
+    const dearestLeg = longestLeg(travel.costs);
+    this.costOfTime = dearestLeg / longestLeg(travel.times);
+    this.missPenalty = 4 * (dearestLeg + Math.max(0, ...this.moveCost));
+    this.leftOverPenalty = leftOverPenalties(jobs, this.missPenalty);
+
+    this.end = Int32Array.from(vehicles, (vehicle) => vehicle.end ?? travel.places);
+    this.endBy = Int32Array.from(vehicles, (vehicle) => clampTime(vehicle.until));
+    this.capacity = Int32Array.from(vehicles, (vehicle) => vehicle.capacity ?? UNREACHABLE);
+
+    this.eligible = new Uint8Array(jobs.length * vehicles.length);
+    jobs.forEach((job, index) => {
+      if (job.hold !== 'locked') job.vehicles.forEach((vehicle) => this.allow(index, vehicle));
+    });
+    this.home = new Int32Array(jobs.length).fill(-1);
+    this.toleratedStart = new Int32Array(jobs.length).fill(-UNREACHABLE);
+    vehicles.forEach((_, vehicle) => this.recordRound(vehicle));
+  }
+
+  allows(job: number, vehicle: number): boolean {
+    return this.eligible[job * this.vehicleCount + vehicle] === 1;
+  }
+
+  private allow(job: number, vehicle: number): void {
+    this.eligible[job * this.vehicleCount + vehicle] = 1;
+  }
+
+  private recordRound(vehicle: number): void {
+    const { start, from, round = [] } = this.problem.vehicles[vehicle];
+    let at = start;
+    let time = from;
+    let load = 0;
+    for (const job of round) {
+      this.home[job] = vehicle;
+      if (!this.held[job]) continue;
+      this.allow(job, vehicle);
+      time = Math.max(time + this.times[at * this.places + this.place[job]], this.earliest[job]);
+      this.toleratedStart[job] = time;
+      time += this.duration[job];
+      load += this.load[job];
+      at = this.place[job];
+    }
+    if (!round.some((job) => this.held[job])) return;
+    const back = time + this.times[at * this.places + this.end[vehicle]];
+    this.endBy[vehicle] = Math.max(this.endBy[vehicle], back);
+    this.capacity[vehicle] = Math.max(this.capacity[vehicle], load);
+  }
+}
+
+const dueOf = (job: Job): number => job.due ?? Infinity;
+
+const clampTime = (time: number): number => Math.max(-UNREACHABLE / 2, Math.min(time, UNREACHABLE / 2));
+
+function longestLeg(costs: Int32Array): number {
+  let longest = 1;
+  for (let leg = 0; leg < costs.length; leg++) {
+    if (costs[leg] > longest && costs[leg] < UNREACHABLE) longest = costs[leg];
+  }
+  return longest;
+}
+
+/** The matrix and its transpose, each with a last row and column of zeros. */
+function bothWays(matrix: Int32Array, places: number): [Int32Array, Int32Array] {
+  const size = places + 1;
+  const outward = new Int32Array(size * size);
+  const inward = new Int32Array(size * size);
+  let symmetric = true;
+  for (let from = 0; from < places; from++) {
+    for (let to = 0; to < places; to++) {
+      const leg = matrix[from * places + to];
+      outward[from * size + to] = inward[to * size + from] = leg;
+      symmetric &&= leg === matrix[to * places + from];
+    }
+  }
+  return [outward, symmetric ? outward : inward];
+}
+
+/** One more job placed outweighs any choice between deadlines, and a nearer deadline outweighs a miss. */
+function leftOverPenalties(jobs: readonly Job[], missPenalty: number): Float64Array {
+  const farthestFirst = [...new Set(jobs.map(dueOf))].sort((a, b) => b - a);
+  const urgency = new Map(farthestFirst.map((due, rank) => [due, rank]));
+  return Float64Array.from(jobs, (job) => 4 * missPenalty * (4 * urgency.size * (job.weight ?? 1) + urgency.get(dueOf(job))!));
+}

@@ -1,0 +1,50 @@
+import type { Model } from './model';
+
+const NEIGHBOURS = 150;
+const PACKING = 2 ** 20;
+
+/** What lies near each job, nearest first. */
+export interface Proximity {
+  /** Starts with the job itself. */
+  jobs: Int32Array[];
+  /** The vehicles that may take the job, by the cost of a trip for it alone. */
+  vehicles: Int32Array[];
+  /** The cost of the cheapest such trip. */
+  remoteness: Int32Array;
+}
+
+export function measureProximity(model: Model): Proximity {
+  const everyJob = model.problem.jobs.map((_, job) => job);
+  const everyVehicle = model.problem.vehicles.map((_, vehicle) => vehicle);
+  const vehicles = everyJob.map((job) => {
+    const eligible = everyVehicle.filter((vehicle) => model.allows(job, vehicle));
+    return nearest(eligible, eligible.length, (vehicle) => soloCost(model, job, vehicle));
+  });
+  return {
+    jobs: everyJob.map((job) => nearest(everyJob, NEIGHBOURS, (other) => separation(model, job, other))),
+    vehicles,
+    remoteness: Int32Array.from(vehicles, (near, job) => (near.length ? soloCost(model, job, near[0]) : 0)),
+  };
+}
+
+function soloCost(model: Model, job: number, vehicle: number): number {
+  const row = model.place[job] * model.places;
+  return model.costsInto[row + model.problem.vehicles[vehicle].start] + model.costs[row + model.end[vehicle]];
+}
+
+function separation({ costs, costsInto, places, place }: Model, job: number, other: number): number {
+  const leg = place[job] * places + place[other];
+  return job === other ? 0 : 1 + Math.min(costs[leg], costsInto[leg]);
+}
+
+/** Sorts distance and item packed into one number, which is several times faster than a comparator. */
+function nearest(items: number[], count: number, distance: (item: number) => number): Int32Array {
+  const keys = new Float64Array(items.length);
+  for (let index = 0; index < items.length; index++) {
+    keys[index] = distance(items[index]) * PACKING + items[index];
+  }
+  keys.sort();
+  const sorted = new Int32Array(Math.min(count, items.length));
+  for (let index = 0; index < sorted.length; index++) sorted[index] = keys[index] % PACKING;
+  return sorted;
+}

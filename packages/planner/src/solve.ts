@@ -1,0 +1,71 @@
+import { fromRounds } from './from-rounds';
+import { Model } from './model';
+import type { Plan, Problem } from './problem';
+import { measureProximity } from './proximity';
+import { Random } from './random';
+import { Search } from './search';
+import type { Solution } from './solution';
+import { TUNING } from './tuning';
+
+const ITERATIONS_BETWEEN_REPORTS = 50;
+const FINISHING_ITERATIONS_PER_JOB = 2;
+/** When a first plan leaves more than this share over, there is no hope of placing everything. */
+const HOPELESS_SHARE = 0.25;
+
+export interface SolveOptions {
+  seed: number;
+  /**
+   * Called about every millisecond. Returns how much of the caller's budget, of time or of
+   * iterations, is spent: the search cools as that goes from 0 to 1, and stops at 1.
+   */
+  progress: (iterations: number, best: Readonly<Plan>) => number;
+}
+
+/** Places as many jobs as it can, then avoids missed deadlines, then cuts travel. */
+export function solve(problem: Problem, options: SolveOptions): Plan {
+  const model = new Model(problem);
+  const proximity = measureProximity(model);
+  const random = new Random(options.seed);
+  const searchFrom = (solution: Solution): Search => {
+    const started = new Search(solution, proximity, random);
+    started.placeWhatFits();
+    return started;
+  };
+
+  const currentRounds = problem.vehicles.map((vehicle) => vehicle.round ?? []);
+  const first = searchFrom(fromRounds(model, currentRounds));
+  if (model.jobCount === 0) return first.best;
+  if (first.best.leftOver.length <= HOPELESS_SHARE * model.jobCount) bendRules(first);
+
+  let search = first;
+  for (let iterations = 0, spent = 0; ; iterations += ITERATIONS_BETWEEN_REPORTS) {
+    const progress = options.progress(iterations, better(first.best, search.best));
+    if (progress >= 1) break;
+    if (progress >= TUNING.lastHope && !search.prices.strict && search.best.leftOver.length > 0) {
+      search = searchFrom(madeFeasible(search));
+    }
+    search.prices.adapt(search.solution.routes, progress, progress - spent);
+    search.iterate(ITERATIONS_BETWEEN_REPORTS, progress);
+    spent = progress;
+  }
+
+  const finish = searchFrom(madeFeasible(search));
+  finish.iterate(FINISHING_ITERATIONS_PER_JOB * model.jobCount, 1);
+  return [first.best, search.best, finish.best].reduce(better);
+}
+
+const better = (a: Plan, b: Plan): Plan => (b.score < a.score ? b : a);
+
+function bendRules(search: Search): void {
+  const { meanLeg, model } = search.solution;
+  const meanLoad = model.load.reduce((sum, load) => sum + load, 1) / model.jobCount;
+  search.prices.tolerate(model.costOfTime, meanLeg / meanLoad);
+  search.placeWhatFits();
+}
+
+/** The search's current rounds less the jobs that break a rule, or its best ones if held jobs do. */
+function madeFeasible({ solution: { model, routes }, best }: Search): Solution {
+  const rounds = routes.map((route) => route.jobs());
+  const trimmed = fromRounds(model, rounds);
+  return trimmed.infeasible.size === 0 ? trimmed : fromRounds(model, best.rounds);
+}

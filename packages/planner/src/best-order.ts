@@ -2,7 +2,7 @@ import type { Job, Travel } from './problem';
 import { solve } from './solve';
 
 const EXACT_STOPS = 12;
-const SEARCH_ITERATIONS = 20_000;
+const ITERATIONS_PER_STOP = 300;
 
 export interface Tour {
   travel: Travel;
@@ -87,7 +87,7 @@ function search(tour: Tour): Path {
       vehicles: [{ start: tour.start, end: null, from: tour.from, until: Infinity }],
       jobs: tour.stops.map((stop) => ({ ...stop, vehicles: [0] })),
     },
-    { seed: 1, progress: (iterations) => iterations / SEARCH_ITERATIONS },
+    { seed: 1, progress: (iterations) => iterations / (ITERATIONS_PER_STOP * tour.stops.length) },
   );
   const withStop = ({ order }: Path, stop: number): Path =>
     best([...order, stop].map((_, position) => drive(tour, order.toSpliced(position, 0, stop))));

@@ -1,10 +1,11 @@
 import type { Model } from './model';
 import { Solution } from './solution';
 
-/** A solution with these rounds, less the jobs that make one late or overloaded and are not held. */
+/** A solution with these rounds, less the jobs that break a rule and are not held. */
 export function fromRounds(model: Model, rounds: readonly (readonly number[])[]): Solution {
   const solution = new Solution(model);
-  rounds.forEach((round, vehicle) => {
+  rounds.forEach((jobs, vehicle) => {
+    const round = jobs.filter((job) => model.allows(job, vehicle));
     solution.assign(vehicle, Int32Array.from(round), round.length);
     if (!keepIfFeasible(solution, vehicle)) assignWhatFits(solution, vehicle, round);
   });

@@ -20,7 +20,8 @@ export class JobQueue {
     const { jobCount, load, duration, earliest, latest } = solution.model;
     this.jobs = new Int32Array(jobCount);
     const any = new Int32Array(jobCount);
-    const largest = load.map((size, job) => -(size || duration[job]));
+    const sizes = load.some((size) => size !== load[0]) ? load : duration;
+    const largest = sizes.map((size) => -size);
     const farthest = proximity.remoteness.map((cost) => -cost);
     const narrowest = latest.map((time, job) => time - earliest[job]);
     const last = latest.map((time) => -time);

@@ -9,6 +9,7 @@ import { TUNING } from './tuning';
 
 const ITERATIONS_BETWEEN_REPORTS = 50;
 const FINISHING_ITERATIONS_PER_JOB = 2;
+const MENDING_ITERATIONS = 5000;
 /** When a first plan leaves more than this share over, there is no hope of placing everything. */
 const HOPELESS_SHARE = 0.25;
 
@@ -18,7 +19,7 @@ export interface SolveOptions {
    * Called about every millisecond. Returns how much of the caller's budget, of time or of
    * iterations, is spent: the search cools as that goes from 0 to 1, and stops at 1.
    */
-  progress: (iterations: number, best: Readonly<Plan>) => number;
+  progress: (iterations: number) => number;
 }
 
 /** Places as many jobs as it can, then avoids missed deadlines, then cuts travel. */
@@ -39,7 +40,7 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
 
   let search = first;
   for (let iterations = 0, spent = 0; ; iterations += ITERATIONS_BETWEEN_REPORTS) {
-    const progress = options.progress(iterations, better(first.best, search.best));
+    const progress = options.progress(iterations);
     if (progress >= 1) break;
     if (progress >= TUNING.lastHope && !search.prices.strict && search.best.leftOver.length > 0) {
       search = searchFrom(madeFeasible(search));
@@ -52,6 +53,18 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
   const finish = searchFrom(madeFeasible(search));
   finish.iterate(FINISHING_ITERATIONS_PER_JOB * model.jobCount, 1);
   return [first.best, search.best, finish.best].reduce(better);
+}
+
+/** Fits rounds to a problem that changed a little, moving few jobs. Null if their held jobs no longer fit. */
+export function mend(problem: Problem, rounds: Plan['rounds']): Plan | null {
+  const model = new Model(problem);
+  const search = new Search(fromRounds(model, rounds), measureProximity(model), new Random(0));
+  for (let tries = 0; search.solution.infeasible.size > 0; tries++) {
+    if (tries === MENDING_ITERATIONS) return null;
+    search.iterate(1, 1);
+  }
+  search.placeWhatFits();
+  return search.best;
 }
 
 const better = (a: Plan, b: Plan): Plan => (b.score < a.score ? b : a);

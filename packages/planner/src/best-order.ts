@@ -1,7 +1,7 @@
 import type { Job, Travel } from './problem';
 import { solve } from './solve';
 
-const EXACT_STOPS = 12;
+export const EXACT_STOPS = 12;
 const ITERATIONS_PER_STOP = 300;
 
 export interface Tour {
@@ -40,7 +40,8 @@ const compare = (a: Path, b: Path): number =>
 
 const best = (paths: Path[]): Path => paths.reduce((a, b) => (compare(b, a) < 0 ? b : a));
 
-const dominates = (a: Path, b: Path): boolean => a.place === b.place && a.time <= b.time && compare(a, b) <= 0;
+const dominates = (a: Path, b: Path): boolean =>
+  a.place === b.place && a.time <= b.time && compare(a, b) <= 0;
 
 function extend({ travel, stops }: Tour, path: Path, stop: number): Path {
   const { place, earliest, latest, duration, due = Infinity } = stops[stop];
@@ -57,7 +58,14 @@ function extend({ travel, stops }: Tour, path: Path, stop: number): Path {
 }
 
 function drive(tour: Tour, order: number[]): Path {
-  const outset = { order: [], place: tour.start, time: tour.from, windowsMissed: 0, deadlinesMissed: 0, cost: 0 };
+  const outset = {
+    order: [],
+    place: tour.start,
+    time: tour.from,
+    windowsMissed: 0,
+    deadlinesMissed: 0,
+    cost: 0,
+  };
   return order.reduce<Path>((path, stop) => extend(tour, path, stop), outset);
 }
 

@@ -1,3 +1,3 @@
-export { bestOrder, type Tour, type TourOrder } from './best-order';
-export { UNREACHABLE, type Job, type Plan, type Problem, type Travel, type Vehicle } from './problem';
+export { bestOrder, EXACT_STOPS, type Tour } from './best-order';
+export { UNREACHABLE, type Job, type Plan, type Problem, type Travel } from './problem';
 export { mend, solve } from './solve';

@@ -1,1 +1,2 @@
-export {};
+export * from './obstacles';
+export * from './shift';

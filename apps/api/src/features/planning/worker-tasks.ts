@@ -1,1 +1,3 @@
-export {};
+export { bestOrder } from '@roundbook/planner';
+export { writeProposal } from './proposals/write-proposal';
+export { mendPlan, searchPlan } from './solving/search-tasks';

@@ -17,10 +17,13 @@ interface Table {
 }
 
 // Small enough to parse without holding up requests, and to stop soon when asked.
-const PAIRS_PER_CALL = 100_000;
+const SEARCHES_PER_CALL = 45;
 
+/** In shared memory, so that worker threads read it without a copy. */
 export function emptyMatrix(pairs: number): RoadMatrix {
-  return { seconds: new Int32Array(pairs).fill(NO_ROUTE), metres: new Int32Array(pairs).fill(NO_ROUTE) };
+  const cells = (): Int32Array =>
+    new Int32Array(new SharedArrayBuffer(pairs * Int32Array.BYTES_PER_ELEMENT)).fill(NO_ROUTE);
+  return { seconds: cells(), metres: cells() };
 }
 
 /** One point off the roads would fail a whole call, so those are left out. */
@@ -36,10 +39,9 @@ function slices(indexes: number[], size: number): number[][] {
 
 /** Valhalla runs one search for each point of the shorter side, so that is the side to split. */
 function blocksOf(rows: number[], columns: number[]): [number[], number[]][] {
-  const size = Math.ceil(PAIRS_PER_CALL / Math.max(rows.length, columns.length, 1));
   return rows.length <= columns.length
-    ? slices(rows, size).map((slice) => [slice, columns])
-    : slices(columns, size).map((slice) => [rows, slice]);
+    ? slices(rows, SEARCHES_PER_CALL).map((slice) => [slice, columns])
+    : slices(columns, SEARCHES_PER_CALL).map((slice) => [rows, slice]);
 }
 
 export async function findMatrix(
@@ -47,6 +49,7 @@ export async function findMatrix(
   sources: readonly Position[],
   targets: readonly Position[],
   signal?: AbortSignal,
+  onPairs?: (measured: number) => void,
 ): Promise<RoadMatrix> {
   const matrix = emptyMatrix(sources.length * targets.length);
 
@@ -70,6 +73,7 @@ export async function findMatrix(
         matrix.metres[source * targets.length + target] = Math.round(km * 1000);
       }),
     );
+    onPairs?.(rows.length * columns.length);
   }
 
   const blocks = blocksOf(await indexesOnRoads(engine, sources), await indexesOnRoads(engine, targets));

@@ -17,6 +17,7 @@ export interface Roads {
     sources: readonly Position[],
     targets: readonly Position[],
     signal?: AbortSignal,
+    onPairs?: (measured: number) => void,
   ): Promise<RoadMatrix>;
   /** For each position, whether a road passes close enough to route to it. */
   reaches(positions: readonly Position[]): Promise<boolean[]>;
@@ -49,7 +50,7 @@ export function openRoads(dir: string): Roads {
     available: true,
     version,
     route: (from, to) => findRoute(engine, from, to),
-    matrix: (sources, targets, signal) => findMatrix(engine, sources, targets, signal),
+    matrix: (...request) => findMatrix(engine, ...request),
     reaches: async (positions) => (await snapToRoads(engine, positions)).map(Boolean),
     tile: (tile) =>
       engine.quick((actor) =>

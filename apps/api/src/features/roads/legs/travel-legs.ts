@@ -16,7 +16,7 @@ export type Leg = { minutes: number; km: number } | { failure: LegFailure };
 const ROUTES_AT_ONCE = 3;
 
 /** Whole minutes and tenths of a km: what is shown is what is summed and billed. */
-function toLeg({ seconds, metres }: Measure): Leg {
+export function toLeg({ seconds, metres }: Measure): Leg {
   return { minutes: Math.round(seconds / 60), km: Math.round(metres / 100) / 10 };
 }
 

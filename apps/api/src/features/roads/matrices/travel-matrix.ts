@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Position } from '@roundbook/domain';
 import type { Services } from '../../../platform/context';
 import { emptyMatrix, type RoadMatrix } from '../../../platform/roads/matrix';
@@ -7,33 +8,42 @@ import { closestMatrix, storeMatrix } from './queries';
 
 // A smaller matrix is quicker to compute than a large one is to read.
 const FEWEST_PLACES_STORED = 50;
+const ROWS_AT_A_STRETCH = 100;
+const LEFT_OUT = -1;
 
-/** Copies a block into a square matrix. A row or column whose index is undefined is left out. */
-function paste(
+interface Watch {
+  signal?: AbortSignal;
+  onProgress?(share: number): void;
+}
+
+/** Copies a block into these rows and columns of a square matrix. */
+async function paste(
   matrix: RoadMatrix,
-  size: number,
   block: RoadMatrix,
-  rows: (number | undefined)[],
-  columns: (number | undefined)[],
-): void {
-  rows.forEach((source, row) =>
+  rows: number[],
+  columns: number[],
+): Promise<void> {
+  const size = Math.sqrt(matrix.seconds.length);
+  for (const [row, source] of rows.entries()) {
+    if (row % ROWS_AT_A_STRETCH === 0) await letOthersRun();
+    if (source === LEFT_OUT) continue;
     columns.forEach((target, column) => {
-      if (source === undefined || target === undefined) return;
+      if (target === LEFT_OUT) return;
       matrix.seconds[source * size + target] = block.seconds[row * columns.length + column];
       matrix.metres[source * size + target] = block.metres[row * columns.length + column];
-    }),
-  );
+    });
+  }
 }
 
 /**
- * The trips between all these positions, computing only those that no stored matrix holds.
+ * The trips between these distinct positions, computing only those that the closest stored matrix lacks.
  * It can take many seconds and opens its own transactions, so call it outside any.
  */
 export async function travelMatrix(
   services: Services,
   companyId: string,
   positions: readonly Position[],
-  signal?: AbortSignal,
+  { signal, onProgress }: Watch = {},
 ): Promise<RoadMatrix> {
   const { roads } = services;
   const size = positions.length;
@@ -44,35 +54,25 @@ export async function travelMatrix(
   const matrix = emptyMatrix(size * size);
 
   const stored = await inCompany(services, companyId, (ctx) => closestMatrix(ctx, places));
-  const storedIndexes = stored?.places.map((place) => indexOf.get(place)) ?? [];
-  if (stored) paste(matrix, size, stored, storedIndexes, storedIndexes);
+  const storedIndexes = stored?.places.map((place) => indexOf.get(place) ?? LEFT_OUT) ?? [];
+  if (stored) await paste(matrix, stored, storedIndexes, storedIndexes);
 
-  async function compute(rows: number[], columns: number[]): Promise<void> {
-    const [sources, targets] = [rows, columns].map((indexes) => indexes.map((index) => positions[index]));
-    paste(matrix, size, await roads.matrix(sources, targets, signal), rows, columns);
+  const every = [...places.keys()];
+  const known = new Set(storedIndexes.filter((index) => index !== LEFT_OUT));
+  const added = every.filter((index) => !known.has(index));
+  if (added.length === 0) return matrix;
+
+  let measured = 0;
+  function count(pairs: number): void {
+    measured += pairs;
+    onProgress?.(measured / (size ** 2 - known.size ** 2));
   }
-
-  const distinct = [...indexOf.values()];
-  const known = new Set(storedIndexes.filter((index) => index !== undefined));
-  const added = distinct.filter((index) => !known.has(index));
-  if (added.length > 0) await Promise.all([compute(added, distinct), compute([...known], added)]);
-  if (distinct.length < size)
-    fillRepeats(
-      matrix,
-      places.map((place, index) => indexOf.get(place) ?? index),
-    );
-  if (added.length > 0)
-    await inCompany(services, companyId, (ctx) => storeMatrix(ctx, { places, ...matrix }));
+  async function compute(rows: number[], columns: number[]): Promise<void> {
+    if (rows.length === 0) return;
+    const [sources, targets] = [rows, columns].map((indexes) => indexes.map((index) => positions[index]));
+    await paste(matrix, await roads.matrix(sources, targets, signal, count), rows, columns);
+  }
+  await Promise.all([compute(added, every), compute([...known], added)]);
+  await inCompany(services, companyId, (ctx) => storeMatrix(ctx, { places, ...matrix }));
   return matrix;
-}
-
-/** Gives a position that appears several times the trips of the one copy that was computed. */
-function fillRepeats(matrix: RoadMatrix, copies: number[]): void {
-  const size = copies.length;
-  copies.forEach((source, row) =>
-    copies.forEach((target, column) => {
-      matrix.seconds[row * size + column] = matrix.seconds[source * size + target];
-      matrix.metres[row * size + column] = matrix.metres[source * size + target];
-    }),
-  );
 }

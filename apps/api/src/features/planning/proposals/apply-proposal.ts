@@ -1,0 +1,101 @@
+import type { PlanMove, PlanOutcome, SkippedWork } from '@roundbook/contract';
+import { hasSetOut, indexById } from '@roundbook/domain';
+import type { Context } from '../../../platform/context';
+import { applyMoves } from '../../dispatch/assignments/apply-moves';
+import { releases, type Move } from '../../dispatch/assignments/move';
+import { planMoves, type CheckedMove } from '../../dispatch/assignments/plan-moves';
+import { unassignInterventions } from '../../dispatch/assignments/unassign';
+import { briefOf } from '../../dispatch/board/brief';
+import { lockInterventions } from '../../dispatch/interventions/lock';
+import type { Work } from '../../dispatch/interventions/queries';
+import { readRounds, roundId } from '../../dispatch/rounds/read-rounds';
+import { ordersThatStand } from './orders-that-stand';
+import type { PlanChanges, StoredProposal } from './stored-proposal';
+
+const changesRound = ({ from, to }: PlanMove): boolean => !from || roundId(from) !== roundId(to);
+
+function whatBefell(
+  work: Work,
+  seenVersion: number,
+  { pinnedIds }: PlanChanges,
+): SkippedWork['reason'] | null {
+  if (work.status === 'cancelled') return 'cancelled';
+  if (hasSetOut(work.status)) return 'begun';
+  return work.version !== seenVersion || (work.pinned && !pinnedIds.includes(work.id)) ? 'changed' : null;
+}
+
+function asSkipped({ work, refusal, warnings }: CheckedMove): SkippedWork {
+  const reason = refusal === 'technicianInactive' || refusal === 'dayInPast' ? refusal : 'noLongerFits';
+  return { ...briefOf(work), reason, warnings };
+}
+
+/** The plan raised no warning, so one now means that something changed. Such a move is not made. */
+async function makeCleanMoves(
+  context: Context,
+  wanted: Move[],
+  changes: PlanChanges,
+): Promise<{ made: Move[]; ordered: Set<string>; skipped: SkippedWork[] }> {
+  const current = await readRounds(context, changes.rounds);
+  const skipped: SkippedWork[] = [];
+  for (let moves = wanted; ;) {
+    const orders = ordersThatStand(changes, current, moves);
+    const plan = await planMoves(context, moves, orders);
+    const troubled = plan.moves.filter(({ refusal, warnings }) => refusal || warnings.length > 0);
+    if (troubled.length === 0) {
+      await applyMoves(context, plan);
+      return { made: moves, ordered: new Set(orders.map(roundId)), skipped };
+    }
+    skipped.push(...troubled.map(asSkipped));
+    moves = plan.moves.filter((move) => !troubled.includes(move));
+  }
+}
+
+export async function applyProposal(
+  context: Context,
+  proposal: StoredProposal,
+  changes: PlanChanges,
+): Promise<PlanOutcome> {
+  const takenOff = proposal.leftOver.filter(({ from }) => from);
+  const concerned = [...proposal.moves, ...takenOff];
+  const works = indexById(
+    await lockInterventions(
+      context.db,
+      concerned.map(({ id }) => id),
+      changes.rounds.map(({ technicianId }) => technicianId),
+    ),
+  );
+  const overtaken = indexById(
+    concerned.flatMap(({ id, version }): SkippedWork[] => {
+      const reason = whatBefell(works.get(id)!, version, changes);
+      return reason ? [{ ...briefOf(works.get(id)!), reason, warnings: [] }] : [];
+    }),
+  );
+
+  const unassignedIds = takenOff.map(({ id }) => id).filter((id) => !overtaken.has(id));
+  await unassignInterventions(context, unassignedIds);
+
+  const standing = proposal.moves.filter(({ id }) => !overtaken.has(id));
+  const wanted = standing.flatMap((move): Move[] => {
+    const work = works.get(move.id)!;
+    const notBefore = changes.heldToTimeIds.includes(work.id) ? work.notBefore : null;
+    const { technicianId, date } = move.to;
+    return changesRound(move) || notBefore !== work.notBefore
+      ? [{ work, technicianId, date, notBefore, mode: 'pencil' }]
+      : [];
+  });
+  const { made, ordered, skipped } = await makeCleanMoves(context, wanted, changes);
+  const retimed = standing.filter((move) => !changesRound(move) && !skipped.some(({ id }) => id === move.id));
+  const notRetimed = retimed.filter(({ to }) => !ordered.has(roundId(to)));
+  return {
+    pencilled: made.filter((move) => !releases(move)).length,
+    reassigned: made.filter(releases).length,
+    retimed: retimed.length - notRetimed.length,
+    unassigned: unassignedIds.length,
+    notified: context.services.notifier !== undefined,
+    skipped: [
+      ...overtaken.values(),
+      ...skipped,
+      ...notRetimed.map((move): SkippedWork => ({ ...move, reason: 'roundChanged', warnings: [] })),
+    ],
+  };
+}

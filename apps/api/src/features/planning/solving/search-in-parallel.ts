@@ -1,0 +1,40 @@
+import { availableParallelism } from 'node:os';
+import type { Workers } from '../../../platform/workers';
+import { bestFinding, type Ground, type SearchControls, type searchPlan } from './search-tasks';
+import { everyWork, type Arrangement } from './situation';
+
+/** Each thread holds its own copy of the travel times, and more than this add little. */
+const MOST_THREADS = 6;
+const JOBS_PER_SECOND = 160;
+const DEFAULT_SECONDS = { least: 1, most: 10 };
+
+let threadsSearching = 0;
+
+function secondsFor({ situation }: Ground): number {
+  const { least, most } = DEFAULT_SECONDS;
+  return (
+    situation.request.seconds ??
+    Math.max(least, Math.min(everyWork(situation).length / JOBS_PER_SECOND, most))
+  );
+}
+
+/** Searches with a different seed on each free core but one, which is left to answer requests. */
+export async function searchInParallel(
+  workers: Workers,
+  ground: Ground,
+  controls: SearchControls,
+): Promise<Arrangement> {
+  const threads = Math.max(1, Math.min(MOST_THREADS, availableParallelism() - 1 - threadsSearching));
+  const seconds = secondsFor(ground);
+  threadsSearching += threads;
+  try {
+    const searches = Array.from({ length: threads }, (_, seed) =>
+      workers.run<typeof searchPlan>('searchPlan', { ...ground, ...controls, seed, seconds }),
+    );
+    return bestFinding(await Promise.all(searches)).arrangement;
+  } finally {
+    // If one thread crashed, the others must not search on.
+    Atomics.store(controls.stop, 0, 1);
+    threadsSearching -= threads;
+  }
+}

@@ -1,1 +1,3 @@
-export const technician = {};
+import { reportForm } from './report-form';
+
+export const technician = { ...reportForm };

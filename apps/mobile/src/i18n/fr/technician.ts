@@ -1,3 +1,4 @@
 import type { technician as en } from '../en/technician';
+import { reportForm } from './report-form';
 
-export const technician: typeof en = {};
+export const technician: typeof en = { ...reportForm };

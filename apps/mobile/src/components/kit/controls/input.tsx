@@ -48,7 +48,7 @@ export function Input({
         className={clsx(
           'w-0 grow self-stretch rounded-input px-3 py-2.5 font-normal text-input web:outline-none web:placeholder:text-ink-subtle web:placeholder-shown:text-ink',
           dark ? 'text-white' : 'text-ink',
-          props.multiline && 'min-h-24',
+          props.multiline && 'min-h-24 web:[field-sizing:content]',
         )}
       />
       {trailing}

@@ -14,6 +14,16 @@ export const companiesAndUsers = `
   create function current_company() returns uuid language sql stable parallel safe
     return nullif(current_setting('roundbook.company_id', true), '')::uuid;
 
+  -- Autovacuum comes too late for the transaction that fills a table: planned as if it were still
+  -- nearly empty, each foreign-key check and join that follows would read all of it.
+  create function analyze_if_outgrown(grown regclass, added integer) returns void
+    language plpgsql security definer set search_path = pg_catalog as $$
+  begin
+    if (select reltuples * 2 < added from pg_class where oid = grown) then
+      execute format('analyze (skip_locked) %s', grown);
+    end if;
+  end $$;
+
   create domain latitude as double precision check (value between -90 and 90);
   create domain longitude as double precision check (value between -180 and 180);
   create domain amount as numeric(14, 2) check (value >= 0);

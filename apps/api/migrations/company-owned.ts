@@ -9,7 +9,7 @@ export function isolate(...tables: string[]): string {
     .map(
       (table) => `
         alter table ${table} enable row level security, force row level security;
-        create policy own_company on ${table} using (company_id = current_company());`,
+        create policy own_company on ${table} using (company_id = (select current_company()));`,
     )
     .join('');
 }

@@ -3,8 +3,12 @@ import { renameKeys, toCamelCase, toSnakeCase } from './naming';
 
 type Bindings = Record<string, unknown>;
 
+const BULK_ROWS = 200;
+
 /** One transaction, confined to one company. Features reach the database through nothing else. */
 export class CompanyDb {
+  private readonly rowsAdded: Record<string, number> = {};
+
   constructor(
     private readonly transaction: Knex.Transaction,
     readonly companyId: string,
@@ -15,7 +19,7 @@ export class CompanyDb {
     const [table, alias = table] = name.split(' as ');
     return this.transaction(name).where(
       `${alias}.${table === 'companies' ? 'id' : 'companyId'}`,
-      this.companyId,
+      this.scope(),
     );
   }
 
@@ -44,6 +48,8 @@ export class CompanyDb {
        select ${columns} from json_populate_recordset(cast(null as ${table}), :rows) ${onConflict}`,
       { rows: asJson(rows) },
     );
+    const added = (this.rowsAdded[table] = (this.rowsAdded[table] ?? 0) + rows.length);
+    if (added >= BULK_ROWS) await this.rows('select analyze_if_outgrown(:table, :added)', { table, added });
   }
 
   /** Gives each row, found by its id, its own values, in one statement. */
@@ -70,8 +76,13 @@ export class CompanyDb {
     );
   }
 
+  /** A subquery hides the id from the planner, which takes a company missing from its statistics for empty. */
+  private scope(): Knex.Raw {
+    return this.transaction.raw('(select cast(? as uuid))', [this.companyId]);
+  }
+
   private bind(sql: string, bindings: Bindings): Knex.Raw {
-    return this.transaction.raw(sql, { ...bindings, companyId: this.companyId });
+    return this.transaction.raw(sql, { ...bindings, companyId: this.scope() });
   }
 }
 

@@ -14,7 +14,7 @@ export interface DraggableProps {
   /** `grip` is where it was taken hold of, from its own top left corner. */
   onLift(point: Point, grip: Point): void;
   onMove(point: Point): void;
-  onDrop(): void;
+  onDrop(point: Point): void;
   onCancel(): void;
   children: ReactNode;
 }

@@ -21,7 +21,9 @@ export function Draggable({
       onLift({ x: absoluteX, y: absoluteY }, { x, y });
     })
     .onUpdate(({ absoluteX, absoluteY }) => onMove({ x: absoluteX, y: absoluteY }))
-    .onEnd((_, wasReleased) => (wasReleased ? onDrop() : onCancel()));
+    .onEnd(({ absoluteX, absoluteY }, wasReleased) =>
+      wasReleased ? onDrop({ x: absoluteX, y: absoluteY }) : onCancel(),
+    );
   return (
     <GestureDetector gesture={pan}>
       <View collapsable={false}>{children}</View>

@@ -47,11 +47,11 @@ function follow(down: ReactPointerEvent<HTMLElement>, props: RefObject<Draggable
     if (phase === 'lifted') props.current.onMove({ x, y });
   }
 
-  function release({ type }: PointerEvent): void {
+  function release({ type, clientX: x, clientY: y }: PointerEvent): void {
     stop();
     if (type === 'pointercancel') return cancel();
     if (phase !== 'pressed') swallowNextClick();
-    if (phase === 'lifted') props.current.onDrop();
+    if (phase === 'lifted') props.current.onDrop({ x, y });
   }
 
   window.addEventListener('pointermove', move, options);

@@ -28,3 +28,4 @@ export { IMPORT_NOTE_CODES, type ImportNote, type ImportNoteCode } from './sheet
 export * from './sheet/read-table';
 export * from './sheet/sheet-table';
 export { windowClock } from './window-clock';
+export { plainLetters } from './cells/cell-text';

@@ -1,2 +1,3 @@
 export { PinMap } from './pin-map';
 export type { MapPin } from './types';
+export { PinFace } from './pin-face';

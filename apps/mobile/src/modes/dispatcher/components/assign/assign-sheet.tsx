@@ -1,0 +1,17 @@
+import type { LocalDate } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { Sheet } from '@/components/kit';
+import type { WorkBrief } from '../work/work-brief';
+import { AssignFlow } from './assign-flow';
+
+export function AssignSheet({
+  work,
+  date,
+  onClose,
+}: {
+  work: WorkBrief;
+  date?: LocalDate;
+  onClose(): void;
+}): ReactNode {
+  return <AssignFlow id={work.id} known={work} date={date} Frame={Sheet} onClose={onClose} />;
+}

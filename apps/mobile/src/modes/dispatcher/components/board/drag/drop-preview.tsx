@@ -1,0 +1,48 @@
+import type { BoardDay } from '@roundbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/kit';
+import { colors } from '@/theme';
+import { useDragState } from '../board-context';
+import { clockTime, SHORTEST_BLOCK_MIN } from '../day/day-layout';
+
+/** Marks where the carried work would land on this day: at a time, or else anywhere in it. */
+export function DropPreview({ day, minuteHeight = 0 }: { day: BoardDay; minuteHeight?: number }): ReactNode {
+  const { t } = useTranslation('board');
+  const slot = useDragState(({ target }) =>
+    typeof target === 'object' && target.day === day ? target : undefined,
+  );
+  const work = useDragState(({ carried }) => slot && carried?.work);
+  if (!slot || !work) return null;
+
+  const isAway = day.absence === 'approved';
+  const color = colors[isAway ? 'danger' : 'primary'].DEFAULT;
+  if (slot.minute === undefined) {
+    return (
+      <View
+        className="pointer-events-none absolute inset-0 z-20 rounded-tag border-2 bg-primary/5"
+        style={{ borderColor: color }}
+      />
+    );
+  }
+  return (
+    <View
+      className="pointer-events-none absolute inset-x-1 overflow-hidden rounded-tag px-2 py-1 shadow-floating"
+      style={{
+        top: slot.minute * minuteHeight,
+        height: Math.max(work.estimatedDurationMin, SHORTEST_BLOCK_MIN) * minuteHeight,
+        backgroundColor: color,
+      }}
+    >
+      <Text variant="caption" tabular numberOfLines={1} className="font-bold text-white">
+        {isAway
+          ? t('day.approved')
+          : `${clockTime(slot.minute)} – ${clockTime(slot.minute + work.estimatedDurationMin)}`}
+      </Text>
+      <Text variant="caption" numberOfLines={1} className="text-white">
+        {work.siteLabel}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Tag } from '@/components/kit';
+import { STATUS_TONES } from '@/theme';
+import { STATUS_ICONS } from './status-icons';
+
+const ON_THE_BOARD = ['planned', 'assigned', 'travelling', 'onsite', 'working', 'done'] as const;
+
+export function Legend(): ReactNode {
+  const { t } = useTranslation(['board', 'common']);
+  return (
+    <View
+      role="group"
+      aria-label={t('board.legend')}
+      className="flex-row flex-wrap gap-1.5 border-t border-line bg-card px-4 py-2"
+    >
+      {ON_THE_BOARD.map((status) => (
+        <Tag
+          key={status}
+          icon={STATUS_ICONS[status]}
+          tone={STATUS_TONES[status]}
+          label={status === 'planned' ? t('work.pencilled') : t(`common:statuses.${status}`)}
+        />
+      ))}
+      <Tag icon="warning" tone="danger" label={t('work.lateRisk')} />
+    </View>
+  );
+}

@@ -1,0 +1,99 @@
+import type { LiveJob, LiveTechnician } from '@roundbook/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar, Card, IconButton, IconDisc, StatusChip, Tag, Text, Touchable } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { DueTag } from '../work/due-tag';
+import { LateRiskTags } from '../work/late-risk-tags';
+import type { LiveRow } from './live-rows';
+
+interface LiveCardProps {
+  /** One technician's, or those that have none. */
+  rows: LiveRow[];
+  today: string;
+  isFollowed: boolean;
+  onFollow(): void;
+  onOpen(job: LiveJob): void;
+}
+
+function JobRow({ row, onPress }: { row: LiveRow; onPress(): void }): ReactNode {
+  const { t } = useTranslation('board');
+  const format = useFormat();
+  const { job } = row;
+  const isUnopened = row.technician && row.job.unopened;
+  return (
+    <Touchable
+      onPress={onPress}
+      className="gap-1.5 border-t border-muted px-3.5 py-2 -outline-offset-2 hover:bg-page active:bg-muted"
+    >
+      <View className="flex-row items-center gap-2.5">
+        {row.technician && (
+          <Text variant="caption" tabular className="font-semibold">
+            {format.time(row.job.expectedStart)}
+          </Text>
+        )}
+        <View className="flex-1">
+          <Text variant="label" numberOfLines={1} className="text-ink">
+            {job.siteLabel}
+          </Text>
+          <Text variant="caption" numberOfLines={1} className="font-normal">
+            {job.clientName} · {job.serviceName}
+          </Text>
+        </View>
+        <StatusChip status={job.status} />
+      </View>
+      {(isUnopened || !row.technician || job.lateRisks.length > 0) && (
+        <View className={row.technician ? 'flex-row flex-wrap gap-1 pl-11' : 'flex-row flex-wrap gap-1'}>
+          {!row.technician && <DueTag slaDueAt={job.slaDueAt} />}
+          <LateRiskTags risks={job.lateRisks} />
+          {isUnopened && <Tag icon="visibility-off" label={t('live.unopened')} />}
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+function LastEvent({ event, today }: { event: LiveTechnician['lastEvent']; today: string }): ReactNode {
+  const { t } = useTranslation('board');
+  const format = useFormat();
+  const time =
+    event &&
+    (format.date(event.at) === format.date(today) ? format.time(event.at) : format.dateTime(event.at));
+  return (
+    <Text variant="caption" tabular>
+      {event ? t(`live.events.${event.status}`, { time }) : t('live.noEvent')}
+    </Text>
+  );
+}
+
+export function LiveCard({ rows, today, isFollowed, onFollow, onOpen }: LiveCardProps): ReactNode {
+  const { t } = useTranslation('board');
+  const [{ technician }] = rows;
+  const name = technician?.displayName ?? t('unassigned.title');
+  return (
+    <View role="group" aria-label={name}>
+      <Card flush selected={isFollowed}>
+        <View className="min-h-14 flex-row items-center gap-2.5 py-1.5 pl-3.5 pr-1.5">
+          {technician ? <Avatar name={name} /> : <IconDisc name="inbox" tone="warning" />}
+          <View className="flex-1">
+            <Text variant="strong">{name}</Text>
+            {technician && <LastEvent event={technician.lastEvent} today={today} />}
+          </View>
+          {technician?.absence && <Tag tone="amber" label={t(`day.${technician.absence}`)} />}
+          {technician && (
+            <IconButton
+              icon="my-location"
+              variant={isFollowed ? 'secondary' : 'plain'}
+              label={t('live.locate', { name })}
+              onPress={onFollow}
+            />
+          )}
+        </View>
+        {rows.map((row) => (
+          <JobRow key={row.job.id} row={row} onPress={() => onOpen(row.job)} />
+        ))}
+      </Card>
+    </View>
+  );
+}

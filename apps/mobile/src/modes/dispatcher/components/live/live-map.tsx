@@ -1,0 +1,59 @@
+import type { LiveJob } from '@roundbook/contract';
+import { isUnderWay } from '@roundbook/domain';
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/kit';
+import { PinMap } from '@/device/map';
+import { useRouteLines } from '../../hooks/use-round';
+import { workPin } from '../work/work-pin';
+import type { LiveRow } from './live-rows';
+
+interface LiveMapProps {
+  rows: LiveRow[];
+  /** The one technician whose round the rows are. */
+  followedId: string | undefined;
+  frameKey: string;
+  onUnfollow(): void;
+  onOpen(job: LiveJob | undefined): void;
+}
+
+/** Pins drawn later lie on top. */
+function prominence({ job }: LiveRow): number {
+  return (
+    Number(job.status !== 'done') + Number(job.lateRisks.length > 0) + 2 * Number(isUnderWay(job.status))
+  );
+}
+
+export function LiveMap({ rows, followedId, frameKey, onUnfollow, onOpen }: LiveMapProps): ReactNode {
+  const { t } = useTranslation('board');
+  const pins = useMemo(
+    () =>
+      [...rows]
+        .sort((a, b) => prominence(a) - prominence(b))
+        .flatMap(({ job, place }) => workPin(job, place) ?? []),
+    [rows],
+  );
+  const routes = useRouteLines(followedId ? rows.flatMap(({ job }) => job.position ?? []) : []);
+  return (
+    <View className="flex-1">
+      <PinMap
+        label={t('live.map')}
+        className="flex-1"
+        pins={pins}
+        routes={routes}
+        frameKey={followedId ? undefined : frameKey}
+        onPinPress={(id) => onOpen(rows.find(({ job }) => job.id === id)?.job)}
+      />
+      {followedId && (
+        <Button
+          compact
+          icon="close"
+          label={t('live.everyone')}
+          onPress={onUnfollow}
+          className="absolute left-3 top-3 shadow-floating"
+        />
+      )}
+    </View>
+  );
+}

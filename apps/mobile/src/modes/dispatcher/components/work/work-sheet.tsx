@@ -1,0 +1,111 @@
+import type { Intervention } from '@roundbook/contract';
+import { isOver, type LateRisk } from '@roundbook/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button, Fact, Facts, QueryView, Sheet, SkeletonCards, StatusChip, Tag } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
+import { useUnassign } from '../../hooks/use-intervention-actions';
+import { useIntervention } from '../../hooks/use-interventions';
+import { AssignSheet } from '../assign/assign-sheet';
+import { DueTag } from './due-tag';
+import { LateRiskTags } from './late-risk-tags';
+import type { WorkBrief } from './work-brief';
+
+export type TappedWork = WorkBrief & { lateRisks: LateRisk[] };
+
+function WorkFacts({
+  work,
+  risks,
+  onClose,
+}: {
+  work: Intervention;
+  risks: LateRisk[];
+  onClose(): void;
+}): ReactNode {
+  const { t } = useTranslation(['dispatch', 'board']);
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const unassign = useUnassign();
+  const { technicianId, scheduledDate: date } = work;
+  const thenClose = (leave: () => void) => () => {
+    leave();
+    onClose();
+  };
+  return (
+    <>
+      <View className="flex-row flex-wrap items-center gap-1.5">
+        <StatusChip status={work.status} />
+        {!isOver(work.status) && <DueTag slaDueAt={work.slaDueAt} />}
+        <LateRiskTags risks={risks} />
+        {work.status === 'planned' && technicianId && (
+          <Tag icon="edit" tone="warning" label={t('detail.pencilled')} />
+        )}
+      </View>
+      <Facts>
+        <Fact label={t('fields.technicianId')} value={work.technicianName ?? t('noTechnician')} />
+        {work.scheduledStart && (
+          <Fact label={t('detail.scheduledStart')} value={format.dateTime(work.scheduledStart)} />
+        )}
+        <Fact label={t('detail.window')} value={format.dateTimeRange(work.plannedStart, work.plannedEnd)} />
+        <Fact label={t('fields.estimatedDurationMin')} value={format.duration(work.estimatedDurationMin)} />
+        <Fact wide label={t('detail.address')} value={work.address} />
+      </Facts>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          compact
+          variant="neutral"
+          label={t('board:work.details')}
+          onPress={thenClose(() => navigation.navigate('Intervention', { id: work.id }))}
+        />
+        {technicianId && date && (
+          <Button
+            compact
+            variant="neutral"
+            label={t('detail.round')}
+            onPress={thenClose(() => navigation.navigate('Round', { technicianId, date }))}
+          />
+        )}
+        {technicianId && !isOver(work.status) && (
+          <Button
+            compact
+            variant="danger"
+            label={t('detail.unassign')}
+            onPress={() => unassign(work).then(onClose)}
+          />
+        )}
+      </View>
+    </>
+  );
+}
+
+/** What a tap on a block or a pin opens. */
+export function WorkSheet({ work: tapped, onClose }: { work: TappedWork; onClose(): void }): ReactNode {
+  const { t } = useTranslation(['board', 'dispatch']);
+  const query = useIntervention(tapped.id);
+  const [isMoving, setIsMoving] = useState(false);
+  const work = query.data ?? tapped;
+
+  if (isMoving) return <AssignSheet work={work} onClose={onClose} />;
+  return (
+    <Sheet
+      title={work.siteLabel}
+      subtitle={`${t('dispatch:number', { number: work.number })} · ${work.clientName} · ${work.serviceName}`}
+      onClose={onClose}
+      footer={
+        !isOver(work.status) && (
+          <Button
+            icon="swap-horiz"
+            label={t(query.data?.technicianId === null ? 'assign.title' : 'work.move')}
+            onPress={() => setIsMoving(true)}
+          />
+        )
+      }
+    >
+      <QueryView query={query} loading={<SkeletonCards count={2} />}>
+        {(details) => <WorkFacts work={details} risks={tapped.lateRisks} onClose={onClose} />}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { Screen } from '@/components/kit';
+import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
+import { AssignFlow, type AssignFrameProps } from '../../components/assign/assign-flow';
+
+function Page({ title, footer, children }: AssignFrameProps): ReactNode {
+  return (
+    <Screen footer={footer}>
+      <ScreenHeader title={title} />
+      {children}
+    </Screen>
+  );
+}
+
+export function AssignScreen(): ReactNode {
+  const { interventionId } = useParams<'Assign'>();
+  const navigation = useAppNavigation();
+  return (
+    <AssignFlow key={interventionId} id={interventionId} Frame={Page} onClose={() => navigation.goBack()} />
+  );
+}

@@ -1,0 +1,49 @@
+import { toInstant } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLive } from '@/api/use-live';
+import { Chip, QueryView, Screen, SkeletonCards, Strip } from '@/components/kit';
+import { useDebounced, useFormat } from '@/hooks';
+import { ScreenHeader } from '@/navigation';
+import { LiveDay } from '../../components/live/live-day';
+import { useLiveOperations } from '../../hooks/use-board';
+
+// Connecting takes a moment, which is not worth a warning.
+const GRACE_MS = 1500;
+
+export function LiveScreen(): ReactNode {
+  const { t } = useTranslation('board');
+  const format = useFormat();
+  const query = useLiveOperations();
+  const isConnected = useLive(({ connected }) => connected);
+  const isStale = useDebounced(!isConnected && query.data !== undefined, GRACE_MS) && !isConnected;
+  return (
+    <Screen width="full" scroll={false}>
+      <ScreenHeader>
+        <View className="pr-2">
+          <Chip
+            tone={isConnected ? 'success' : 'amber'}
+            label={t(isConnected ? 'live.connected' : 'live.disconnected')}
+          />
+        </View>
+      </ScreenHeader>
+      {isStale && (
+        <Strip
+          icon="sync-problem"
+          message={t('live.disconnectedHint', { time: format.time(toInstant(query.dataUpdatedAt)) })}
+        />
+      )}
+      <QueryView
+        query={query}
+        loading={
+          <View className="p-4">
+            <SkeletonCards />
+          </View>
+        }
+      >
+        {(day) => <LiveDay day={day} refetch={query.refetch} />}
+      </QueryView>
+    </Screen>
+  );
+}

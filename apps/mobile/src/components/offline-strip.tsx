@@ -35,6 +35,7 @@ export function OfflineStrip(): ReactNode {
     <>
       {message !== '' && (
         <Touchable
+          aria-label={message}
           hitSlop={6}
           onPress={() => setOpen(true)}
           className="active:opacity-80 web:!-outline-offset-2"

@@ -79,7 +79,7 @@ export async function openOffline(
     field: createFieldActions(parts),
     reports,
     photos,
-    dispatch: createDispatchActions(store, queue),
+    dispatch: createDispatchActions(store, queue, ports.clock),
     now: () => toInstant(ports.clock.now() + store.clockOffsetMs),
     sync() {
       void queue.send();

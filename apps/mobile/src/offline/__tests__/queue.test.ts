@@ -205,6 +205,13 @@ describe('a dispatcher', () => {
     expect(phone.ops).toMatchObject([{ state: 'delivered', reply: { assignedIds: [work.id] } }]);
   });
 
+  test('sees "pending" when the link hangs', async () => {
+    phone.link = () => new Promise(() => {});
+    const assigning = phone.app.dispatch.assign(assignment, '#3');
+    await phone.fireTimers();
+    expect(await assigning).toBeNull();
+  });
+
   test('has an offline assignment checked against the version that they saw', async () => {
     fake.offline = true;
     await phone.app.dispatch.assign(assignment, '#3');

@@ -53,6 +53,16 @@ test('an autosave that lands after Submit leaves no draft behind', async () => {
   expect(phone.job(visit).draft).toBeNull();
 });
 
+test('a draft left by a kill just after Submit is dropped, and not sent over the report', async () => {
+  await saveDraft();
+  const draft = [...phone.device.values].find(([key]) => key.includes('/drafts/'));
+  await submit();
+  phone.device.values.set(...draft);
+  visit.report.status = 'validated';
+  await phone.launch();
+  expect([phone.app.mirror.getState().drafts, phone.ops]).toEqual([{}, []]);
+});
+
 test('characters that the server cannot store do not block a report', async () => {
   await submit({ notes: 'Fine 👍 \ud83d\0' });
   expect(visit.report.content.notes).toBe('Fine 👍 \ufffd\ufffd');

@@ -1,7 +1,11 @@
 import { ApiError, type ApiReply } from '@roundbook/contract';
+import type { DeviceClock } from '../ports';
 import type { LocalStore } from '../storage/local-store';
 import type { NewOp, Payload } from './pending-op';
 import type { Queue } from './queue';
+
+// On a link that hangs, the dispatcher sees "pending" long before the request times out.
+const PATIENCE_MS = 15_000;
 
 type DispatchEntity = 'assignIntervention' | 'deployInterventions';
 
@@ -19,7 +23,7 @@ export interface DispatchActions {
   isAwaited(operationId: string): boolean;
 }
 
-export function createDispatchActions(store: LocalStore, queue: Queue): DispatchActions {
+export function createDispatchActions(store: LocalStore, queue: Queue, clock: DeviceClock): DispatchActions {
   const awaited = new Set<string>();
 
   async function ask<E extends DispatchEntity>(
@@ -27,7 +31,11 @@ export function createDispatchActions(store: LocalStore, queue: Queue): Dispatch
   ): Promise<ApiReply<E> | null> {
     const id = await store.inTurn(() => queue.add(newOp));
     awaited.add(id);
-    await queue.send().finally(() => awaited.delete(id));
+    await new Promise<void>((resolve) => {
+      const cancelTimer = clock.after(PATIENCE_MS, resolve);
+      void queue.send().then(cancelTimer).finally(resolve);
+    });
+    awaited.delete(id);
     const op = store.state.ops[id];
     if (!op || op.state === 'waiting') return null;
     await queue.discard(id);

@@ -63,6 +63,10 @@ export function isUpload(op: PendingOp): op is PendingOp<'uploadPhoto'> {
   return op.entity === 'uploadPhoto';
 }
 
+export function isReport(op: PendingOp): op is PendingOp<'saveReportDraft' | 'submitReport'> {
+  return op.entity === 'saveReportDraft' || op.entity === 'submitReport';
+}
+
 export function isDispatchOp(op: PendingOp): op is PendingOp<'assignIntervention' | 'deployInterventions'> {
   return op.entity === 'assignIntervention' || op.entity === 'deployInterventions';
 }

@@ -11,7 +11,14 @@ import {
   type Instant,
   type ReportContent,
 } from '@roundbook/domain';
-import { inQueueOrder, isPendingWork, isUpload, visitIdOf, type PendingOp } from '../queue/pending-op';
+import {
+  inQueueOrder,
+  isPendingWork,
+  isReport,
+  isUpload,
+  visitIdOf,
+  type PendingOp,
+} from '../queue/pending-op';
 import type { OfflineState } from '../storage/local-store';
 
 export interface Job extends FieldJob {
@@ -118,7 +125,7 @@ export function workOf({
       template: draft ? draft.template : wholeTemplate(job.template, stored),
       draft: draft?.content ?? null,
       report: report && { ...report, pendingPhotoIds: photoIds.filter(isPending) },
-      reportPending: own.some(({ payload, state }) => 'content' in payload && state !== 'delivered'),
+      reportPending: own.some((op) => isReport(op) && op.state !== 'delivered'),
       pendingCount: related.filter(isPendingWork).length,
       needsAttention: related.some(({ state }) => state === 'refused'),
     };

@@ -1,6 +1,6 @@
 import { MINUTE_MS, reportPhotoIds } from '@roundbook/domain';
 import type { OfflinePorts } from '../ports';
-import { isUpload } from '../queue/pending-op';
+import { isReport, isUpload } from '../queue/pending-op';
 import type { LocalStore, OfflineState } from '../storage/local-store';
 
 // A form that is still open may hold a photo which nothing stored names yet.
@@ -20,7 +20,7 @@ function photosInUse({ drafts, ops, snapshot }: OfflineState): Set<string> {
   const queued = Object.values(ops);
   const reports = [
     ...Object.values(drafts),
-    ...queued.flatMap(({ payload }) => ('content' in payload ? [payload] : [])),
+    ...queued.filter(isReport).map(({ payload }) => payload),
     ...(snapshot.latest?.work.jobs.flatMap(({ report }) => report ?? []) ?? []),
   ];
   return new Set([

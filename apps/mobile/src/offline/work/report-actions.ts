@@ -1,6 +1,6 @@
 import type { PinnedTemplate } from '@roundbook/contract';
 import { reportPhotoIds, tidyReport, type ReportContent } from '@roundbook/domain';
-import { isUpload, visitIdOf } from '../queue/pending-op';
+import { isReport, isUpload } from '../queue/pending-op';
 import type { StoredRecord } from '../storage/stored-formats';
 import { jobOf, type Job } from './overlay';
 import type { WorkParts } from './parts';
@@ -19,48 +19,51 @@ function isStranded(job: Job | undefined): boolean {
   return job.outcome !== null && job.outcome !== 'done' && job.report?.status !== 'submitted';
 }
 
+type Draft = StoredRecord<'drafts'>;
+
+/** As after an autosave that follows Submit, or a kill between queueing a report and deleting its draft. */
+function addsNothing({ template, content }: Draft, job: Job | undefined): boolean {
+  const answers = (each: ReportContent): string => JSON.stringify(tidyReport(template?.fields ?? [], each));
+  const awaitsInk = Object.values(content.signatures).some(({ signerName, path }) => signerName && !path);
+  return !awaitsInk && answers(content) === answers(job?.report?.content ?? NOTHING_ENTERED);
+}
+
 export function createReportActions({ store, queue, about, queueUploads }: WorkParts): ReportActions {
   async function send(
     entity: 'saveReportDraft' | 'submitReport',
     visitId: string,
-    { template, content: entered, ...subject }: StoredRecord<'drafts'>,
+    draft: Draft,
   ): Promise<void> {
-    const content = tidyReport(template?.fields ?? [], entered);
+    const { template, interventionIds, subject } = draft;
+    const content = tidyReport(template?.fields ?? [], draft.content);
+    const photoIds = reportPhotoIds(content);
     const earlier = jobOf(store.state, visitId)?.report;
     const earlierPhotoIds = earlier ? reportPhotoIds(earlier.content) : [];
-    const photoIds = reportPhotoIds(content);
-    const superseded = Object.values(store.state.ops).filter((op) =>
-      isUpload(op)
-        ? earlierPhotoIds.includes(op.payload.id) && !photoIds.includes(op.payload.id)
-        : op.state === 'refused' && 'content' in op.payload && visitIdOf(op) === visitId,
+    const unsentPhotoIds = photoIds.filter(
+      (id) => !earlierPhotoIds.includes(id) || earlier?.pendingPhotoIds.includes(id),
     );
+    const supersededIds = Object.values(store.state.ops)
+      .filter((op) =>
+        isUpload(op)
+          ? earlierPhotoIds.includes(op.payload.id) && !photoIds.includes(op.payload.id)
+          : isReport(op) && op.state === 'refused' && op.payload.visitId === visitId,
+      )
+      .map(({ id }) => id);
 
-    await queueUploads(
-      photoIds.filter((id) => !earlierPhotoIds.includes(id) || earlier?.pendingPhotoIds.includes(id)),
-      subject.subject,
-    );
-    await queue.add({ entity, payload: { visitId, template, content }, ...subject });
-    await store.remove(
-      'ops',
-      superseded.map(({ id }) => id),
-    );
+    await queueUploads(unsentPhotoIds, subject);
+    await queue.add({ entity, payload: { visitId, template, content }, interventionIds, subject });
+    await store.remove('ops', supersededIds);
     await store.remove('drafts', [visitId]);
-    if (superseded.length > 0) void queue.send();
+    if (supersededIds.length > 0) void queue.send();
   }
 
   return {
     saveDraft: (visitId, template, content) =>
       store.inTurn(() => {
-        const sent = jobOf(store.state, visitId)?.report?.content ?? NOTHING_ENTERED;
-        const [before, after] = [sent, content].map((each) =>
-          JSON.stringify(tidyReport(template?.fields ?? [], each)),
-        );
-        const hasSignerOnly = Object.values(content.signatures).some(
-          ({ signerName, path }) => signerName && !path,
-        );
-        return before === after && !hasSignerOnly
+        const draft = { template, content, ...about(visitId) };
+        return addsNothing(draft, jobOf(store.state, visitId))
           ? store.remove('drafts', [visitId])
-          : store.save('drafts', { [visitId]: { template, content, ...about(visitId) } });
+          : store.save('drafts', { [visitId]: draft });
       }),
 
     submit: (visitId, template, content) =>
@@ -69,8 +72,11 @@ export function createReportActions({ store, queue, about, queueUploads }: WorkP
     sendStrandedDrafts: () =>
       store.inTurn(async () => {
         if (!store.state.snapshot.latest) return;
-        for (const [visitId, draft] of Object.entries(store.state.drafts))
-          if (isStranded(jobOf(store.state, visitId))) await send('saveReportDraft', visitId, draft);
+        for (const [visitId, draft] of Object.entries(store.state.drafts)) {
+          const job = jobOf(store.state, visitId);
+          if (addsNothing(draft, job)) await store.remove('drafts', [visitId]);
+          else if (isStranded(job)) await send('saveReportDraft', visitId, draft);
+        }
       }),
   };
 }

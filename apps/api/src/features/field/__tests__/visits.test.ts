@@ -3,6 +3,7 @@ import { assign, cancel } from '@roundbook/test/support/dispatch';
 import { cantComplete, driveVisit, jobFor, tap, uploadPhoto } from '@roundbook/test/support/field';
 import { addSubcontractor, addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
+import { finishVisit } from '../visits/finish-visit';
 import { at, fieldCompany } from './field-company';
 
 const server = suiteServer();
@@ -95,6 +96,24 @@ test('"Can’t complete" costs its time, bills nothing and returns the work with
     { outcome: 'failed', billable: '0.00', subcontractCost: '17.50' },
   ]);
   expect(await rows('attachments')).toMatchObject([{ id: photoId, kind: 'failurePhoto' }]);
+});
+
+test('taps that arrive after a manager finished the visit join the timeline and change no figure', async () => {
+  await tap(tom, job, 'travelling');
+  await server.setClock(at('18:00'));
+  const times = {
+    travellingAt: at('07:00'),
+    onsiteAt: at('07:30'),
+    workingAt: at('07:30'),
+    endedAt: at('09:00'),
+  };
+  await server.inCompanyOf(admin, (context) => finishVisit({ ...context, actor: admin }, job.visitId, times));
+
+  expect(await tap(tom, job, 'onsite', { at: at('07:45') })).toMatchObject({ at: at('07:45') });
+  await expect(tap(tom, job, 'onsite')).rejects.toMatchObject({ code: 'visitAlreadyEnded' });
+  expect(await rows('status_events', { status: 'onsite', byUserId: tom.id })).toHaveLength(1);
+  expect(await rows('time_entries')).toMatchObject([{ travelMin: 30, workMin: 90 }]);
+  expect((await intervention()).status).toBe('done');
 });
 
 describe('taps made offline while dispatch withdrew the visit', () => {

@@ -36,11 +36,29 @@ async function recordTap(
   return { after, at };
 }
 
+/**
+ * A manager who finished the visit may have taken this step already. Their times stand, and the tap joins
+ * the timeline: refusing it would hold back the report behind it.
+ */
+async function recordLateTap(
+  context: Context,
+  visit: Visit,
+  tap: PhoneClockReading & { status: FieldStep },
+): Promise<Instant> {
+  const event = { interventionId: visit.interventionId, visitId: visit.id, status: tap.status };
+  const authors: string[] = await context.db.table('status_events').where(event).pluck('by_user_id');
+  if (authors.length === 0 || authors.includes(visit.technicianId))
+    throw new AppError(endedByTechnician(visit) ? 'visitAlreadyEnded' : 'statusOutOfOrder');
+  const { at } = correctTapTime(tap, { previous: visit.assignedAt, now: context.now });
+  await recordStatusEvents(context, [{ ...event, at }]);
+  return at;
+}
+
 export const visitHandlers: Handlers<typeof visitEndpoints> = {
   async postStatusEvent(context, { body }) {
     const visit = await lockOwnVisit(context, body.visitId);
     if (!acceptsStep(visit, body.status))
-      throw new AppError(endedByTechnician(visit) ? 'visitAlreadyEnded' : 'statusOutOfOrder');
+      return { at: await recordLateTap(context, visit, body), withdrawn: null };
     const { after, at } = await recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
     const withdrawn = withdrawalOf(visit);
     if (!withdrawn) await followVisit(context, after);

@@ -3,34 +3,34 @@
  * Costs and temperatures are in mean legs of the current plan, and rates are shares of iterations.
  */
 export const TUNING = {
-  firstTemperature: 3,
+  firstTemperature: 4.5,
   lastTemperature: 0.1,
   /** Ruining next to the last ruin finds that part of the matrix still in the processor's cache. */
   stayNearbyRate: 0.7,
   /** Ruining where a job is left over, or a route is late or overloaded. */
   troubleRate: 0.1,
 
-  mostRemoved: 18,
-  longestString: 8,
+  mostRemoved: 20,
+  longestString: 7,
   /** How often a string spares some stops in its middle, and how likely that gap is to grow by one. */
   gapRate: 0.5,
   gapGrowth: 0.9,
 
   tailExchangeRate: 0.2,
-  handOverRate: 0.1,
+  handOverRate: 0.16,
   handOverAloneRate: 0.04,
-  handOverAfterRate: 0.2,
+  handOverAfterRate: 0.3,
   handOverSlack: 2,
 
   /** How often the best position so far is overlooked, so that recreating is not always greedy. */
   blinkRate: 0.01,
-  nearbyJobs: 40,
+  nearbyJobs: 30,
   /** Routes stop being tried once their nearest job is this much too far to beat the best position. */
-  reach: 1.5,
+  reach: 1,
   everyRouteRate: 0.02,
-  newRouteRate: 0.015,
+  newRouteRate: 0.06,
 
-  lowestLatenessPrice: 8,
+  lowestLatenessPrice: 12,
   lowestOverloadPrice: 1,
   priceAgility: 40,
   /** The share of routes that may be late or overloaded at first, and the progress by which none may. */

@@ -10,6 +10,7 @@ import type { Cast } from '../cast';
 import { dispatchSamples } from './dispatch';
 import { fieldSamples } from './field';
 import { monthEndSamples } from './month-end';
+import { planningSamples } from './planning';
 import { roadSamples } from './roads';
 import { rolloutSamples } from './rollouts';
 import type { Samples } from './sample';
@@ -20,6 +21,7 @@ const samples: Samples<Omit<Endpoints, keyof typeof accessEndpoints>> = {
   ...dispatchSamples,
   ...fieldSamples,
   ...monthEndSamples,
+  ...planningSamples,
   ...roadSamples,
   ...rolloutSamples,
 };

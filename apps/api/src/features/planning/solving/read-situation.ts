@@ -2,7 +2,7 @@ import type { PlanRequest } from '@roundbook/contract';
 import { datesBetween, endOfDay, hasSetOut, LIMITS, startOfDay } from '@roundbook/domain';
 import { AppError } from '../../../platform/app-error';
 import type { CompanyContext } from '../../../platform/context';
-import { allOf, readSkillNames, selectWork, type Work } from '../../dispatch/interventions/queries';
+import { allOf, readSkillNames, selectWork } from '../../dispatch/interventions/queries';
 import { readRoundsOf, type Round } from '../../dispatch/rounds/read-rounds';
 import { readTechnicians } from '../../dispatch/rounds/technicians';
 import { roundsToCoverWith } from './cover';

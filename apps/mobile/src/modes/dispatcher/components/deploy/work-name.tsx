@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/kit';
 
-export function WorkName({ work }: { work: InterventionSummary }): ReactNode {
+export function WorkName({
+  work,
+}: {
+  work: Pick<InterventionSummary, 'number' | 'clientName' | 'siteLabel' | 'serviceName'>;
+}): ReactNode {
   const { t } = useTranslation('dispatch');
   return (
     <View>

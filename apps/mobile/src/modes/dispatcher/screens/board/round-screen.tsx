@@ -2,15 +2,16 @@ import { localDate, type RoundStop } from '@roundbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BestOrderButton } from '../../components/planning/best-order-button';
+import { RoundMap } from '../../components/round/round-map';
+import { RoundPlan } from '../../components/round/round-plan';
+import { WorkSheet } from '../../components/work/work-sheet';
+import { useRecalculate, useRound } from '../../hooks/use-round';
 import { RecordAbsenceSheet } from '@/components/absences/record-absence-sheet';
 import { Button, DateStepper, IconButton, QueryView, Screen } from '@/components/kit';
 import { TechnicianPicker } from '@/components/pickers/technician-picker';
 import { useIsDesk, useToday } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
-import { RoundMap } from '../../components/round/round-map';
-import { RoundPlan } from '../../components/round/round-plan';
-import { WorkSheet } from '../../components/work/work-sheet';
-import { useRecalculate, useRound } from '../../hooks/use-round';
 
 export function RoundScreen(): ReactNode {
   const { t } = useTranslation(['board', 'dispatch']);
@@ -42,6 +43,7 @@ export function RoundScreen(): ReactNode {
             round &&
             round.stops.length > 0 && (
               <>
+                {key.date >= today && <BestOrderButton round={round} />}
                 <Button icon="refresh" label={t('round.recalculate')} onPress={recalculate} />
               </>
             )

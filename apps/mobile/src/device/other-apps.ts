@@ -16,6 +16,6 @@ export async function openMapsApp(place: { address: string; position: Position |
 
 /** Takes a number as people write it, such as "+33 (0)1 23 45 67 89, ext. 4". */
 export async function dial(phone: string): Promise<void> {
-  const [number = ''] = phone.replace(/(\+\d+\s*)\(0\)/, '$1').match(/\+?\d[\d\s()./-]*/) ?? [];
+  const [number = ''] = phone.replace(/(\+\d+\s*)\(0\)/, '$1').match(/\+?\d([\d\s().-]|\/\d)*/) ?? [];
   await openURL(`tel:${number.replace(/[^+\d]/g, '')}`);
 }

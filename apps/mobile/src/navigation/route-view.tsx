@@ -24,7 +24,7 @@ export function RouteView(): ReactNode {
   return (
     <View className="flex-1 bg-page">
       {isFocused && <slots.OfflineStrip />}
-      {isFocused && user.role === 'technician' && slots.RunningJobBar && <slots.RunningJobBar />}
+      {isFocused && user.role === 'technician' && <slots.RunningJobBar />}
       <BottomInset value={tab && !isDesk ? 0 : insets.bottom}>
         <ErrorBoundary>
           <Suspense

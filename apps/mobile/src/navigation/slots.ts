@@ -1,5 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { OfflineStrip } from '@/components/offline-strip';
+import { RunningJobBar } from '@/modes/technician/components/running-job-bar';
 import { OfflineProvider } from '@/offline';
 
 interface Slots {
@@ -7,7 +8,7 @@ interface Slots {
   Provider: ComponentType<{ children: ReactNode }>;
   OfflineStrip: ComponentType;
   /** Shown to technicians, under the header of the screen in view. */
-  RunningJobBar?: ComponentType;
+  RunningJobBar: ComponentType;
 }
 
-export const slots: Slots = { Provider: OfflineProvider, OfflineStrip };
+export const slots: Slots = { Provider: OfflineProvider, OfflineStrip, RunningJobBar };

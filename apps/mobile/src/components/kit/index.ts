@@ -12,6 +12,7 @@ export { ChipRow, FilterChip } from './controls/filter-chip';
 export { Input } from './controls/input';
 export { toggled, type Option } from './controls/option';
 export { PickerButton } from './controls/picker-button';
+export { RadioTiles } from './controls/radio-tiles';
 export { SearchBox } from './controls/search-box';
 export { SearchPicker, type SearchPickerProps } from './controls/search-picker';
 export { SearchSheet, type OptionSource, type Picked } from './controls/search-sheet';

@@ -1,12 +1,8 @@
 import { LIMITS, type ReportValue } from '@roundbook/domain';
-import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { AnswerProps } from './answer-props';
-import { Icon, Input, Select, Text, Touchable } from '@/components/kit';
-import { lightHaptic } from '@/device/haptics';
-import { colors } from '@/theme';
+import { Input, RadioTiles, Select, Text, Touchable } from '@/components/kit';
 
 type ValueProps = AnswerProps<ReportValue | null>;
 
@@ -77,40 +73,16 @@ export function ChoiceAnswer({ field, value, onChange, invalid, disabled }: Valu
 /** Tapping the chosen answer of an optional question takes it back. */
 export function YesNoAnswer({ field, value, onChange, disabled }: ValueProps): ReactNode {
   const { t } = useTranslation();
-
-  function choose(answer: boolean): void {
-    lightHaptic();
-    onChange(answer === value && !field.required ? null : answer);
-  }
-
   return (
-    <View role="radiogroup" aria-label={field.label} className="flex-row gap-2">
-      {[true, false].map((answer) => {
-        const chosen = answer === value;
-        return (
-          <Touchable
-            key={String(answer)}
-            role="radio"
-            aria-checked={chosen}
-            disabled={disabled}
-            onPress={() => choose(answer)}
-            className={clsx(
-              'min-h-[52px] flex-1 flex-row items-center justify-center gap-2 rounded-input border active:opacity-70',
-              chosen
-                ? 'border-primary bg-primary-tint'
-                : ['border-line-strong', disabled ? 'bg-muted' : 'bg-card'],
-            )}
-          >
-            <Icon
-              name={chosen ? 'radio-button-checked' : 'radio-button-unchecked'}
-              color={chosen ? colors.primary.pressed : colors.ink.subtle}
-            />
-            <Text variant="strong" className={chosen ? 'text-primary-pressed' : 'text-ink-body'}>
-              {t(answer ? 'words.yes' : 'words.no')}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioTiles
+      label={field.label}
+      options={[
+        { value: true, label: t('words.yes') },
+        { value: false, label: t('words.no') },
+      ]}
+      disabled={disabled}
+      value={value}
+      onChange={(answer) => onChange(answer === value && !field.required ? null : answer)}
+    />
   );
 }

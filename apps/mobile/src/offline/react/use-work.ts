@@ -42,3 +42,9 @@ export function useJob(visitId: string): Job | undefined {
     currentWork(offline, state)?.jobs.find((job) => job.visitId === visitId),
   );
 }
+
+/** Unlike `useWork`, it stays still while a refresh comes and goes. */
+export function useJobs(): Job[] | undefined {
+  const offline = useOffline();
+  return useStore(offline.mirror, (state) => currentWork(offline, state)?.jobs);
+}

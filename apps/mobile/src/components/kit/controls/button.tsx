@@ -31,6 +31,8 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   compact?: boolean;
+  /** For a gloved thumb. */
+  large?: boolean;
   busy?: boolean;
   disabled?: boolean;
   /** A fuller name, where the label alone is ambiguous. */
@@ -76,6 +78,7 @@ export function Button({
   icon,
   variant = 'primary',
   compact,
+  large,
   className,
   ...props
 }: ButtonProps): ReactNode {
@@ -86,12 +89,16 @@ export function Button({
       variant={variant}
       className={clsx(
         'max-w-full py-2',
-        compact ? 'min-h-[44px] px-3.5' : 'min-h-[50px] px-5 desk:min-h-[44px]',
+        compact ? 'min-h-[44px] px-3.5' : ['px-5', large ? 'min-h-[60px]' : 'min-h-[50px] desk:min-h-[44px]'],
         className,
       )}
     >
-      {icon && <Icon name={icon} size={compact ? 18 : 20} color={color} />}
-      <Text variant={compact ? 'label' : 'strong'} className="shrink text-center" style={{ color }}>
+      {icon && <Icon name={icon} size={large ? 26 : compact ? 18 : 20} color={color} />}
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        className={clsx('shrink text-center', large && 'text-xl')}
+        style={{ color }}
+      >
         {label}
       </Text>
     </ButtonFrame>
@@ -104,7 +111,7 @@ export function IconButton({
   variant = 'plain',
   className,
   ...props
-}: Omit<ButtonProps, 'compact'> & { icon: IconName }): ReactNode {
+}: Omit<ButtonProps, 'compact' | 'large'> & { icon: IconName }): ReactNode {
   return (
     <ButtonFrame
       aria-label={label}

@@ -1,0 +1,57 @@
+import { visitFailure } from '@roundbook/contract';
+import { FAILURE_REASONS } from '@roundbook/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useVisitActions } from '../../hooks/use-visit-actions';
+import { Field, FormSheet, RadioTiles, TextField, useAppForm, useField } from '@/components/kit';
+import { PhotoInput } from '@/components/report-form/photos/photo-input';
+
+export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClose(): void }): ReactNode {
+  const { t } = useTranslation(['technician', 'common']);
+  const { cantComplete } = useVisitActions(visitId);
+  const form = useAppForm({
+    schema: visitFailure,
+    defaultValues: { note: '', photoId: null },
+    async onSubmit(failure) {
+      await cantComplete(failure);
+      onClose();
+    },
+  });
+  const reason = useField({ form, name: 'reason', label: t('failure.reason') });
+  const photo = useField({ form, name: 'photoId', label: t('common:fieldTypes.photo'), optional: true });
+  const photoIds = photo.control.value ? [photo.control.value] : [];
+
+  return (
+    <FormSheet
+      form={form}
+      title={t('failure.title')}
+      subtitle={t('failure.hint')}
+      submitLabel={t('failure.submit')}
+      destructive
+      onClose={onClose}
+    >
+      <Field {...reason.frame}>
+        <RadioTiles
+          {...reason.control}
+          options={FAILURE_REASONS.map((value) => ({ value, label: t(`common:failureReasons.${value}`) }))}
+        />
+      </Field>
+      <TextField
+        form={form}
+        name="note"
+        label={t('failure.note')}
+        multiline
+        optional={reason.control.value !== 'other'}
+      />
+      <Field {...photo.frame}>
+        <PhotoInput
+          label={photo.control.label}
+          ids={photoIds}
+          room={1 - photoIds.length}
+          onAdd={photo.control.onChange}
+          onRemove={() => photo.control.onChange(null)}
+        />
+      </Field>
+    </FormSheet>
+  );
+}

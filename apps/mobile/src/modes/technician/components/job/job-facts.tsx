@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Fact, Facts, SectionCard } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import type { Job } from '@/offline';
+
+export function JobFacts({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('technician');
+  const format = useFormat();
+  return (
+    <SectionCard icon="info-outline" title={t('job.details')}>
+      <Facts>
+        <Fact wide label={t('job.window')} value={format.dateTimeRange(job.plannedStart, job.plannedEnd)} />
+        <Fact label={t('job.duration')} value={format.duration(job.estimatedDurationMin)} />
+        {job.travelMinEst > 0 && (
+          <Fact
+            label={t('job.travel')}
+            value={`${format.duration(job.travelMinEst)} · ${format.km(job.travelKmEst)}`}
+          />
+        )}
+        <Fact label={t('job.contract')} value={job.contractName} />
+        <Fact label={t('job.skills')} value={job.skillNames.join(', ') || t('job.noSkills')} />
+        {job.reference !== '' && <Fact label={t('job.reference')} value={job.reference} />}
+      </Facts>
+    </SectionCard>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reportStandingOf } from '../../day/job-state';
+import { useReceiptText } from '../../hooks/use-receipt-text';
+import { REPORT_TONES } from '../job-look';
+import { Card, ListRow } from '@/components/kit';
+import { useAppNavigation } from '@/navigation';
+import type { Job } from '@/offline';
+
+export function ReportLink({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('technician');
+  const navigation = useAppNavigation();
+  const receipt = useReceiptText(job);
+  const standing = reportStandingOf(job);
+  return (
+    <Card flush>
+      <ListRow
+        icon="description"
+        tone={REPORT_TONES[standing]}
+        title={t('report.title')}
+        subtitle={standing === 'submitted' ? receipt : t(`report.hints.${standing}`)}
+        onPress={() => navigation.navigate('JobReport', { visitId: job.visitId })}
+      />
+    </Card>
+  );
+}

@@ -1,4 +1,5 @@
-import type { planningEndpoints } from '@roundbook/contract';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { ApiError, ApiRequest, planningEndpoints, PlanRun } from '@roundbook/contract';
 import { proposePlan } from '../../support/planning';
 import type { Cast } from '../cast';
 import { busyRound } from './dispatch';
@@ -9,10 +10,23 @@ async function cover(cast: Cast) {
   return { from: date, to: date, coverTechnicianId: technicianId, moveDeployed: false, seconds: 0.1 };
 }
 
-const onPlan = on(async (cast) => proposePlan(cast.admin, await cover(cast)));
+/** Waits its turn behind plans that earlier requests left running, and so leaves room for one more. */
+async function finishedPlan(cast: Cast, body: ApiRequest<'startPlan'>['body']): Promise<PlanRun> {
+  return proposePlan(cast.admin, body).catch(async (error: ApiError) => {
+    if (error.code !== 'tooManyPlans') throw error;
+    await sleep(100);
+    return finishedPlan(cast, body);
+  });
+}
+
+const onPlan = on(async (cast) => finishedPlan(cast, await cover(cast)));
 
 export const planningSamples: Samples<typeof planningEndpoints> = {
-  startPlan: async (cast) => ({ body: await cover(cast) }),
+  async startPlan(cast) {
+    const body = await cover(cast);
+    await finishedPlan(cast, body);
+    return { body };
+  },
   getPlan: onPlan,
   getPlanBoard: async (cast) => ({ ...(await onPlan(cast)), query: { from: cast.today, days: 2 } }),
   stopPlan: onPlan,

@@ -20,7 +20,7 @@ const STAND_IN_SIGNS = [
   DEMO_PASSWORD,
   TEST_PASSWORD,
   '/dev/notifications',
-  'createFakeApi',
+  'FakeApi',
   DISTRICT_ADDRESSES[0].town,
   CREW[0].displayName,
   CLIENTS[0].name,

@@ -1,11 +1,6 @@
 import { COMPANY_ID, ID, isolate } from './company-owned';
 
 export const companiesAndUsers = `
-  -- Requests run as pg_database_owner, which cannot bypass row-level security as a superuser would.
-  grant usage on schema public to pg_database_owner;
-  alter default privileges grant all on tables to pg_database_owner;
-  alter default privileges grant all on sequences to pg_database_owner;
-
   create extension if not exists unaccent;
 
   create function fold(text) returns text language sql immutable parallel safe

@@ -39,6 +39,10 @@ export const LIMITS = {
   imageBytes: 8 * MB,
   imagePixels: 50_000_000,
   daysAheadOnPhone: 7,
+  daysBackOnPhone: 7,
+  findingsPerSite: 3,
+  signaturePathLength: 20_000,
+  backlogCalls: 100,
 
   roadSnapMetres: 1000,
   stopsPerRound: 100,

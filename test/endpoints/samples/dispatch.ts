@@ -3,7 +3,7 @@ import type { dispatchEndpoints, Intervention } from '@roundbook/contract';
 import { addDays, ASSIGNMENT_WARNING_KINDS, startOfDay } from '@roundbook/domain';
 import { addAssigned, addIntervention } from '../../support/dispatch';
 import type { Cast } from '../cast';
-import { everything, nothing, on, search, type Samples } from './sample';
+import { everything, on, search, type Samples } from './sample';
 import { newId } from './setup';
 
 export const planned = ({ admin, catalogue }: Cast): Promise<Intervention> =>
@@ -61,7 +61,7 @@ export const dispatchSamples: Samples<typeof dispatchEndpoints> = {
 
   getBoard: ({ today }) => ({ query: { from: today } }),
   listUnassigned: everything,
-  getLiveOperations: nothing,
+  getLiveOperations: everything,
   getRound: busyRound,
   recalculateRound: busyRound,
   async reorderRound(cast) {

@@ -38,6 +38,7 @@ function toNotices(hints: Hint[]): string[] {
 export class HintBus {
   private client: Client | undefined;
   private outbox: Hint[] = [];
+  private sending = Promise.resolve();
   private closed = false;
 
   constructor(
@@ -70,7 +71,12 @@ export class HintBus {
     await this.client?.end();
   }
 
-  private async flush(): Promise<void> {
+  /** pg wants one query at a time on a connection. */
+  private flush(): Promise<void> {
+    return (this.sending = this.sending.then(() => this.sendOutbox()));
+  }
+
+  private async sendOutbox(): Promise<void> {
     const notices = toNotices(this.outbox.splice(0));
     if (notices.length === 0) return;
     await this.client

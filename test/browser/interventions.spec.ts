@@ -1,4 +1,5 @@
 import { addAssigned, addIntervention, assign } from '../support/dispatch';
+import { cantComplete, driveVisit, submitReport, uploadPhoto } from '../support/field';
 import { addDispatcher, addTechnician, createCatalogue } from '../support/setup';
 import { expect, expectAccessible, PHONE, test } from './fixtures';
 import { createIntervention, deployAll, fillWindow, shownText } from './steps/dispatch';
@@ -88,6 +89,21 @@ test('rescheduling into a requested absence asks first, and the override joins t
   await expect(page.getByRole('listitem').last()).toContainText(
     /Override for Tom Leroy.*Has asked to be absent/,
   );
+});
+
+test('a finished intervention shows its SLA, its report and the visit that failed before', async ({ server, openAs }) => {
+  const { catalogue, dispatcher, tom } = await openCompany(server);
+  const work = await addAssigned(dispatcher, catalogue, tom);
+  await driveVisit(server, tom, work, { until: 'onsite' });
+  await cantComplete(tom, work, { reason: 'noAccess', photoId: await uploadPhoto(tom) });
+  await assign(dispatcher, work, tom);
+  await submitReport(tom, await driveVisit(server, tom, work), { notes: 'Replaced the fuse' });
+  const page = await openAs(dispatcher, { path: `/interventions/${work.id}`, now });
+
+  await expect(shownText(page, /^Met, 22\sh early$/)).toBeVisible();
+  await expect(shownText(page, 'Replaced the fuse')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Could not complete: No access, Photo/ })).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('a save that comes second keeps what was typed, and leaves the other person’s assignment alone', async ({

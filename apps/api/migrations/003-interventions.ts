@@ -59,6 +59,7 @@ export const interventions = `
   create index on interventions (company_id, site_id, number);
   create index on interventions (company_id, technician_id, sla_due_at)
     where status not in ('done', 'cancelled');
+  create index on interventions (company_id, done_at) where done_at is not null;
   create index on interventions (company_id, reference_head) where reference_head is not null;
   create index on interventions (company_id, reference_tail) where reference_tail is not null;
   create trigger skills_exist before insert or update of required_skill_ids on interventions

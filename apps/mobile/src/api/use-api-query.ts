@@ -10,7 +10,7 @@ export function useApiQuery<Name extends EndpointName, Data = ApiReply<Name>>(
   name: Name,
   request: ApiRequest<Name> | null,
   options?: Omit<UseQueryOptions<ApiReply<Name>, Error, Data>, 'queryKey' | 'queryFn'>,
-): UseQueryResult<Data> {
+): UseQueryResult<NoInfer<Data>> {
   const api = useApi();
   return useQuery<ApiReply<Name>, Error, Data>({
     queryKey: [name, request],

@@ -66,7 +66,8 @@ const ms = Date.parse;
 /** Work that a dispatcher brought forward to a day before its window does not wait for the window. */
 function opening(stop: SchedulableStop, day: RoundDay): number {
   const windowOpens = stop.plannedStart < day.end ? stop.plannedStart : day.start;
-  return Math.max(ms(windowOpens), ms(stop.notBefore ?? day.start));
+  const heldUntil = stop.travellingAt ? null : stop.notBefore;
+  return Math.max(ms(windowOpens), ms(heldUntil ?? day.start));
 }
 
 /** A technician sets out before the shift only for a first stop that they would otherwise miss. */

@@ -27,7 +27,7 @@ test('the live view shows the last event, unopened work, and late risk as a job 
 });
 
 test('work left unfinished, or unassigned, is still in the next day’s live view', async () => {
-  const { add, live } = await tomAtWork();
+  const { add, tom, work, live } = await tomAtWork();
   await add();
   await server.setClock(at('09:00', TUESDAY));
   expect(await live()).toMatchObject({
@@ -35,6 +35,9 @@ test('work left unfinished, or unassigned, is still in the next day’s live vie
     technicians: [{ lastEvent: { status: 'working' }, stops: [{ lateRisks: ['deadline'] }] }, { stops: [] }],
     unassigned: [{ number: 2, lateRisks: ['window', 'deadline'] }],
   });
+
+  await tap(tom, work, 'done');
+  expect((await live()).technicians[0].stops).toMatchObject([{ status: 'done' }]);
 });
 
 test.each(['getLiveOperations', 'getBoard'])(

@@ -71,9 +71,9 @@ test.each([
   ['that no road joins', PLACES.island, 'noRoute'],
   ['with no position', { lat: null, lng: null }, 'noPosition'],
 ])('a site %s is a problem, never a number', async (_, position, problem) => {
-  const { admin, add, catalogue, tom, roundOf } = await openDesk(server);
+  const { admin, add, edit, catalogue, tom, roundOf } = await openDesk(server);
   const site = await addSite(admin, catalogue.client.id, { label: 'Far', ...position });
-  await add({ siteId: site.id, technicianId: tom.id });
+  await edit(await add({ technicianId: tom.id }), { siteId: site.id });
   expect(legs(await roundOf(tom))).toEqual([['Far', 0, problem]]);
 });
 

@@ -43,7 +43,7 @@ export interface PlacementResult {
   warnings: AssignmentWarning[];
 }
 
-const NO_TRAVEL = { travelMinEst: 0, travelKmEst: 0, travelProblem: null };
+export const NO_TRAVEL = { travelMinEst: 0, travelKmEst: 0, travelProblem: null };
 
 /** The columns of an intervention that has no technician. */
 export const OFF_ITS_ROUND = {

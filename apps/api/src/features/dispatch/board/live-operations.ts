@@ -23,9 +23,9 @@ import { readUnassigned } from './unassigned';
 
 type LastEvent = NonNullable<LiveTechnician['lastEvent']>;
 
-/** Work of other days is part of today when it is left over, or was begun early. */
-const TODAYS_WORK = `(${ON_DATES} or (i.status in ('assigned', 'travelling', 'onsite', 'working')
-  and (i.scheduled_date < :date or i.status <> 'assigned')))`;
+/** Work of other days is part of today when it is left over, under way or was finished today. */
+const TODAYS_WORK = `(${ON_DATES} or i.done_at >= :start or i.status in ('travelling', 'onsite', 'working')
+  or (i.status = 'assigned' and i.scheduled_date < :date))`;
 
 async function readLastEvents(db: CompanyDb, today: RoundDay): Promise<Map<string, LastEvent>> {
   const rows = await db.rows<
@@ -77,7 +77,7 @@ export const liveOperationsHandlers: Handlers<typeof liveOperationsEndpoints> = 
       ...technician,
       lastEvent: lastEvents.get(technician.id) ?? null,
     }));
-    const bindings = { date, dates: [date] };
+    const bindings = { date, dates: [date], start: today.start };
     const { tags, unknown } = await tagTechnicians(context, everyone, { work: TODAYS_WORK, bindings, known });
     const works = await selectWork(db, `${TODAYS_WORK} and i.technician_id = any(:ids) ${IN_ROUND_ORDER}`, {
       ...bindings,

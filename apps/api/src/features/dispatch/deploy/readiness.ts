@@ -6,12 +6,21 @@ import {
   indexById,
   missingSkillIds,
   unique,
+  type Instant,
+  type LocalDate,
 } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import { readSkillNames, type Work } from '../interventions/queries';
 import { readTechnicians } from '../rounds/technicians';
 
-/** Each intervention as it would be deployed, with what would stop it. Work from a past day moves to today. */
+/** Work pencilled in for a day that is over goes to the end of today's round. */
+function outOfThePast(work: Work, now: Instant, today: LocalDate): Work {
+  if (!work.scheduledStart || work.scheduledStart >= now) return work;
+  if (work.scheduledDate === today) return { ...work, scheduledStart: now };
+  return { ...work, scheduledDate: today, scheduledStart: now, roundOrder: null, notBefore: null };
+}
+
+/** Each intervention as it would be deployed, with what would stop it. */
 export async function withReadiness(
   context: CompanyContext,
   works: readonly Work[],
@@ -23,10 +32,7 @@ export async function withReadiness(
   const skillNames = await readSkillNames(db);
 
   return works.map((stored) => {
-    const overdue = stored.scheduledDate !== null && stored.scheduledDate < today;
-    const work = overdue
-      ? { ...stored, scheduledDate: today, scheduledStart: now, roundOrder: null, notBefore: null }
-      : stored;
+    const work = outOfThePast(stored, now, today);
     const technician = technicians.get(work.technicianId ?? '');
     const missing = technician ? missingSkillIds(work, technician) : [];
     return {

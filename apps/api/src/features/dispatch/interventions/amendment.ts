@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { EDITABLE_DETAILS, type InterventionInput } from '@roundbook/contract';
 import { slaDueAtAfterEdit } from '@roundbook/domain';
+import { NO_TRAVEL } from '../assignments/move';
 import type { HistoryNote } from './history';
 import type { FullWork, Place } from './queries';
 import type { Terms } from './terms';
@@ -37,7 +38,7 @@ export function editOf(
       : { estimatedDurationMin: service.defaultDurationMin, requiredSkillIds: service.requiredSkillIds };
   const after: FullWork = {
     ...before,
-    ...place,
+    ...(place && place.siteId !== before.siteId && { ...place, ...NO_TRAVEL }),
     ...Object.fromEntries(
       FIELDS.map((field) => [field, amendment[field] ?? fromService[field] ?? before[field]]),
     ),

@@ -5,7 +5,7 @@ import type {
   Page,
   ValidRequestOf,
 } from '@roundbook/contract';
-import { unique } from '@roundbook/domain';
+import { LIMITS, unique } from '@roundbook/domain';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import { allOf, selectWork } from './queries';
 
@@ -59,7 +59,6 @@ async function matchingNumbers(db: CompanyDb, query: Query, count: number): Prom
     return rows.map((row) => row.number);
   };
 
-  if (!query.search) return newest(`select number ${filtered}`);
   const exact = number ? await newest(`select number ${filtered} and number = :number`) : [];
   const recent = await newest(
     `select number from (select * ${filtered} order by number desc limit ${RECENT_ROWS}) i
@@ -76,11 +75,21 @@ async function matchingNumbers(db: CompanyDb, query: Query, count: number): Prom
   return unique([...exact, ...indexed]);
 }
 
+/** One more than the page holds, to tell whether another follows. */
+async function numbersOnPage(db: CompanyDb, query: Query): Promise<number[]> {
+  const { search, offset, limit } = query;
+  if (search) return (await matchingNumbers(db, query, Math.min(offset + limit + 1, LIMITS.batchSize))).slice(offset);
+  const rows = await db.rows<{ number: number }>(
+    `select number from interventions i where ${filtersOf(query)} order by number desc limit :limit + 1 offset :offset`,
+    query,
+  );
+  return rows.map(({ number }) => number);
+}
+
 export async function searchInterventions(db: CompanyDb, query: Query): Promise<Page<InterventionSummary>> {
-  const end = query.offset + query.limit;
-  const matches = await matchingNumbers(db, query, end + 1);
+  const numbers = await numbersOnPage(db, query);
   const items = await selectWork(db, 'i.number = any(:numbers) order by array_position(:numbers, i.number)', {
-    numbers: matches.slice(query.offset, end),
+    numbers: numbers.slice(0, query.limit),
   });
-  return { items, nextOffset: matches.length > end ? end : null };
+  return { items, nextOffset: numbers.length > query.limit ? query.offset + query.limit : null };
 }

@@ -18,6 +18,6 @@ export function useIntervention(id: string): UseQueryResult<InterventionDetail> 
   return useApiQuery('getIntervention', { params: { id } });
 }
 
-export function useReportOfVisit(id: string): UseQueryResult<VisitReport> {
+export function useReportOfVisit(id: string): UseQueryResult<{ report: VisitReport | null }> {
   return useApiQuery('getVisitReport', { params: { id } });
 }

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeployFilters } from '../components/deploy/deploy-filters';
 import { DeploySummary } from '../components/deploy/deploy-summary';
-import { SelectionNotices } from '../components/deploy/selection-notices';
+import { RequestedAbsenceNotice } from '../components/deploy/requested-absence-notice';
 import { useDeployColumns } from '../components/deploy/use-deploy-columns';
 import { useDeployable, useDeployment } from '../hooks/use-deploy';
 import { Banner, BulkBar, Button, Checkbox, EmptyState, PagedTable, Screen } from '@/components/kit';
@@ -64,7 +64,7 @@ export function DeployScreen(): ReactNode {
   if (result) return <DeploySummary result={result} onDone={dismissResult} />;
   const footer = selectable.length > 0 && (
     <>
-      <SelectionNotices selected={selected} onLeaveOut={(works) => tick(works, false)} />
+      <RequestedAbsenceNotice selected={selected} onLeaveOut={(works) => tick(works, false)} />
       <BulkBar count={count} total={selectable.length} onSelectAll={(all) => tick(selectable, all)}>
         <Button
           icon="send"

@@ -36,7 +36,7 @@ function FailureCard({ failure, mended }: { failure: DeployFailure; mended: bool
   const { id, number, reason, technicianName } = failure;
   const label = t(`deploy.mend.${reason}`);
   return (
-    <Card tone={mended ? 'success' : 'danger'} className="gap-3 tablet:flex-row tablet:items-center">
+    <Card className="gap-3 tablet:flex-row tablet:items-center">
       <View className="gap-2 tablet:flex-1">
         <WorkName work={failure} />
         {mended ? (
@@ -51,6 +51,7 @@ function FailureCard({ failure, mended }: { failure: DeployFailure; mended: bool
       {!mended && (
         <Button
           compact
+          variant="secondary"
           label={label}
           aria-label={`${label} ${t('number', { number })}`}
           onPress={() =>

@@ -1,6 +1,7 @@
 import type { Deployable, DeployFailure } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWarningText } from '../assignment-warnings/use-warning-text';
 import { Tag } from '@/components/kit';
 
 export function ReasonTag({
@@ -8,13 +9,9 @@ export function ReasonTag({
   missingSkillNames,
 }: Pick<DeployFailure, 'reason' | 'missingSkillNames'>): ReactNode {
   const { t } = useTranslation('dispatch');
-  return (
-    <Tag
-      tone="danger"
-      icon="block"
-      label={t(`deploy.reasons.${reason}`, { skills: missingSkillNames.join(', ') })}
-    />
-  );
+  const textOf = useWarningText();
+  const label = reason === 'missingSkills' ? textOf({ kind: reason, skillNames: missingSkillNames }) : t(`deploy.reasons.${reason}`);
+  return <Tag tone="danger" icon="block" label={label} />;
 }
 
 export function ReadinessTag({ work, pending }: { work: Deployable; pending: boolean }): ReactNode {

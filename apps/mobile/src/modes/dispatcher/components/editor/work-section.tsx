@@ -33,7 +33,6 @@ export function WorkSection({ form, underWay }: { form: EditorForm; underWay: bo
           whole
         />
       </Columns>
-      <Columns minWidth={240}>
         <SkillsField
           form={form}
           name="requiredSkillIds"
@@ -42,7 +41,6 @@ export function WorkSection({ form, underWay }: { form: EditorForm; underWay: bo
           optional
         />
         <TextField form={form} name="reference" label={t('fields.reference')} optional />
-      </Columns>
       <TextField form={form} name="instructions" label={t('fields.instructions')} multiline optional />
     </SectionCard>
   );

@@ -13,7 +13,7 @@ type Props = Pick<InterventionDetail, 'visits'>;
 function VisitReport({ visitId }: { visitId: string }): ReactNode {
   return (
     <QueryView query={useReportOfVisit(visitId)} loading={<SkeletonCards count={1} />}>
-      {(report) => <ReportCard report={report} />}
+      {({ report }) => <ReportCard report={report} />}
     </QueryView>
   );
 }

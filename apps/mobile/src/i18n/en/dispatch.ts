@@ -180,6 +180,7 @@ export const dispatch = {
     unassigned_other: '{{count, number}} interventions have no technician yet.',
     mended: 'Dealt with',
     leaveOut: 'Leave out',
+    planSelection: 'Auto-plan the selection ({{total}})',
     autoPlan: 'Auto-plan',
     empty: 'Nothing to deploy',
     emptyHint: 'Planned interventions wait here until you release them to their technicians.',

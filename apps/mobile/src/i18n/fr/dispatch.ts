@@ -183,6 +183,7 @@ export const dispatch: typeof en = {
     unassigned_other: '{{count, number}} interventions sont sans technicien.',
     mended: 'Réglé',
     leaveOut: 'Exclure',
+    planSelection: 'Planifier la sélection ({{total}})',
     autoPlan: 'Planification auto',
     empty: 'Rien à déployer',
     emptyHint: 'Les interventions planifiées attendent ici d’être transmises à leurs techniciens.',

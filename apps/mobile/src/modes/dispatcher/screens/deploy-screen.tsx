@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DeployFilters } from '../components/deploy/deploy-filters';
 import { DeploySummary } from '../components/deploy/deploy-summary';
 import { RequestedAbsenceNotice } from '../components/deploy/requested-absence-notice';
+import { UnassignedNotice } from '../components/deploy/unassigned-notice';
 import { useDeployColumns } from '../components/deploy/use-deploy-columns';
 import { useDeployable, useDeployment } from '../hooks/use-deploy';
 import { Banner, BulkBar, Button, Checkbox, EmptyState, PagedTable, Screen } from '@/components/kit';
@@ -25,18 +26,6 @@ function NothingToDeploy(): ReactNode {
       action={action}
     />
   );
-}
-
-function UnassignedNotice({ works }: { works: readonly Deployable[] }): ReactNode {
-  const { t } = useTranslation('dispatch');
-  const navigation = useAppNavigation();
-  const { from, to, rolloutId } = useParams<'Deploy'>();
-  const count = works.filter(({ obstacle }) => obstacle === 'noTechnician').length;
-  const action = {
-    label: t('deploy.autoPlan'),
-    onPress: () => navigation.navigate('AutoPlan', { from, to, rolloutId }),
-  };
-  return count > 0 && <Banner message={t('deploy.unassigned', { count })} action={action} />;
 }
 
 export function DeployScreen(): ReactNode {
@@ -103,7 +92,7 @@ export function DeployScreen(): ReactNode {
               />
             )}
             {list.data?.more && <Banner message={t('deploy.more', { limit: LIMITS.batchSize })} />}
-            <UnassignedNotice works={selectable} />
+            <UnassignedNotice works={selectable} ticked={ticked} />
           </>
         }
         empty={<NothingToDeploy />}

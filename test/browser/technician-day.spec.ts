@@ -17,15 +17,20 @@ import {
 test('Home follows dispatch, in the company’s days', async ({ day }) => {
   const phone = await day.openPhone();
   await expect(shown(phone, 'No interventions today')).toBeVisible();
-  const [, school, clinic] = day.catalogue.sites;
+  const [bakery, school, clinic] = day.catalogue.sites;
   const stops = [await day.assign(), await day.assign({ siteId: school.id })].map(({ id }) => id);
   await day.assign({ siteId: clinic.id, plannedStart: '2027-01-12T00:30:00+01:00' });
   await expect(jobCards(phone)).toHaveText([/New.*Bakery/, /New.*School/]);
   await expectAccessible(phone);
 
   await openJob(phone, 'Bakery');
+  await day.admin.api.updateSite({
+    params: { id: bakery.id },
+    body: { ...bakery, accessNotes: 'Code 4471' },
+  });
+  await button(phone, 'Got it').click();
   await button(phone, 'Back').click();
-  await expect(jobCards(phone).filter({ hasText: 'New' })).toHaveText([/School/]);
+  await expect(jobCards(phone).filter({ hasText: /New|Changed/ })).toHaveText([/School/]);
 
   await day.admin.api.reorderRound({
     params: { technicianId: day.tom.id, date: '2027-01-11' },
@@ -64,10 +69,11 @@ test('a visit moves one step a tap, and its report stays on top until it is subm
   await expect(shown(phone, 'No report template configured')).toBeVisible();
   await phone.getByLabel('Notes').fill('Replaced the fuse');
   await submitReportForm(phone);
-  await phone.getByRole('button', { name: 'Next stop' }).click();
+  await phone.getByRole('button', { name: 'Next stop' }).dblclick();
   await expect(phone.getByRole('heading', { name: 'School' })).toBeVisible();
   await returnHomeSynced(phone);
   await expect(outstanding).toBeHidden();
+  await expect(jobCards(phone)).toHaveText([/Done.*Bakery/, /Assigned.*School/]);
   expect(await day.reportOf(work)).toMatchObject({ status: 'submitted', notes: 'Replaced the fuse' });
 });
 

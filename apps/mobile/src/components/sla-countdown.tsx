@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar, Text } from '@/components/kit';
-import { useFormat, useNow } from '@/hooks';
+import { useFormat } from '@/hooks';
+import { useServerNow } from '@/hooks/use-server-now';
 import { colors, type Tone } from '@/theme';
 
 interface SlaCountdownProps {
@@ -24,7 +25,7 @@ const TONES = { left: 'info', overdue: 'danger', met: 'success', missed: 'danger
 export function SlaCountdown({ createdAt, slaDueAt, doneAt }: SlaCountdownProps): ReactNode {
   const { t } = useTranslation('dispatch');
   const format = useFormat();
-  const now = useNow(TICK_MS);
+  const now = useServerNow(TICK_MS);
   const moment = doneAt ?? now;
   const [inTime, late] = doneAt ? (['met', 'missed'] as const) : (['left', 'overdue'] as const);
   const standing = moment < slaDueAt ? inTime : late;

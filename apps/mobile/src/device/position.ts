@@ -7,7 +7,7 @@ const ONE_FIX = {
   accuracy: Accuracy.Balanced,
   mayShowUserSettingsDialog: false,
   // Passed on to the browser, which expo-location otherwise lets answer with a position of any age.
-  maximumAge: PATIENCE_MS,
+  maximumAge: 0,
 };
 
 async function locate(): Promise<Position | null> {

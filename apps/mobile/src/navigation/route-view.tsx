@@ -23,8 +23,8 @@ export function RouteView(): ReactNode {
 
   return (
     <View className="flex-1 bg-page">
-      {isFocused && <slots.OfflineStrip />}
       {isFocused && user.role === 'technician' && <slots.RunningJobBar />}
+      {isFocused && <slots.OfflineStrip />}
       <BottomInset value={tab && !isDesk ? 0 : insets.bottom}>
         <ErrorBoundary>
           <Suspense

@@ -52,6 +52,8 @@ export const technician = {
     backHome: 'Back to Home',
     withdrawn: 'You can stop here. Your times are kept, and any report stays a draft.',
     refused: 'A change to this intervention was not accepted.',
+    changed: 'Dispatch has changed this intervention since you opened it.',
+    seen: 'Got it',
     seeWhy: 'See why',
     gone: 'This intervention is not on your list',
     goneHint: 'It may be closed, or dispatch may have moved it.',
@@ -97,9 +99,10 @@ export const technician = {
   },
   receipt: {
     waiting: 'Saved on this device, waiting to be sent',
-    report: 'Report received',
-    withPhotos_one: 'Report and {{received}} of {{count}} photo received',
-    withPhotos_other: 'Report and {{received}} of {{count}} photos received',
+    draft: 'Draft',
+    alone: '{{subject}} received',
+    withPhotos_one: '{{subject}} and {{received}} of {{count}} photo received',
+    withPhotos_other: '{{subject}} and {{received}} of {{count}} photos received',
   },
   absences: {
     title: 'Absences',

@@ -59,6 +59,8 @@ export const technician: typeof en = {
     backHome: 'Retour à l’accueil',
     withdrawn: 'Vous pouvez vous arrêter. Vos temps sont conservés, et tout rapport reste un brouillon.',
     refused: 'Une modification de cette intervention n’a pas été acceptée.',
+    changed: 'Le planificateur a modifié cette intervention depuis que vous l’avez ouverte.',
+    seen: 'C’est noté',
     seeWhy: 'Voir pourquoi',
     gone: 'Cette intervention n’est pas dans votre liste',
     goneHint: 'Elle est peut-être close, ou le planificateur l’a déplacée.',
@@ -104,9 +106,10 @@ export const technician: typeof en = {
   },
   receipt: {
     waiting: 'Enregistré sur cet appareil, en attente d’envoi',
-    report: 'Rapport reçu',
-    withPhotos_one: 'Rapport reçu · photo reçue\u00a0: {{received}} sur {{count}}',
-    withPhotos_other: 'Rapport reçu · photos reçues\u00a0: {{received}} sur {{count}}',
+    draft: 'Brouillon',
+    alone: '{{subject}} reçu',
+    withPhotos_one: '{{subject}} reçu · photo reçue\u00a0: {{received}} sur {{count}}',
+    withPhotos_other: '{{subject}} reçu · photos reçues\u00a0: {{received}} sur {{count}}',
   },
   absences: {
     title: 'Absences',

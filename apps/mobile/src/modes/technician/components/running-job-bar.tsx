@@ -19,10 +19,12 @@ function Bar({ job }: { job: Job }): ReactNode {
     <Touchable
       role="link"
       onPress={() => navigation.navigate('Job', { visitId: job.visitId })}
-      className="min-h-[44px] flex-row items-center gap-2 pl-4 pr-2 active:opacity-80 web:!-outline-offset-2"
-      style={{ backgroundColor: colors[STATUS_TONES[job.status]].DEFAULT }}
+      className="min-h-[44px] flex-row items-center gap-2 bg-night-raised pl-4 pr-2 active:opacity-80 web:!-outline-offset-2"
     >
-      <View className="h-2 w-2 rounded-full bg-white" />
+      <View
+        className="h-2.5 w-2.5 rounded-full"
+        style={{ backgroundColor: colors[STATUS_TONES[job.status]].edge }}
+      />
       <Text variant="label" numberOfLines={1} className="flex-1 text-white">
         {t(`statuses.${job.status}`)} · {job.site.label}
       </Text>

@@ -1,7 +1,6 @@
-import { dateIn } from '@roundbook/domain';
 import { useMemo } from 'react';
 import { agendaOf, type Agenda } from '../day/agenda';
-import { useServerNow } from '@/hooks/use-server-now';
+import { useServerToday } from '@/hooks/use-server-now';
 import { useJobs } from '@/offline';
 import { useIdentity } from '@/stores/session';
 
@@ -9,6 +8,6 @@ import { useIdentity } from '@/stores/session';
 export function useAgenda(): Agenda | undefined {
   const jobs = useJobs();
   const { timeZone } = useIdentity().company;
-  const today = dateIn(useServerNow(), timeZone);
+  const today = useServerToday();
   return useMemo(() => jobs && agendaOf(jobs, today, timeZone), [jobs, timeZone, today]);
 }

@@ -18,14 +18,17 @@ export function useDraft(
 ): Draft {
   const [hasFailed, setFailed] = useState(false);
   const isUnsaved = useRef(false);
+  const isDue = useRef(false);
 
   const flush = useCallback(async () => {
+    isDue.current = false;
     if (!isUnsaved.current) return;
     isUnsaved.current = false;
     try {
       await save();
       setFailed(false);
     } catch {
+      isUnsaved.current = true;
       setFailed(true);
     }
   }, [save]);
@@ -35,7 +38,8 @@ export function useDraft(
       formState: { values: true },
       callback({ name, type }) {
         if (type !== 'change') return;
-        if (!isUnsaved.current) setTimeout(flush, TYPING_SAVED_EVERY_MS);
+        if (!isDue.current) setTimeout(flush, TYPING_SAVED_EVERY_MS);
+        isDue.current = true;
         isUnsaved.current = true;
         if (name?.startsWith('photos.')) void flush();
       },

@@ -8,5 +8,6 @@ export function useReceiptText(job: Job): string | null {
   if (!receipt) return null;
   if (!receipt.reportReceived) return t('receipt.waiting');
   const { photos: count, photosReceived: received } = receipt;
-  return count === 0 ? t('receipt.report') : t('receipt.withPhotos', { count, received });
+  const subject = t(job.report?.status === 'draft' ? 'receipt.draft' : 'report.title');
+  return t(count === 0 ? 'receipt.alone' : 'receipt.withPhotos', { subject, count, received });
 }

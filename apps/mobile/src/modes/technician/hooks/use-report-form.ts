@@ -18,7 +18,7 @@ interface ReportForm extends Pick<Job, 'template'> {
 export function useReportForm(job: Job): ReportForm {
   const { t } = useTranslation('technician');
   const navigation = useAppNavigation();
-  const { reports } = useOffline();
+  const { reports, sync } = useOffline();
   const isOnline = useIsOnline();
   const { visitId } = job;
   const [{ template, fields, ...setup }] = useState(() => {
@@ -27,15 +27,16 @@ export function useReportForm(job: Job): ReportForm {
     return { template: job.template, fields, defaultValues, schema: completeReport(fields) };
   });
 
+  function leave(message: string): void {
+    toast.success(message, isOnline ? undefined : t('sync.willSend'));
+    navigation.goBack();
+  }
+
   const form = useAppForm({
     ...setup,
     async onSubmit(content) {
       await reports.submit(visitId, template, content);
-      toast.success(
-        t(withdrawalOf(job) ? 'report.draftSaved' : 'report.standings.submitted'),
-        isOnline ? undefined : t('sync.willSend'),
-      );
-      navigation.goBack();
+      leave(t('report.standings.submitted'));
     },
   });
 
@@ -47,13 +48,20 @@ export function useReportForm(job: Job): ReportForm {
   );
   const draft = useDraft(subscribe, saveDraft);
 
+  // Withdrawn work needs no complete report: the next sync takes the draft as it stands.
+  async function sendDraft(): Promise<void> {
+    await saveDraft();
+    void sync();
+    leave(t('report.draftSaved'));
+  }
+
   return {
     template,
     fields,
     flushDraft: draft.flush,
     form: {
       ...form,
-      submit: () => draft.flush().then(form.submit),
+      submit: () => draft.flush().then(withdrawalOf(job) ? sendDraft : form.submit),
       failure: draft.hasFailed ? t('report.draftFailed') : form.failure,
       hasUnsavedChanges: draft.hasFailed && !form.isSaving,
     },

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { AbsenceRow } from '../components/absences/absence-row';
 import { RequestAbsenceSheet } from '../components/absences/request-absence-sheet';
 import { WorkPlaceholder } from '../components/work-placeholder';
+import { useRefresh } from '../hooks/use-refresh';
 import { Button, EmptyState, ListGroup, Screen } from '@/components/kit';
-import { useToday } from '@/hooks';
+import { useServerToday } from '@/hooks/use-server-now';
 import { useWork } from '@/offline';
 
 export function AbsencesScreen(): ReactNode {
   const { t } = useTranslation('technician');
-  const { work, refresh } = useWork();
-  const today = useToday();
+  const { work } = useWork();
+  const refresh = useRefresh();
+  const today = useServerToday();
   const [isRequesting, setRequesting] = useState(false);
   if (!work) return <WorkPlaceholder />;
 

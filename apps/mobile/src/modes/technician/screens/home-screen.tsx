@@ -5,16 +5,17 @@ import { JobDetail } from '../components/job/job-detail';
 import { WorkPlaceholder } from '../components/work-placeholder';
 import { useAgenda } from '../hooks/use-agenda';
 import { useInterruptedPhotos } from '../hooks/use-interrupted-photos';
+import { useRefresh } from '../hooks/use-refresh';
 import { EmptyState, IconButton, SplitView } from '@/components/kit';
 import { useIsDesk } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
-import { useJob, useOffline } from '@/offline';
+import { useJob } from '@/offline';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('technician');
   const navigation = useAppNavigation<'Home'>();
   const { visitId } = useParams<'Home'>();
-  const { sync } = useOffline();
+  const refresh = useRefresh();
   const isDesk = useIsDesk();
   const agenda = useAgenda();
   const selected = useJob(visitId ?? '');
@@ -31,8 +32,8 @@ export function HomeScreen(): ReactNode {
     [isDesk, navigation],
   );
   const refreshButton = useMemo(
-    () => <IconButton variant="onDark" icon="refresh" label={t('home.refresh')} onPress={sync} />,
-    [sync, t],
+    () => <IconButton variant="onDark" icon="refresh" label={t('home.refresh')} onPress={refresh} />,
+    [refresh, t],
   );
 
   if (!agenda) return <WorkPlaceholder />;

@@ -9,5 +9,7 @@ export function JobReportScreen(): ReactNode {
   // The form stays open even if its job leaves the phone meanwhile.
   const [job, setJob] = useState(latest);
   if (latest && latest !== job) setJob(latest);
-  return job ? <ReportEditor key={job.visitId} job={job} /> : <WorkPlaceholder />;
+  if (!job) return <WorkPlaceholder />;
+  // Validation starts it afresh, so that it shows what the office holds and not what was being typed.
+  return <ReportEditor key={`${job.visitId}:${job.report?.status === 'validated'}`} job={job} />;
 }

@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReceiptRow } from '../components/sync/receipt-row';
 import { SyncSummary } from '../components/sync/sync-summary';
+import { useRefresh } from '../hooks/use-refresh';
 import { Button, ListGroup, Screen } from '@/components/kit';
 import { QueueList } from '@/components/queue-list';
 import { useWork } from '@/offline';
 
 export function SyncScreen(): ReactNode {
   const { t } = useTranslation('technician');
-  const { work, refresh } = useWork();
+  const { work } = useWork();
+  const refresh = useRefresh();
   const reported = work?.jobs.filter(({ report }) => report).reverse() ?? [];
   return (
     <Screen onRefresh={refresh} footer={<Button icon="sync" label={t('sync.now')} onPress={refresh} />}>

@@ -3,12 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Agenda } from '../../day/agenda';
+import { useRefresh } from '../../hooks/use-refresh';
 import { DaySummary } from './day-summary';
 import { JobCard } from './job-card';
 import { EmptyState, Screen, Segmented, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useServerNow } from '@/hooks/use-server-now';
-import { useOffline, type Job } from '@/offline';
+import type { Job } from '@/offline';
 
 interface AgendaListProps {
   agenda: Agenda;
@@ -20,7 +21,7 @@ export function AgendaList({ agenda, selectedId, onOpen }: AgendaListProps): Rea
   const { t } = useTranslation(['technician', 'common']);
   const format = useFormat();
   const now = useServerNow();
-  const { sync } = useOffline();
+  const refresh = useRefresh();
   const [span, setSpan] = useState<'today' | 'upcoming'>('today');
   const { date, outstanding, today, upcoming } = agenda;
   const unseenCount = upcoming.filter(({ mark }) => mark).length;
@@ -44,7 +45,7 @@ export function AgendaList({ agenda, selectedId, onOpen }: AgendaListProps): Rea
   } as const;
 
   return (
-    <Screen onRefresh={sync}>
+    <Screen onRefresh={refresh}>
       <DaySummary agenda={agenda} />
       <Segmented
         label={t('common:dates.period')}

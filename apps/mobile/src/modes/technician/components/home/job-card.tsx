@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { reportStandingOf } from '../../day/job-state';
-import { JobChip, REPORT_TONES, toneOf } from '../job-look';
+import { owesReport } from '../../day/job-state';
+import { JobChip, toneOf } from '../job-look';
+import { JobTags } from './job-tags';
 import { Card, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import type { Job } from '@/offline';
@@ -15,42 +16,12 @@ interface JobCardProps {
   onOpen(visitId: string): void;
 }
 
-export const JobCard = memo(function JobCard({
-  job,
-  showsDate,
-  isOverdue,
-  selected,
-  onOpen,
-}: JobCardProps): ReactNode {
+function Briefing({ job, isOverdue }: Pick<JobCardProps, 'job' | 'isOverdue'>): ReactNode {
   const { t } = useTranslation('technician');
   const format = useFormat();
-  const report = reportStandingOf(job);
-  const isAhead = job.status === 'assigned' && job.outcome === null;
-
+  const hasTravelAhead = job.outcome === null && !job.onsiteAt && job.travelMinEst > 0;
   return (
-    <Card
-      testID="job-card"
-      tone={toneOf(job)}
-      selected={selected}
-      className="gap-2"
-      onPress={() => onOpen(job.visitId)}
-    >
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Text variant="heading" tabular>
-          {showsDate ? format.dateTime(job.scheduledStart) : format.time(job.scheduledStart)}
-        </Text>
-        <Text variant="secondary" tabular className="grow">
-          {format.duration(job.estimatedDurationMin)}
-        </Text>
-        {job.mark && (
-          <View className="rounded-full bg-primary px-2.5 py-1">
-            <Text variant="caption" className="font-semibold text-white">
-              {t(`home.marks.${job.mark}`)}
-            </Text>
-          </View>
-        )}
-        <JobChip job={job} />
-      </View>
+    <>
       <View className="gap-0.5">
         <Text variant="heading" numberOfLines={2}>
           {job.clientName}
@@ -62,9 +33,7 @@ export const JobCard = memo(function JobCard({
           <Text variant="secondary" numberOfLines={2} className="shrink grow basis-40">
             {job.site.address}
           </Text>
-          {isAhead && job.travelMinEst > 0 && (
-            <Tag icon="directions-car" label={format.duration(job.travelMinEst)} />
-          )}
+          {hasTravelAhead && <Tag icon="directions-car" label={format.duration(job.travelMinEst)} />}
         </View>
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
@@ -72,12 +41,60 @@ export const JobCard = memo(function JobCard({
           {job.serviceName} · #{job.number}
         </Text>
         {isOverdue && <Tag tone="danger" icon="alarm" label={t('home.overdue')} />}
-        {report !== 'none' && (
-          <Tag tone={REPORT_TONES[report]} icon="description" label={t(`report.standings.${report}`)} />
-        )}
-        {job.needsAttention && <Tag tone="danger" icon="error-outline" label={t('sync.needsAttention')} />}
-        {job.pendingCount > 0 && <Tag tone="amber" icon="cloud-upload" label={t('sync.notSent')} />}
+        <JobTags job={job} />
       </View>
+    </>
+  );
+}
+
+/** Work that is over takes little room, so that the next stop stays in sight all day. */
+function Recap({ job }: Pick<JobCardProps, 'job'>): ReactNode {
+  return (
+    <View className="flex-row flex-wrap items-center gap-1.5">
+      <Text variant="label" numberOfLines={1} className="shrink grow basis-36">
+        #{job.number} · {job.site.label}
+      </Text>
+      <JobTags job={job} />
+    </View>
+  );
+}
+
+export const JobCard = memo(function JobCard({
+  job,
+  showsDate,
+  isOverdue,
+  selected,
+  onOpen,
+}: JobCardProps): ReactNode {
+  const { t } = useTranslation('technician');
+  const format = useFormat();
+  const isOver = job.outcome !== null && !owesReport(job);
+
+  return (
+    <Card
+      testID="job-card"
+      tone={toneOf(job)}
+      selected={selected}
+      className={isOver ? 'gap-1 py-2.5' : 'gap-2'}
+      onPress={() => onOpen(job.visitId)}
+    >
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Text variant={isOver ? 'strong' : 'heading'} tabular className="shrink">
+          {showsDate ? format.dateTime(job.scheduledStart) : format.time(job.scheduledStart)}
+        </Text>
+        <Text variant="secondary" tabular className="grow">
+          {job.outcome === null && format.duration(job.estimatedDurationMin)}
+        </Text>
+        {job.mark && (
+          <View className="rounded-full bg-primary px-2.5 py-1">
+            <Text variant="caption" className="font-semibold text-white">
+              {t(`home.marks.${job.mark}`)}
+            </Text>
+          </View>
+        )}
+        <JobChip job={job} />
+      </View>
+      {isOver ? <Recap job={job} /> : <Briefing job={job} isOverdue={isOverdue} />}
     </Card>
   );
 });

@@ -1,7 +1,8 @@
-import { use, useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useRefresh } from '../../hooks/use-refresh';
 import { CantCompleteSheet } from './cant-complete-sheet';
+import { ChangeNotice } from './change-notice';
 import { EarlierVisits } from './earlier-visits';
 import { JobFacts } from './job-facts';
 import { JobHeading } from './job-heading';
@@ -9,31 +10,27 @@ import { JobNotices } from './job-notices';
 import { MainAction } from './main-action';
 import { ReportLink } from './report-link';
 import { SiteCard } from './site-card';
-import { InView } from '@/api/in-view';
-import { Button, Screen, SectionCard, Text, toast } from '@/components/kit';
+import { TapGuard } from './tap-guard';
+import { Button, Screen, SectionCard, Text } from '@/components/kit';
 import { SlaCountdown } from '@/components/sla-countdown';
 import { useOffline, type Job } from '@/offline';
 
 export function JobDetail({ job, onOpen }: { job: Job; onOpen(visitId: string): void }): ReactNode {
   const { t } = useTranslation('technician');
-  const { field, sync } = useOffline();
-  const inView = use(InView);
+  const refresh = useRefresh();
   const [isGivingUp, setGivingUp] = useState(false);
-  const { visitId, outcome, mark, briefTag } = job;
-
-  useEffect(() => {
-    if (mark && inView) field.markOpened(visitId).catch(toast.error);
-  }, [briefTag, field, inView, mark, visitId]);
+  const { visitId, outcome } = job;
 
   return (
     <Screen
-      onRefresh={sync}
+      onRefresh={refresh}
       footer={
-        <View className="w-full">
+        <TapGuard>
           <MainAction job={job} onOpen={onOpen} />
-        </View>
+        </TapGuard>
       }
     >
+      <ChangeNotice job={job} />
       <JobNotices job={job} />
       <JobHeading job={job} />
       {(outcome === null || outcome === 'done') && (

@@ -40,7 +40,11 @@ export const SiteCard = memo(function SiteCard({ site }: Pick<Job, 'site'>): Rea
         )}
       </View>
       {accessNotes !== '' && (
-        <Banner tone="neutral" icon="vpn-key" title={t('job.access')} message={accessNotes} />
+        <Banner tone="neutral" icon="vpn-key" title={t('job.access')}>
+          <Text selectable className="font-medium text-ink">
+            {accessNotes}
+          </Text>
+        </Banner>
       )}
     </SectionCard>
   );

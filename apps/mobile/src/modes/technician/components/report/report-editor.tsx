@@ -62,7 +62,10 @@ export function ReportEditor({ job }: { job: Job }): ReactNode {
       scrollRef={scroller}
       submitLabel={withdrawalOf(job) ? t('report.sendDraft') : t('common:actions.submit')}
       actions={
-        !form.failure && <ReportProgress control={control} fields={fields} isSaved={job.draft !== null} />
+        !form.failure &&
+        !withdrawalOf(job) && (
+          <ReportProgress control={control} fields={fields} isSaved={job.draft !== null} />
+        )
       }
     >
       {content}

@@ -39,6 +39,7 @@ export const rollouts = `
     instructions text not null default '',
     booked_ahead boolean not null,
     active boolean not null,
+    removed boolean not null default false,
     version integer not null default 1,
     unique (company_id, client_id, id),
     foreign key (company_id, client_id, contract_id) references contracts (company_id, client_id, id),

@@ -70,6 +70,7 @@ export const rolloutSamples: Samples<typeof rolloutsEndpoints> = {
 
   listRecurringPlans: everything,
   getRecurringPlan: onPlan,
+  removeRecurringPlan: onPlan,
   createRecurringPlan: plan,
   updateRecurringPlan: async (cast) => ({
     ...(await onPlan(cast)),

@@ -3,8 +3,6 @@ import { readDocument } from './read-document';
 
 export interface PickedDocument {
   name: string;
-  /** Different for each pick, even of the same file. */
-  uri: string;
   size: number;
   read(): Promise<Uint8Array>;
 }
@@ -23,5 +21,5 @@ const SPREADSHEET_TYPES = [
 export async function pickSpreadsheet(): Promise<PickedDocument | null> {
   const asset = (await getDocumentAsync({ type: SPREADSHEET_TYPES, base64: false })).assets?.[0];
   if (!asset) return null;
-  return { name: asset.name, uri: asset.uri, size: asset.size ?? 0, read: () => readDocument(asset) };
+  return { name: asset.name, size: asset.size ?? 0, read: () => readDocument(asset) };
 }

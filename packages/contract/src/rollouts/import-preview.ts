@@ -18,6 +18,7 @@ const importRow = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   needsPosition: z.boolean(),
+  newSite: z.boolean(),
   /** Absent from an import of sites. A refused row has only what could be read of it. */
   intervention: z
     .object({

@@ -130,4 +130,12 @@ export const recurringPlanEndpoints = {
     params: byId,
     body: recurringPlanInput.safeExtend({ version }),
   }),
+  removeRecurringPlan: endpoint({
+    ...saving,
+    method: 'DELETE',
+    path: '/recurring-plans/:id',
+    summary: 'End a recurring plan for good. Its past and deployed visits stay',
+    params: byId,
+    response: planVisitChanges.pick({ withdrawn: true }),
+  }),
 };

@@ -75,7 +75,7 @@ export function dueRecurringVisits(
 ): RecurringVisit[] {
   const from = firstOpenDay(plan, clock);
   const horizon = addDays(dateIn(clock.now, clock.timeZone), plan.leadDays);
-  const dates = recurrenceDates(plan, currentRecurrencePeriod(plan, clock), addMonths(horizon, 12));
+  const dates = recurrenceDates(plan, currentRecurrencePeriod(plan, clock), addMonths(horizon, 1));
   const onRhythm = new Set(dates);
   const periods = new Map(
     [...new Set([...dates, ...existing.map(({ date }) => date)])].map((date) => [

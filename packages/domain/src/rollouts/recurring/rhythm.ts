@@ -93,9 +93,7 @@ export function rhythmDates(
     .map((date) => toInstant(date).slice(0, 10));
 }
 
-/** The first day of the week, month, quarter, half or year that a visit on this date serves. */
+/** The first day of the week or month that a visit on this date serves. */
 export function rhythmPeriod(rhythm: Rhythm, date: LocalDate): LocalDate {
-  if ('weekdays' in rhythm) return startOfWeek(date);
-  const monthsIn = (Number(date.slice(5, 7)) - 1) % MONTHS_APART[rhythm.frequency];
-  return addMonths(startOfMonth(date), -monthsIn);
+  return 'weekdays' in rhythm ? startOfWeek(date) : startOfMonth(date);
 }

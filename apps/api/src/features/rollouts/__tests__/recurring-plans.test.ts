@@ -79,6 +79,15 @@ test('pausing withdraws the visits ahead, and resuming plans them again', async 
   expect(await starts()).toHaveLength(3);
 });
 
+test('a removed plan leaves only its deployed visits', async () => {
+  const { admin, api, plan, starts, interventions } = await startPlan();
+  await assign(admin, (await interventions())[0], await addTechnician(admin));
+  expect(await api.removeRecurringPlan({ params: { id: plan.id } })).toEqual({ withdrawn: 2 });
+  await server.runScheduledJobs();
+  expect(await starts()).toEqual(['03-22T14:00']);
+  expect((await api.listRecurringPlans({ query: {} })).items).toEqual([]);
+});
+
 test('a plan for all sites takes in new ones, and follows a contract that is cut short', async () => {
   const { admin, client, contract, starts } = await startPlan({ allSites: true });
   await addSite(admin, client.id, { label: 'Mill' });

@@ -2,9 +2,9 @@ import type { importEndpoints, ImportResult, ValidRequestOf } from '@roundbook/c
 import { AppError } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
-import { insertInterventions } from '../../dispatch/interventions/insert';
 import { amendInBulk } from '../bulk-work/amend-in-bulk';
 import { chosenContract } from '../bulk-work/choices';
+import { insertInBulk } from '../bulk-work/insert-in-bulk';
 import { insertRollout, rolloutNamed } from '../rollouts/queries';
 import { prepareInterventionImport, prepareSiteImport, type PreparedImport } from './preview';
 import { rememberColumns, type ColumnMemory } from './queries';
@@ -64,7 +64,7 @@ export async function importInterventions(
   const rolloutId =
     (await rolloutNamed(context.db, contractId, rolloutName)) ??
     (writes.newWork.length > 0 ? await insertRollout(context, contract, rolloutName) : null);
-  await insertInterventions(
+  await insertInBulk(
     context,
     writes.newWork.map((work) => ({
       ...work,

@@ -26,7 +26,10 @@ export interface PlannedImport extends Pick<ImportPreview, 'rows' | 'counts' | '
   writes: ImportWrites;
 }
 
-function shownRow({ site, work, notes, ...row }: PlannedRow, { columns, language }: PlanRequest): ImportRow {
+function shownRow(
+  { site, work, notes, ...row }: PlannedRow,
+  { columns, language }: PlanRequest,
+): Omit<ImportRow, 'newSite'> {
   return {
     ...row,
     siteReference: site.reference ?? '',
@@ -48,7 +51,11 @@ export function planImport(request: PlanRequest): PlannedImport {
   const { rows: read, target } = request;
   const { rows: planned, ...writes } =
     'contract' in target ? planInterventionImport(read, target) : planSiteImport(read, target.sites);
-  const rows = planned.map((row) => shownRow(row, request));
+  const newSiteIds = new Set(writes.newSites.map(({ id }) => id));
+  const rows = planned.map((row) => ({
+    ...shownRow(row, request),
+    newSite: 'id' in row.site && newSiteIds.has(row.site.id),
+  }));
   const counts: ImportCounts = {
     created: 0,
     changed: 0,

@@ -46,25 +46,28 @@ export function sitesOfClient(db: CompanyDb, clientId: string): Promise<Imported
 }
 
 /** The interventions that a sheet could mean: by one of its references, or by falling on its dates. */
-export function workToMatch(
+export async function workToMatch(
   { db, company }: CompanyContext,
   contract: { id: string; clientId: string },
   references: string[],
   dates: LocalDate[],
 ): Promise<StoredImportWork[]> {
   const [first, last] = [dates.toSorted().at(0), dates.toSorted().at(-1)];
+  // Folded apart, as a constant list is looked up by hash even where stale statistics pick the wrong index.
+  const folded = await db.rows<{ key: string }>('select fold(unnest(cast(:references as text[]))) as key', {
+    references,
+  });
   const work = `
     select id, contract_id, status, reference, site_id, service_id,
       planned_start, planned_end, estimated_duration_min, instructions
     from interventions where company_id = :companyId`;
   return db.rows(
-    `select found.* from unnest(cast(:references as text[])) wanted,
-       lateral (${work} and reference_head = fold(wanted) and client_id = :clientId offset 0) found
+    `${work} and reference_head = any(:keys) and client_id = :clientId
      union
      ${work} and contract_id = :contractId
        and planned_start >= :longBefore and planned_start < :end and planned_end >= :start`,
     {
-      references,
+      keys: folded.map(({ key }) => key),
       clientId: contract.clientId,
       contractId: contract.id,
       longBefore: first ? startOfDay(addDays(first, -LIMITS.windowDays), company.timeZone) : null,

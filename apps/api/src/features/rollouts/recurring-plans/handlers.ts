@@ -2,7 +2,7 @@ import type { recurringPlanEndpoints } from '@roundbook/contract';
 import { fetchPage, whereMatches } from '../../../platform/database/listing';
 import type { Handlers } from '../../../platform/http/handlers';
 import { readPlan, selectPlans, withNextDates, type StoredPlan } from './queries';
-import { createPlan, updatePlan } from './save-plan';
+import { createPlan, removePlan, updatePlan } from './save-plan';
 
 export const recurringPlanHandlers: Handlers<typeof recurringPlanEndpoints> = {
   async listRecurringPlans(context, { query }) {
@@ -15,4 +15,5 @@ export const recurringPlanHandlers: Handlers<typeof recurringPlanEndpoints> = {
   getRecurringPlan: (context, { params }) => readPlan(context, params.id),
   createRecurringPlan: (context, { body }) => createPlan(context, body),
   updateRecurringPlan: (context, { params, body }) => updatePlan(context, params.id, body),
+  removeRecurringPlan: (context, { params }) => removePlan(context, params.id),
 };

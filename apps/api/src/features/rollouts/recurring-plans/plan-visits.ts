@@ -11,8 +11,8 @@ import {
 import type { CompanyContext } from '../../../platform/context';
 import { translate } from '../../../platform/translate';
 import { cancelInterventions } from '../../dispatch/interventions/cancel';
-import { insertInterventions } from '../../dispatch/interventions/insert';
 import { lockInterventions } from '../../dispatch/interventions/lock';
+import { insertInBulk } from '../bulk-work/insert-in-bulk';
 import { currentSiteIds, type StoredPlan } from './queries';
 
 const WITHDRAWN: Wording = {
@@ -90,7 +90,7 @@ export async function createVisits(
 ): Promise<void> {
   const { id: recurringPlanId, contractId, serviceId, instructions, bookedAhead } = plan;
   const clock = windowClock(context.company.timeZone);
-  await insertInterventions(
+  await insertInBulk(
     context,
     visits.map(({ siteId, date }) => ({
       recurringPlanId,

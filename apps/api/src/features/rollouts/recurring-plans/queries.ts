@@ -29,6 +29,7 @@ export function selectPlans(db: CompanyDb): Knex.QueryBuilder {
     .join('clients as c', { 'c.companyId': 'p.companyId', 'c.id': 'p.clientId' })
     .join('contracts as k', { 'k.companyId': 'p.companyId', 'k.id': 'p.contractId' })
     .join('services as sv', { 'sv.companyId': 'p.companyId', 'sv.id': 'p.serviceId' })
+    .where('p.removed', false)
     .select(
       'p.*',
       'c.name as clientName',

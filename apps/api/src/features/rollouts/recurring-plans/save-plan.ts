@@ -88,3 +88,11 @@ export async function updatePlan(
   await saveSites(db, id, before.clientId, input);
   return alignVisits(context, id, before);
 }
+
+/** The row stays, as its visits refer to it. */
+export async function removePlan(context: Context, id: string): Promise<{ withdrawn: number }> {
+  await lockRecord(context.db, 'recurring_plans', id);
+  const plan = await readPlan(context, id);
+  await saveNextVersion(context.db, 'recurring_plans', id, { active: false, removed: true });
+  return { withdrawn: await withdrawStrayVisits(context, { ...plan, active: false }) };
+}

@@ -2,8 +2,8 @@ import type { Rollout, rolloutEndpoints, ValidRequestOf } from '@roundbook/contr
 import { fitsContractTerm, windowClock } from '@roundbook/domain';
 import { invalidField } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
-import { insertInterventions } from '../../dispatch/interventions/insert';
 import { checkBatchSize, checkChosen, chosenContract, chosenSiteIds } from '../bulk-work/choices';
+import { insertInBulk } from '../bulk-work/insert-in-bulk';
 import { NOTE_WORDINGS } from '../imports/note-wordings';
 import { insertRollout, readRollout } from './queries';
 
@@ -28,7 +28,7 @@ export async function createRollout(
     rolloutId,
     ...windowClock(company.timeZone).toPlanned(body),
   };
-  await insertInterventions(
+  await insertInBulk(
     context,
     siteIds.map((siteId) => ({ ...work, siteId })),
   );

@@ -1,13 +1,12 @@
 import { ApiError, type ImportPreview, type ImportResult } from '@roundbook/contract';
 import type { ColumnMatch, DateOrder, ImportKind, LocalDate } from '@roundbook/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { useApi, useApiMutation } from '@/api';
 import { shareFile } from '@/device/share-file';
 
 export interface ImportFile {
   name: string;
-  uri: string;
   bytes: Uint8Array;
 }
 
@@ -45,6 +44,7 @@ export interface PreviewedImport {
   preview: ImportPreview;
 }
 
+/** One file's way to its import. Another file or owner needs the hook mounted afresh. */
 export function useImport(source: ImportSource): ImportSession {
   const api = useApi();
   const [choices, setChoices] = useState<ImportChoices>({});
@@ -58,7 +58,7 @@ export function useImport(source: ImportSource): ImportSession {
   const workQuery = { ...options, contractId: source.ownerId };
 
   const preview = useQuery({
-    queryKey: ['importPreview', source.file.uri, source.ownerId, choices],
+    queryKey: ['importPreview', useId(), choices],
     queryFn: ({ signal }) =>
       isSites
         ? api.previewSiteImport({ file, query: siteQuery }, { signal })

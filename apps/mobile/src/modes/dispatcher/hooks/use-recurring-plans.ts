@@ -6,7 +6,7 @@ import type {
   RecurringPlanSummary,
 } from '@roundbook/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery } from '@/api';
+import { useApiMutation, useApiQuery, usePagedQuery, type ApiMutation, type PagedQuery } from '@/api';
 
 export function useRecurringPlans(
   query: ApiRequest<'listRecurringPlans'>['query'],
@@ -28,4 +28,8 @@ export function useSaveRecurringPlan(
     id
       ? update.mutateAsync({ params: { id }, body: { ...plan, version } })
       : create.mutateAsync({ body: plan });
+}
+
+export function useRemoveRecurringPlan(): ApiMutation<'removeRecurringPlan'> {
+  return useApiMutation('removeRecurringPlan');
 }

@@ -98,6 +98,11 @@ test('a visit left on the old day stands for its week, but a day that is added i
   ]);
 });
 
+test('a monthly plan made yearly still makes this year’s visit', () => {
+  const yearly = plan({ frequency: 'yearly', month: 4, on: { day: 1 } });
+  expect(due(yearly, ['2027-03-01'], at('2027-03-19'))).toEqual(['2027-04-01']);
+});
+
 test('run at any intervals within the lead, a plan makes each of its dates once', () => {
   const rhythms = fc.oneof(
     fc.record({

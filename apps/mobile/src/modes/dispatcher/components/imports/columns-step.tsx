@@ -28,7 +28,11 @@ export function ColumnsStep({ session, onBack, onContinue }: ColumnsStepProps): 
           icon="report-gmailerrorred"
           title={t('file.refused', { name: session.file.name })}
           hint={error.fields[0]?.message ?? error.message}
-          action={{ label: t('file.change'), icon: 'upload-file', onPress: onBack }}
+          action={
+            session.choices.tab
+              ? { label: t('sheet.otherTab'), onPress: () => session.choose({ tab: undefined }) }
+              : { label: t('file.change'), icon: 'upload-file', onPress: onBack }
+          }
         />
       </Screen>
     );

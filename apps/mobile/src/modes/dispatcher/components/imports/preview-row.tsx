@@ -38,7 +38,12 @@ export function PreviewRow({ row }: { row: ImportRow }): ReactNode {
           {!isDesk && outcome}
         </View>
         <View className="desk:flex-1">
-          <Text variant="strong">{row.label || t('review.noName')}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="strong" className="shrink">
+              {row.label || t('review.noName')}
+            </Text>
+            {row.intervention && row.newSite && <Tag label={t('review.newSite')} />}
+          </View>
           <Text variant="secondary">{dotted(row.siteReference, row.address) || t('review.noAddress')}</Text>
         </View>
         <View className="flex-row flex-wrap items-center justify-between gap-2 desk:flex-1">

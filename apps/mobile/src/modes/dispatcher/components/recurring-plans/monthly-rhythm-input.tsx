@@ -25,7 +25,7 @@ export function MonthlyRhythmInput({
   const setOn = (chosen: MonthlyRhythm['on']): void => onChange({ ...value, on: chosen });
 
   return (
-    <Columns>
+    <>
       {frequency !== 'monthly' && (
         <Field label={t('rhythm.months')}>
           <Select
@@ -39,39 +39,46 @@ export function MonthlyRhythmInput({
           />
         </Field>
       )}
-      <Field label={t('rhythm.on')}>
-        <Select
-          label={t('rhythm.on')}
-          options={[
-            { value: null, label: t('rhythm.fixedDate') },
-            ...WEEKS_OF_MONTH.map((week) => ({
-              value: week,
-              label: t('rhythm.theWeek', { week: t(`rhythm.weeks.${week}`) }),
-            })),
-          ]}
-          value={'week' in on ? on.week : null}
-          onChange={(week) => setOn(week ? { week, weekday: 'weekday' in on ? on.weekday : 1 } : { day: 1 })}
-        />
-      </Field>
-      {'day' in on ? (
-        <Field label={t('rhythm.dayOfMonth')} hint={on.day > 28 ? t('rhythm.shortMonths') : undefined}>
+      <Columns>
+        <Field label={t('rhythm.on')}>
           <Select
-            label={t('rhythm.dayOfMonth')}
-            options={oneTo(31).map((day) => ({ value: day, label: words.dayOfMonth(day) }))}
-            value={on.day}
-            onChange={(day) => setOn({ day })}
+            label={t('rhythm.on')}
+            options={[
+              { value: null, label: t('rhythm.fixedDate') },
+              ...WEEKS_OF_MONTH.map((week) => ({
+                value: week,
+                label: t('rhythm.theWeek', { week: t(`rhythm.weeks.${week}`) }),
+              })),
+            ]}
+            value={'week' in on ? on.week : null}
+            onChange={(week) =>
+              setOn(week ? { week, weekday: 'weekday' in on ? on.weekday : 1 } : { day: 1 })
+            }
           />
         </Field>
-      ) : (
-        <Field label={t('rhythm.weekday')}>
-          <Select
-            label={t('rhythm.weekday')}
-            options={WEEKDAYS.map((weekday) => ({ value: weekday, label: format.weekday(weekday, 'long') }))}
-            value={on.weekday}
-            onChange={(weekday) => setOn({ ...on, weekday })}
-          />
-        </Field>
-      )}
-    </Columns>
+        {'day' in on ? (
+          <Field label={t('rhythm.dayOfMonth')} hint={on.day > 28 ? t('rhythm.shortMonths') : undefined}>
+            <Select
+              label={t('rhythm.dayOfMonth')}
+              options={oneTo(31).map((day) => ({ value: day, label: words.dayOfMonth(day) }))}
+              value={on.day}
+              onChange={(day) => setOn({ day })}
+            />
+          </Field>
+        ) : (
+          <Field label={t('rhythm.weekday')}>
+            <Select
+              label={t('rhythm.weekday')}
+              options={WEEKDAYS.map((weekday) => ({
+                value: weekday,
+                label: format.weekday(weekday, 'long'),
+              }))}
+              value={on.weekday}
+              onChange={(weekday) => setOn({ ...on, weekday })}
+            />
+          </Field>
+        )}
+      </Columns>
+    </>
   );
 }

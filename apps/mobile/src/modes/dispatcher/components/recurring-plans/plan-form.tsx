@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveRecurringPlan } from '../../hooks/use-recurring-plans';
 import { BLANK_SITE_WORK, SiteWorkCard, WindowHoursFields } from '../rollouts/site-work-fields';
 import { DatesPreview } from './dates-preview';
+import { RemovePlanButton } from './remove-plan-button';
 import { RhythmInput } from './rhythm-input';
 import {
   Banner,
@@ -106,6 +107,7 @@ export function PlanForm({
         </Columns>
         <WindowHoursFields form={form} />
       </SectionCard>
+      {plan && <RemovePlanButton plan={plan} onRemoved={() => navigation.popTo('RecurringPlans')} />}
     </FormScreen>
   );
 }

@@ -31,7 +31,7 @@ export function CountTiles<Value extends string>({
             role="checkbox"
             aria-checked={isSelected}
             onPress={() => onSelect(isSelected ? undefined : value)}
-            className="min-w-24 grow rounded-card border border-l-4 border-muted bg-card px-3 py-2.5 shadow-card hover:bg-page active:opacity-70 tablet:basis-0"
+            className="min-w-24 grow basis-[30%] rounded-card border border-l-4 border-muted bg-card py-2.5 pl-2.5 pr-1.5 tablet:px-3 shadow-card hover:bg-page active:opacity-70 tablet:basis-0"
             style={[
               isSelected && { backgroundColor: palette.faint, borderColor: palette.edge },
               { borderLeftColor: palette.edge },

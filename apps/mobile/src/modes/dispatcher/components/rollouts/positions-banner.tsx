@@ -19,7 +19,10 @@ export function PositionsBanner({ count, of, clientId }: PositionsBannerProps): 
       tone="warning"
       icon="wrong-location"
       message={t(`positions.${of}`, { count })}
-      action={{ label: t('positions.place'), onPress: () => navigation.navigate('Sites', { clientId }) }}
+      action={{
+        label: t('positions.place'),
+        onPress: () => navigation.navigate('Sites', { clientId, withoutPosition: 'true' }),
+      }}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { Rollout, RolloutBulkResult } from '@roundbook/contract';
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -42,7 +43,7 @@ export function RolloutBulkBar({
 
   return (
     <BulkBar count={selection.count} total={total} onSelectAll={selection.setAll}>
-      <View className="flex-row gap-2">
+      <View className={clsx('flex-row gap-2', selection.count === 0 && 'hidden tablet:flex')}>
         <Button
           variant="danger"
           label={t('bulk.cancel')}

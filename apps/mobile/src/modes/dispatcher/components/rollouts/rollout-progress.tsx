@@ -1,10 +1,11 @@
 import type { Rollout, RolloutStage } from '@roundbook/contract';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
-import { colors, STATUS_TONES, type Tone } from '@/theme';
+import { STATUS_TONES, type Tone } from '@/theme';
 
 export const STAGE_TONES: Record<RolloutStage, Tone> = {
   planned: STATUS_TONES.planned,
@@ -15,6 +16,8 @@ export const STAGE_TONES: Record<RolloutStage, Tone> = {
 };
 
 const BAR_STAGES = ['done', 'deployed', 'planned'] as const;
+// Only what is done is solid, so that the bar agrees with its percentage.
+const BAR_FILLS = { done: 'bg-success-edge', deployed: 'bg-info-edge/30', planned: 'bg-line' };
 
 export function RolloutProgress({ progress }: Pick<Rollout, 'progress'>): ReactNode {
   const { t } = useTranslation('rollouts');
@@ -34,14 +37,7 @@ export function RolloutProgress({ progress }: Pick<Rollout, 'progress'>): ReactN
       </View>
       <View aria-hidden className="h-2.5 flex-row gap-0.5 overflow-hidden rounded-full">
         {BAR_STAGES.filter((stage) => progress[stage] > 0).map((stage) => (
-          <View
-            key={stage}
-            className="min-w-1"
-            style={{
-              flex: progress[stage],
-              backgroundColor: stage === 'planned' ? colors.line.DEFAULT : colors[STAGE_TONES[stage]].edge,
-            }}
-          />
+          <View key={stage} className={clsx('min-w-1', BAR_FILLS[stage])} style={{ flex: progress[stage] }} />
         ))}
       </View>
     </View>

@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlanCard } from '../../components/recurring-plans/plan-card';
 import { useRecurringPlans } from '../../hooks/use-recurring-plans';
-import { Button, Columns, EmptyState, PagedList, Screen, SearchBox } from '@/components/kit';
+import {
+  Button,
+  Columns,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchBox,
+  type ButtonProps,
+} from '@/components/kit';
 import { ContractPicker } from '@/components/pickers/contract-picker';
 import { useDebounced } from '@/hooks';
 import { useAppNavigation, useParams } from '@/navigation';
@@ -14,19 +22,15 @@ export function RecurringPlansScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const search = useDebounced(typed);
   const plans = useRecurringPlans({ search, contractId });
+  const hasNone = plans.data?.length === 0 && !search;
+  const create: ButtonProps = {
+    icon: 'add',
+    label: t('plans.new'),
+    onPress: () => navigation.navigate('RecurringPlanEditor', { contractId }),
+  };
 
   return (
-    <Screen
-      width="wide"
-      scroll={false}
-      footer={
-        <Button
-          icon="add"
-          label={t('plans.new')}
-          onPress={() => navigation.navigate('RecurringPlanEditor', { contractId })}
-        />
-      }
-    >
+    <Screen width="wide" scroll={false} footer={!hasNone && <Button {...create} />}>
       <PagedList
         query={plans}
         keyOf={({ id }) => id}
@@ -49,7 +53,12 @@ export function RecurringPlansScreen(): ReactNode {
           search ? (
             <EmptyState icon="search-off" title={t('common:form.noMatches')} hint={t('noMatchesHint')} />
           ) : (
-            <EmptyState icon="event-repeat" title={t('plans.empty')} hint={t('plans.emptyHint')} />
+            <EmptyState
+              icon="event-repeat"
+              title={t('plans.empty')}
+              hint={t('plans.emptyHint')}
+              action={create}
+            />
           )
         }
       />

@@ -25,7 +25,6 @@ export function RolloutsScreen(): ReactNode {
         <View className="flex-row gap-2">
           <Button
             variant="secondary"
-            icon="upload-file"
             label={t('list.import')}
             onPress={() => navigation.navigate('Import')}
             className="shrink grow"
@@ -66,7 +65,17 @@ export function RolloutsScreen(): ReactNode {
           search || state ? (
             <EmptyState icon="search-off" title={t('common:form.noMatches')} hint={t('noMatchesHint')} />
           ) : (
-            <EmptyState icon="rocket-launch" title={t('list.empty')} hint={t('list.emptyHint')} />
+            <EmptyState
+              icon="rocket-launch"
+              title={t('list.empty')}
+              hint={t('list.emptyHint')}
+              action={{
+                label: t('list.importSheet'),
+                icon: 'upload-file',
+                variant: 'secondary',
+                onPress: () => navigation.navigate('Import'),
+              }}
+            />
           )
         }
       />

@@ -26,6 +26,15 @@ const account = z.object({
 });
 export type Account = z.output<typeof account>;
 
+const accountChange = z.object({
+  at: instant,
+  action: z.enum(['created', 'changed', 'passwordReset', 'deactivated', 'reactivated', 'deleted']),
+  byName: z.string(),
+  /** As it stood afterwards. */
+  role: z.enum(ROLES),
+});
+export type AccountChange = z.output<typeof accountChange>;
+
 /** The only time that the one-time password is shown. */
 const issuedCredentials = z.object({ user: account, password: z.string() });
 export type IssuedCredentials = z.output<typeof issuedCredentials>;
@@ -45,10 +54,10 @@ export const userEndpoints = {
   getUser: endpoint({
     method: 'GET',
     path: '/users/:id',
-    summary: 'One account, with its open work',
+    summary: 'One account, with its open work and its latest changes',
     roles: ADMINS,
     params: byId,
-    response: account.extend({ openWork: heldWork }),
+    response: account.extend({ openWork: heldWork, history: z.array(accountChange) }),
     reads: ['users', 'interventions'],
   }),
   createUser: endpoint({

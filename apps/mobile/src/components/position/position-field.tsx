@@ -1,10 +1,11 @@
 import { formatPosition, parsePosition, type Position } from '@roundbook/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PositionMap } from './position-map';
 import { RoadCheck } from './road-check';
-import { TextField, useField, type BoundFieldProps } from '@/components/kit';
+import { Button, TextField, useField, type BoundFieldProps } from '@/components/kit';
 import { useDebounced } from '@/hooks';
 
 /** What a `PositionField` starts with. */
@@ -16,7 +17,10 @@ export function positionText(position: Position | null | undefined): string {
 export function PositionField<Values extends FieldValues>(props: BoundFieldProps<Values>): ReactNode {
   const { t } = useTranslation('setup');
   const { control } = useField(props);
-  const position = parsePosition(useDebounced(String(control.value ?? '')));
+  const [showsMap, setShowsMap] = useState(false);
+  const typed = String(control.value ?? '');
+  const position = parsePosition(typed);
+  const settled = parsePosition(useDebounced(typed));
   const place = (chosen: Position): void => control.onChange(formatPosition(chosen));
   return (
     <View className="gap-2">
@@ -25,8 +29,20 @@ export function PositionField<Values extends FieldValues>(props: BoundFieldProps
         placeholder={t('position.placeholder')}
         autoCapitalize="none"
         autoCorrect={false}
+        hint={showsMap ? t('position.tapHint') : props.hint}
+        trailing={
+          <Button
+            compact
+            variant="link"
+            icon={showsMap ? 'expand-less' : 'map'}
+            label={t('position.toggle')}
+            aria-label={t(showsMap ? 'position.hideMap' : 'position.showMap')}
+            onPress={() => setShowsMap(!showsMap)}
+          />
+        }
       />
-      {position && <RoadCheck position={position} onCorrect={place} />}
+      {showsMap && <PositionMap position={position} onPlace={place} />}
+      {settled && <RoadCheck position={settled} onCorrect={place} />}
     </View>
   );
 }

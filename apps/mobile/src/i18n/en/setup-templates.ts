@@ -37,8 +37,6 @@ export const setupTemplates = {
   moveDown: 'Move down',
   duplicate: 'Duplicate',
   copyName: '{{name}} (copy)',
-  view: 'View',
-  build: 'Build',
   preview: 'Preview',
   previewTitle: 'What the technician sees',
   previewEmpty: 'Fields appear here as you add them',

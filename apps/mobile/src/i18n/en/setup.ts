@@ -58,6 +58,7 @@ export const setup = {
     noRoadData: 'Read as {{position}}. The server has no road data to check it with.',
     offRoad: 'No known road reaches {{position}}, so travel to it cannot be estimated.',
     swap: 'Swap latitude and longitude',
+    toggle: 'Map',
     showMap: 'Place it on the map',
     hideMap: 'Hide the map',
     map: 'Map of the position',

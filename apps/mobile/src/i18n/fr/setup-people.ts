@@ -55,10 +55,17 @@ export const setupPeople: typeof en = {
     stillHolds_one: '{{count, number}} intervention lui reste affectée tant que vous ne la réaffectez pas.',
     stillHolds_other:
       '{{count, number}} interventions lui restent affectées tant que vous ne les réaffectez pas.',
+    history: 'Historique',
+    actions: {
+      created: 'Compte créé ({{role}})',
+      changed: 'Compte modifié ({{role}})',
+      passwordReset: 'Mot de passe réinitialisé',
+      deactivated: 'Compte désactivé',
+      reactivated: 'Compte réactivé',
+      deleted: 'Compte supprimé',
+    },
     inUse: 'L’historique mentionne cette personne. Désactivez plutôt son compte',
     reactivate: 'Réactiver',
-    deactivateDone: 'Compte désactivé',
-    reactivateDone: 'Compte réactivé',
   },
   heldWork: { more: 'Et {{count, number}} de plus' },
   absence: {

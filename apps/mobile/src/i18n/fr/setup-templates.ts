@@ -40,8 +40,6 @@ export const setupTemplates: typeof en = {
   moveDown: 'Descendre',
   duplicate: 'Dupliquer',
   copyName: '{{name}} (copie)',
-  view: 'Affichage',
-  build: 'Édition',
   preview: 'Aperçu',
   previewTitle: 'Ce que voit le technicien',
   previewEmpty: 'Les champs s’affichent ici au fur et à mesure',

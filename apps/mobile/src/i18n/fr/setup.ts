@@ -59,6 +59,7 @@ export const setup: typeof en = {
     noRoadData: 'Position lue\u00a0: {{position}}. Le serveur n’a pas de données routières pour la vérifier.',
     offRoad: 'Aucune route connue ne dessert {{position}}\u00a0: le trajet ne pourra pas être estimé.',
     swap: 'Inverser latitude et longitude',
+    toggle: 'Carte',
     showMap: 'Placer sur la carte',
     hideMap: 'Masquer la carte',
     map: 'Carte de la position',

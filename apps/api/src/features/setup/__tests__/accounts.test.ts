@@ -51,6 +51,9 @@ describe('accounts', () => {
     await admin.api.reactivateUser({ params: technician });
     await expect(technician.api.getMe()).rejects.toMatchObject({ code: 'unauthenticated' });
     expect(await signIn(server.url, technician.login)).toMatchObject({ id: technician.id });
+    expect((await admin.api.getUser({ params: technician })).history).toMatchObject(
+      ['reactivated', 'deactivated', 'created'].map((action) => ({ action, byName: admin.displayName })),
+    );
   });
 
   it('audits every change, and never a password', async () => {

@@ -1,4 +1,5 @@
-import type { Account } from '@roundbook/contract';
+import type { Account, AccountChange } from '@roundbook/contract';
+import { LIMITS } from '@roundbook/domain';
 import { AppError } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
@@ -29,12 +30,10 @@ export async function lockForRemoval(context: Context, id: string): Promise<Acco
   return account;
 }
 
-type AccountAction = 'created' | 'changed' | 'passwordReset' | 'deactivated' | 'reactivated' | 'deleted';
-
 /** Audits the account as it now stands, and tells its owner's open app. */
 export async function noteAccountChange(
   context: Context,
-  action: AccountAction,
+  action: AccountChange['action'],
   id: string,
 ): Promise<Account> {
   const account = await loadAccount(context.db, id);
@@ -44,4 +43,15 @@ export async function noteAccountChange(
   ]);
   context.announce(['users'], [id]);
   return account;
+}
+
+/** Newest first. */
+export function accountHistory(db: CompanyDb, id: string): Promise<AccountChange[]> {
+  return db.rows(
+    `select e.at, split_part(e.action, '.', 2) as action, e.details ->> 'role' as role, u.display_name as by_name
+     from audit_entries e join users u on (u.company_id, u.id) = (e.company_id, e.by_user_id)
+     where e.company_id = :companyId and e.subject_id = :id and e.action ^@ 'account.'
+     order by e.sequence desc limit :most`,
+    { id, most: LIMITS.pageSize },
+  );
 }

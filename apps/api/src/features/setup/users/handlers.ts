@@ -9,6 +9,7 @@ import { saveNextVersion } from '../records/writing';
 import { profileRow, termsOf } from '../technicians/profile';
 import { loadTechnician } from '../technicians/queries';
 import {
+  accountHistory,
   lockAccount,
   lockForRemoval,
   noteAccountChange,
@@ -22,7 +23,11 @@ export const userHandlers: Handlers<typeof userEndpoints> = {
 
   async getUser(context, { params: { id } }) {
     const [openWork] = await heldWork(context, [{ userId: id }]);
-    return { ...(await loadAccount(context.db, id)), openWork };
+    return {
+      ...(await loadAccount(context.db, id)),
+      openWork,
+      history: await accountHistory(context.db, id),
+    };
   },
 
   async createUser(context, { body }) {

@@ -19,7 +19,7 @@ export function AccountButtons(
   const [isDeactivating, setDeactivating] = useState(false);
   const passwordReset = useApiMutation('resetUserPassword', { gcTime: 0 });
   const reactivation = useApiMutation('reactivateUser', {
-    onSuccess: () => toast.success(t('account.reactivateDone')),
+    onSuccess: () => toast.success(t('account.actions.reactivated')),
   });
 
   async function resetPassword(): Promise<void> {

@@ -7,6 +7,7 @@ import { SummaryLine } from '../records/summary-line';
 import { AccountButtons } from './account-buttons';
 import { AccountDetails } from './account-details';
 import { AccountFormSheet } from './account-form-sheet';
+import { AccountHistory } from './account-history';
 import { NewAccountSheet } from './new-account-sheet';
 import { Tag } from '@/components/kit';
 import { useIdentity } from '@/stores/session';
@@ -31,7 +32,12 @@ export const accounts: Collection<Account, ApiReply<'getUser'>> = {
   creators: ADMINS,
   titleOf: ({ displayName }) => displayName,
   Summary: AccountLine,
-  Details: AccountDetails,
+  Details: ({ record }) => (
+    <>
+      <AccountDetails record={record} />
+      <AccountHistory history={record.history} />
+    </>
+  ),
   Lifecycle: AccountButtons,
   Editor: ({ record, onClose, onSaved }) =>
     record ? (

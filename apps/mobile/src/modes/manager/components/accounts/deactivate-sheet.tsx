@@ -20,7 +20,7 @@ export function DeactivateSheet({
 
   async function deactivate(): Promise<void> {
     await deactivation.mutateAsync({ params });
-    toast.success(t('account.deactivateDone'));
+    toast.success(t('account.actions.deactivated'));
     onClose();
   }
 

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '@/api';
 import { Banner, Fact, Facts, ListGroup, ListRow, SectionCard } from '@/components/kit';
+import { PositionMap } from '@/components/position/position-map';
 import { RoadCheck } from '@/components/position/road-check';
 import { useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
@@ -33,9 +34,11 @@ export function SiteDetails({ record }: { record: Site }): ReactNode {
   const { t } = useTranslation('setup');
   const navigation = useAppNavigation();
   const position = positionOf(record);
+  const shown = position ?? record.arrival;
   return (
     <>
       <SectionCard icon="my-location" tone="cyan" title={t('site.position')}>
+        {shown && <PositionMap position={shown} />}
         {position ? <RoadCheck position={position} /> : <MissingPosition site={record} />}
       </SectionCard>
       <SectionCard icon="vpn-key" tone="violet" title={t('site.access')}>

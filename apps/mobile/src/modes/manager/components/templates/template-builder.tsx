@@ -2,12 +2,14 @@ import { templateInput, type Template } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, FormScreen, Screen, TextField, useAppForm } from '@/components/kit';
-import { useSaveRecord } from '@/components/records/use-save-record';
-import { useAppNavigation } from '@/navigation';
 import { FieldList } from './field-list';
 import { ScopeCard } from './scope-card';
 import type { TemplateValues } from './template-form';
+import { PreviewButton, PreviewPane } from './template-preview';
+import { Card, FormScreen, Screen, TextField, useAppForm } from '@/components/kit';
+import { useSaveRecord } from '@/components/records/use-save-record';
+import { useIsDesk } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
 
 /** With a `record`, saving makes its next version. */
 export function TemplateBuilder({
@@ -19,6 +21,7 @@ export function TemplateBuilder({
 }): ReactNode {
   const { t } = useTranslation('setup');
   const navigation = useAppNavigation();
+  const isDesk = useIsDesk();
   const form = useAppForm({
     schema: templateInput,
     defaultValues: initial,
@@ -31,6 +34,7 @@ export function TemplateBuilder({
       form={form}
       width="full"
       scroll={false}
+      actions={!isDesk && <PreviewButton form={form} />}
       submitLabel={record && t('template.saveVersion', { version: record.version + 1 })}
     >
       <View className="flex-1 flex-row">
@@ -47,6 +51,7 @@ export function TemplateBuilder({
           <ScopeCard form={form} templateId={record?.id} />
           <FieldList form={form} />
         </Screen>
+        {isDesk && <PreviewPane form={form} />}
       </View>
     </FormScreen>
   );

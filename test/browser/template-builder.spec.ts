@@ -1,0 +1,44 @@
+import { addTemplate, createCatalogue, field } from '../support/setup';
+import { expect, expectAccessible, test } from './fixtures';
+import { addField, fillIn, pick, press } from './steps/setup';
+
+test('a copied template is rebuilt beside its preview, and wins for its scope', async ({
+  server,
+  openAs,
+}) => {
+  const admin = await server.newCompany();
+  await createCatalogue(admin);
+  const original = await addTemplate(admin, { fields: [field('serial'), field('summary')] });
+  const page = await openAs(admin, { path: `/templates?selected=${original.id}` });
+  const card = (number: number) => page.getByRole('group', { name: `Field ${number}` });
+  const preview = page.getByRole('region', { name: 'What the technician sees' });
+
+  await press(page, 'Duplicate');
+  await expect(page.getByText('“Visit report” already applies to exactly this')).toBeVisible();
+  await pick(page, page, 'Contract', 'Maintenance');
+  await expect(page.getByRole('button', { name: 'Client, Acme Retail' })).toBeVisible();
+
+  await press(card(2), 'Remove');
+  await press(card(1), 'Duplicate');
+  await fillIn(card(2), { Label: 'Spare part' });
+  await addField(page, { type: 'Yes / no', label: 'Left working', required: true });
+  await press(card(3), 'Move up');
+  await expect(preview).toContainText(/Serial.*Left working.*Spare part/);
+  await preview.getByRole('radio', { name: 'No' }).click();
+  await expectAccessible(page);
+  await press(page, 'Save');
+
+  await press(page, /^Visit report \(copy\) 3 fields · Version 1/);
+  await press(page, 'Edit');
+  await fillIn(page, { Name: 'Acme report' });
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save as version 2');
+
+  await press(page, 'Which template wins?');
+  await expect(page.getByRole('button', { name: /Visit report Wins/ })).toBeVisible();
+  await pick(page, page, 'Contract', 'Maintenance');
+  await expect(page.getByRole('button', { name: /Acme report Wins/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Visit report Outranked/ })).toBeVisible();
+  await expectAccessible(page);
+});

@@ -1,6 +1,7 @@
 import {
   FAILURE_REASONS,
   INTERVENTION_STATUSES,
+  LATE_RISKS,
   OFFICE,
   REPORT_STATUSES,
   VISIT_OUTCOMES,
@@ -75,6 +76,9 @@ export const intervention = interventionSummary.extend({
 export type Intervention = z.output<typeof intervention>;
 
 const interventionDetail = intervention.extend({
+  /** As its round stands now. Null when it is on no round, or is over. */
+  expectedStart: instant.nullable(),
+  lateRisks: z.array(z.enum(LATE_RISKS)),
   requiredSkills: z.array(z.object({ id, name: z.string() })),
   /** Oldest first, like the timeline. */
   visits: z.array(

@@ -113,7 +113,7 @@ export const dispatch = {
     window: 'Planned window',
     scheduledStart: 'Scheduled start',
     finished: 'Finished',
-    travel: 'Travel',
+    travel: 'Estimated travel',
     pencilled: 'Pencilled in, not on their phone yet',
     unopened: 'Not opened yet',
     opened: 'Opened {{time}}',

@@ -48,7 +48,7 @@ export const dispatch: typeof en = {
   list: {
     title: 'Interventions',
     hint: 'En créer une, ou chercher par numéro, référence, client ou adresse',
-    search: 'Numéro, référence, client ou adresse',
+    search: 'N°, référence, client ou adresse',
     stage: 'Étape',
     stages: { open: 'Ouvertes', draft: 'Brouillons', done: 'Terminées', cancelled: 'Annulées' },
     empty: 'Aucune intervention pour l’instant',
@@ -116,7 +116,7 @@ export const dispatch: typeof en = {
     window: 'Créneau prévu',
     scheduledStart: 'Début prévu',
     finished: 'Terminée',
-    travel: 'Trajet',
+    travel: 'Trajet estimé',
     pencilled: 'Pré-affectée, pas encore sur son téléphone',
     unopened: 'Pas encore ouverte',
     opened: 'Ouverte {{time}}',

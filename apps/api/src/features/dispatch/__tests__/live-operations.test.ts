@@ -15,8 +15,8 @@ async function tomAtWork() {
 }
 
 test('the live view shows the last event, unopened work, and late risk as a job overruns', async () => {
-  const { add, dispatcher, tom, school, live } = await tomAtWork();
-  await assign(dispatcher, await add({ ...school, ...between('09:00', '09:30') }), tom);
+  const { add, dispatcher, tom, school, live, read } = await tomAtWork();
+  const next = await assign(dispatcher, await add({ ...school, ...between('09:00', '09:30') }), tom);
   expect((await live()).technicians[0]).toMatchObject({
     lastEvent: { status: 'working', at: at('08:10') },
     stops: [{ status: 'working' }, { expectedStart: at('09:16'), lateRisks: [], unopened: true }],
@@ -24,6 +24,7 @@ test('the live view shows the last event, unopened work, and late risk as a job 
 
   await server.setClock(at('09:25'));
   expect((await live()).technicians[0].stops[1].lateRisks).toEqual(['window']);
+  expect(await read(next)).toMatchObject({ expectedStart: at('09:31'), lateRisks: ['window'] });
 });
 
 test('work left unfinished, or unassigned, is still in the next day’s live view', async () => {

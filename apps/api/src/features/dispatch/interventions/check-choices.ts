@@ -2,6 +2,7 @@ import type { InterventionInput, Wording } from '@roundbook/contract';
 import { dateIn } from '@roundbook/domain';
 import { invalidField } from '../../../platform/app-error';
 import type { CompanyContext } from '../../../platform/context';
+import { selectWithClient } from '../../setup/clients/client-owned';
 import { readTerms } from './terms';
 
 type Choices = Pick<InterventionInput, 'contractId' | 'serviceId' | 'siteId' | 'plannedStart' | 'plannedEnd'>;
@@ -28,19 +29,13 @@ export async function checkChoices(
 ): Promise<void> {
   const isNew = (...keys: (keyof Choices)[]): boolean => keys.some((key) => chosen[key] !== before?.[key]);
   const { contract, service } = (await readTerms(db, [chosen]))(chosen);
-  const site: { archived: boolean } | undefined = await db
-    .table('sites')
-    .where({ id: chosen.siteId, clientId: contract.clientId })
-    .first('archived');
+  const site: { archived: boolean } | undefined = await selectWithClient(db, 'sites')
+    .where({ 'r.id': chosen.siteId, 'r.clientId': contract.clientId })
+    .first();
   if (!site) throw invalidField('siteId', NOT_THE_CLIENTS);
 
-  const client: { archived: boolean } = await db
-    .table('clients')
-    .where({ id: contract.clientId })
-    .first('archived');
   const records = [
     ['contractId', contract],
-    ['contractId', client],
     ['serviceId', service],
     ['siteId', site],
   ] as const;

@@ -30,11 +30,17 @@ export function InterventionsScreen(): ReactNode {
   const stage = INTERVENTION_STAGES.find((each) => each === params.stage);
   const found = useInterventionSearch(search, stage);
   const selectedId = params.selected ?? found.data?.[0]?.id;
+  const openedByDefault = isDesk && !params.selected && !found.isPlaceholderData && selectedId;
 
   useEffect(() => {
     if (search !== (params.search ?? ''))
       navigation.setParams({ search: search || undefined, selected: undefined });
   }, [navigation, params.search, search]);
+
+  // Otherwise a colleague's new intervention would take the place of the one being read.
+  useEffect(() => {
+    if (openedByDefault) navigation.setParams({ selected: openedByDefault });
+  }, [navigation, openedByDefault]);
 
   function open(id: string): void {
     if (isDesk) navigation.setParams({ selected: id });

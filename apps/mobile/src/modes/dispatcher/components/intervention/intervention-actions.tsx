@@ -86,7 +86,7 @@ export function InterventionActions({ work }: { work: Intervention }): ReactNode
         <Button icon="event" label={t('detail.plan')} className="grow" onPress={edit} />
       ) : (
         <>
-          <Button variant="secondary" icon="edit" label={t('common:actions.edit')} onPress={edit} />
+          <Button variant="secondary" label={t('common:actions.edit')} className="grow" onPress={edit} />
           <Button
             icon="person-add"
             label={t(isDeployed(work.status) ? 'detail.reassign' : 'detail.assign')}

@@ -3,8 +3,8 @@ import { isOver, type Instant } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDatedTime } from './use-dated-time';
 import { Card, StatusChip, Tag, Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
 import { STATUS_TONES } from '@/theme';
 
 interface InterventionCardProps {
@@ -16,14 +16,14 @@ interface InterventionCardProps {
 
 export function InterventionCard({ work, now, selected, onPress }: InterventionCardProps): ReactNode {
   const { t } = useTranslation(['dispatch', 'common']);
-  const format = useFormat();
+  const datedTime = useDatedTime();
   const late = work.status !== 'cancelled' && (work.doneAt ?? now) >= work.slaDueAt;
   return (
     <Card tone={STATUS_TONES[work.status]} selected={selected} onPress={onPress} className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label" tabular>
           {t('number', { number: work.number })} ·{' '}
-          {format.dateTime(work.doneAt ?? work.scheduledStart ?? work.plannedStart)}
+          {datedTime(work.doneAt ?? work.scheduledStart ?? work.plannedStart)}
         </Text>
         <StatusChip status={work.status} />
       </View>

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { usePin } from '../../hooks/use-intervention-actions';
+import { LateRiskTags } from '../work/late-risk-tags';
+import { useDatedTime } from './use-dated-time';
 import { Avatar, Button, Fact, Facts, IconDisc, SectionCard, Switch, Text, toast } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
@@ -33,8 +35,9 @@ export function ScheduleCard({ work }: { work: InterventionDetail }): ReactNode 
   const { t } = useTranslation('dispatch');
   const format = useFormat();
   const navigation = useAppNavigation();
+  const datedTime = useDatedTime();
   const pin = usePin();
-  const { technicianId, scheduledDate: date, scheduledStart, status, doneAt } = work;
+  const { technicianId, scheduledDate: date, expectedStart, status, doneAt } = work;
   const round =
     technicianId && date && status !== 'draft' && status !== 'cancelled' ? { technicianId, date } : null;
 
@@ -62,9 +65,9 @@ export function ScheduleCard({ work }: { work: InterventionDetail }): ReactNode 
           label={t('detail.window')}
           value={format.dateTimeRange(work.plannedStart, work.plannedEnd)}
         />
-        {doneAt ? <Fact label={t('detail.finished')} value={format.dateTime(doneAt)} /> : null}
-        {round && scheduledStart && !doneAt ? (
-          <Fact label={t('detail.scheduledStart')} value={format.dateTime(scheduledStart)} />
+        {doneAt ? <Fact label={t('detail.finished')} value={datedTime(doneAt)} /> : null}
+        {expectedStart ? (
+          <Fact label={t('detail.scheduledStart')} value={format.dateTime(expectedStart)} />
         ) : null}
         <Fact label={t('fields.estimatedDurationMin')} value={format.duration(work.estimatedDurationMin)} />
         {round && work.travelKmEst > 0 && (
@@ -74,6 +77,11 @@ export function ScheduleCard({ work }: { work: InterventionDetail }): ReactNode 
           />
         )}
       </Facts>
+      {work.lateRisks.length > 0 && (
+        <View className="flex-row flex-wrap gap-1.5">
+          <LateRiskTags risks={work.lateRisks} />
+        </View>
+      )}
       {round && (status === 'planned' || status === 'assigned') && (
         <Switch
           label={t('detail.pinned')}

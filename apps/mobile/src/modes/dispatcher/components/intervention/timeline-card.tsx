@@ -3,13 +3,13 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useDatedTime } from './use-dated-time';
 import { useTimelineLine } from './use-timeline-line';
 import { IconDisc, SectionCard, Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
 
 function TimelineRow({ entry, isLast }: { entry: TimelineEntry; isLast: boolean }): ReactNode {
   const { t } = useTranslation('dispatch');
-  const format = useFormat();
+  const datedTime = useDatedTime();
   const { icon, tone = 'neutral', title, detail, extra } = useTimelineLine(entry);
   return (
     <View role="listitem" className="flex-row gap-3">
@@ -24,7 +24,7 @@ function TimelineRow({ entry, isLast }: { entry: TimelineEntry; isLast: boolean 
         {detail ? <Text variant="secondary">{detail}</Text> : null}
         {extra}
         <Text variant="caption" tabular className="text-ink-subtle">
-          {format.dateTime(entry.at)} · {entry.byName ?? t('timeline.automatic')}
+          {datedTime(entry.at)} · {entry.byName ?? t('timeline.automatic')}
         </Text>
       </View>
     </View>

@@ -85,7 +85,8 @@ test('each status carries the position of its own moment, or none when location 
   const fix = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
   const positions = () =>
     server.inCompanyOf(day.admin, ({ db }) =>
-      db('statusEvents')
+      db
+        .table('status_events')
         .where({ visitId })
         .whereNot({ status: 'assigned' })
         .orderBy('at')

@@ -1,6 +1,6 @@
-/** Stands in for expo-image-picker: a camera that may be used and takes this shot. */
 export const SHOT = { canceled: false, assets: [{ uri: 'file:///cache/shot.heic', width: 0, height: 0 }] };
 
+/** Stands in for expo-image-picker: a camera that may be used and takes that shot. */
 export const imagePicker = {
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: true })),
   launchCameraAsync: jest.fn(async () => SHOT),

@@ -30,7 +30,6 @@ jest.mock('@/navigation/routes', () => ({
     ),
   ),
 }));
-jest.setTimeout(120_000);
 
 const FIELDS = [
   { key: 'serial', label: 'Serial', type: 'text' },

@@ -9,7 +9,6 @@ import { JobCard } from './job-card';
 import { EmptyState, Screen, Segmented, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useServerNow } from '@/hooks/use-server-now';
-import type { Job } from '@/offline';
 
 interface AgendaListProps {
   agenda: Agenda;

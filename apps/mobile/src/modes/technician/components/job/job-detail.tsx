@@ -13,7 +13,7 @@ import { SiteCard } from './site-card';
 import { TapGuard } from './tap-guard';
 import { Button, Screen, SectionCard, Text } from '@/components/kit';
 import { SlaCountdown } from '@/components/sla-countdown';
-import { useOffline, type Job } from '@/offline';
+import type { Job } from '@/offline';
 
 export function JobDetail({ job, onOpen }: { job: Job; onOpen(visitId: string): void }): ReactNode {
   const { t } = useTranslation('technician');

@@ -72,7 +72,7 @@ test('a round is put in its best order', async ({ server, openAs }) => {
   const page = await openAs(dispatcher, { now });
   await openRound(page, 'Una Berg');
   await press(page, 'Best order');
-  await expect(page.getByRole('dialog')).toContainText('Before: 18.0 km', { timeout: 30_000 });
+  await expect(page.getByRole('dialog')).toContainText('Was 18.0 km', { timeout: 30_000 });
   await expectAccessible(page);
   await press(page, 'Use this order');
 

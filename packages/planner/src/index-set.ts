@@ -28,6 +28,10 @@ export class IndexSet {
     this.slots[item] = -1;
   }
 
+  toArray(): number[] {
+    return [...this.items.subarray(0, this.size)];
+  }
+
   clear(): void {
     while (this.size > 0) this.slots[this.items[--this.size]] = -1;
   }

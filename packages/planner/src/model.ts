@@ -18,7 +18,6 @@ export class Model {
   /** The last start that meets the job's deadline. */
   readonly lastOnTime: Int32Array;
   readonly load: Int32Array;
-  readonly moveCost: Int32Array;
   readonly locked: Int32Array;
   readonly held: Int32Array;
   /** The vehicle that has the job before planning, or -1. */
@@ -35,6 +34,12 @@ export class Model {
   readonly costOfTime: number;
   readonly missPenalty: number;
   readonly leftOverPenalty: Float64Array;
+  readonly delayCost: number;
+  /** Whether anything but travel has a cost. */
+  readonly hasPreferences: boolean;
+  private readonly moveCost: Int32Array;
+  private readonly stopCost: Int32Array;
+  private readonly until: Int32Array;
   private readonly eligible: Uint8Array;
 
   constructor(readonly problem: Problem) {
@@ -53,15 +58,19 @@ export class Model {
     this.lastOnTime = Int32Array.from(jobs, (job) => clampTime(dueOf(job) - job.duration - 1));
     this.load = Int32Array.from(jobs, (job) => job.load ?? 0);
     this.moveCost = Int32Array.from(jobs, (job) => job.moveCost ?? 0);
+    this.stopCost = Int32Array.from(vehicles, (vehicle) => vehicle.stopCost ?? 0);
     this.locked = Int32Array.from(jobs, (job) => Number(job.hold === 'locked'));
     this.held = Int32Array.from(jobs, (job) => Number(job.hold !== undefined));
+    this.delayCost = problem.delayCost ?? 0;
+    this.hasPreferences = jobs.some((job) => job.due !== undefined) || vehicles.some((vehicle) => vehicle.round || vehicle.stopCost);
     const dearestLeg = longestLeg(travel.costs);
     this.costOfTime = dearestLeg / longestLeg(travel.times);
-    this.missPenalty = 4 * (dearestLeg + Math.max(0, ...this.moveCost));
+    this.missPenalty = 4 * (dearestLeg + 2 * this.delayCost + Math.max(0, ...this.moveCost, ...this.stopCost));
     this.leftOverPenalty = leftOverPenalties(jobs, this.missPenalty);
 
     this.end = Int32Array.from(vehicles, (vehicle) => vehicle.end ?? travel.places);
-    this.endBy = Int32Array.from(vehicles, (vehicle) => clampTime(vehicle.until));
+    this.until = Int32Array.from(vehicles, (vehicle) => clampTime(vehicle.until));
+    this.endBy = this.until.slice();
     this.capacity = Int32Array.from(vehicles, (vehicle) => vehicle.capacity ?? UNREACHABLE);
 
     this.eligible = new Uint8Array(jobs.length * vehicles.length);
@@ -75,6 +84,15 @@ export class Model {
 
   allows(job: number, vehicle: number): boolean {
     return this.eligible[job * this.vehicleCount + vehicle] === 1;
+  }
+
+  latestStart(job: number, vehicle: number): number {
+    const latest = Math.min(this.latest[job], this.until[vehicle] - this.duration[job]);
+    return this.home[job] === vehicle ? Math.max(latest, this.toleratedStart[job]) : latest;
+  }
+
+  extraCostOf(job: number, vehicle: number): number {
+    return this.stopCost[vehicle] + (this.home[job] === vehicle ? 0 : this.moveCost[job]);
   }
 
   private allow(job: number, vehicle: number): void {

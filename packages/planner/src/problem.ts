@@ -17,6 +17,8 @@ export interface Vehicle {
   from: number;
   until: number;
   capacity?: number;
+  /** Added to the cost for each of its jobs. */
+  stopCost?: number;
   /** The jobs that it holds before planning, in order. */
   round?: readonly number[];
 }
@@ -47,6 +49,8 @@ export interface Problem {
   travel: Travel;
   vehicles: readonly Vehicle[];
   jobs: readonly Job[];
+  /** Added to the cost for each held job that other work delays. */
+  delayCost?: number;
 }
 
 export interface Plan {
@@ -55,6 +59,8 @@ export interface Plan {
   leftOver: number[];
   misses: number;
   travelCost: number;
+  /** Of moves, delays and stops. */
+  extraCost: number;
   /** Ranks the plans of one problem, lowest first: by jobs left over, then misses, then cost. */
   score: number;
 }

@@ -1,4 +1,5 @@
 import type { Model } from './model';
+import { UNREACHABLE } from './problem';
 
 const NEIGHBOURS = 150;
 const PACKING = 2 ** 20;
@@ -20,8 +21,9 @@ export function measureProximity(model: Model): Proximity {
     const eligible = everyVehicle.filter((vehicle) => model.allows(job, vehicle));
     return nearest(eligible, eligible.length, (vehicle) => soloCost(model, job, vehicle));
   });
+  const longestShift = Math.max(...model.problem.vehicles.map(({ from, until }) => until - from));
   return {
-    jobs: everyJob.map((job) => nearest(everyJob, NEIGHBOURS, (other) => separation(model, job, other))),
+    jobs: everyJob.map((job) => nearest(everyJob, NEIGHBOURS, (other) => separation(model, job, other, longestShift))),
     vehicles,
     remoteness: Int32Array.from(vehicles, (near, job) => (near.length ? soloCost(model, job, near[0]) : 0)),
   };
@@ -32,9 +34,13 @@ function soloCost(model: Model, job: number, vehicle: number): number {
   return model.costsInto[row + model.problem.vehicles[vehicle].start] + model.costs[row + model.end[vehicle]];
 }
 
-function separation({ costs, costsInto, places, place }: Model, job: number, other: number): number {
+/** Two jobs that are more than a shift apart in time never share a route, however close their places. */
+function separation(model: Model, job: number, other: number, longestShift: number): number {
+  const { costs, costsInto, places, place, earliest, latest } = model;
+  if (job === other) return 0;
+  if (Math.max(earliest[other] - latest[job], earliest[job] - latest[other]) > longestShift) return UNREACHABLE;
   const leg = place[job] * places + place[other];
-  return job === other ? 0 : 1 + Math.min(costs[leg], costsInto[leg]);
+  return 1 + Math.min(costs[leg], costsInto[leg]);
 }
 
 /** Sorts distance and item packed into one number, which is several times faster than a comparator. */

@@ -99,8 +99,8 @@ export class Recreate {
     if (!model.allows(job, vehicle)) return;
     const route = routes[vehicle];
     const overload = Math.max(0, route.load + model.load[job] - model.capacity[vehicle]) - route.overload;
-    const moveCost = model.home[job] === vehicle ? 0 : model.moveCost[job];
-    const surcharge = overload * this.prices.overload + moveCost;
+    const extraCost = model.hasPreferences ? model.extraCostOf(job, vehicle) : 0;
+    const surcharge = overload * this.prices.overload + extraCost;
     if (surcharge > 0 && surcharge >= this.best.cost) return;
     route.offer(job, surcharge, this.prices.lateness, this.best, this.random);
   }

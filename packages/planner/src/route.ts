@@ -3,22 +3,25 @@ import { UNREACHABLE } from './problem';
 import type { Random } from './random';
 import { TUNING } from './tuning';
 
-// A stop is eight numbers side by side. Stop 0 is the vehicle's start, and the one after the last job its end.
+// A stop is these numbers side by side. Stop 0 is the vehicle's start, and the one after the last job its end.
 const JOB = 0;
 const PLACE = 1;
 const COST_TO_NEXT = 2;
-const EARLIEST_DEPARTURE = 3;
-/** Arriving later breaks a window or the shift, here or further on. */
-const LATEST_ARRIVAL = 4;
-/** Arriving later misses a deadline that is met now, here or further on. */
-const LATEST_ON_TIME = 5;
+const TIME_TO_NEXT = 3;
+const LATEST_START = 4;
+const EARLIEST_DEPARTURE = 5;
 const LATENESS_SO_FAR = 6;
 const LATENESS_TO_COME = 7;
-const STOP = 8;
+// Arriving after these, here or further on: breaks a window or the shift; misses a deadline; delays a held job.
+const LATEST_ARRIVAL = 8;
+const LATEST_ON_TIME = 9;
+const LATEST_UNDELAYED = 10;
+const STOP = 11;
 
 const NEVER = 0x3fffffff;
 /** Anything longer takes a leg that no road makes. */
 const LONGEST_DETOUR = UNREACHABLE / 2;
+const NO_JOBS = new Int32Array();
 const { blinkRate } = TUNING;
 
 /** The larger of a number and zero, with no branch for the processor to guess wrong. */
@@ -37,7 +40,7 @@ export class Route {
   load = 0;
   travelCost = 0;
   misses = 0;
-  moveCost = 0;
+  extraCost = 0;
   /**
    * How far the clock would have to be wound back, in all, to keep every window and the shift.
    * Even a removal can add to it, as road times break the triangle inequality.
@@ -45,22 +48,20 @@ export class Route {
   lateness = 0;
   /** Changes whenever the jobs do. */
   revision = 0;
-  private readonly until: number = 0;
   private stops = new Int32Array(8 * STOP);
 
   constructor(
     private readonly model: Model,
     readonly vehicle: number,
   ) {
-    const { start, from, until } = model.problem.vehicles[vehicle];
-    this.until = Math.min(until, NEVER);
+    const { start, from } = model.problem.vehicles[vehicle];
     this.stops[PLACE] = start;
     this.stops[EARLIEST_DEPARTURE] = from;
-    this.refresh();
+    this.assign(NO_JOBS, 0);
   }
 
   get cost(): number {
-    return this.travelCost + this.moveCost + this.misses * this.model.missPenalty;
+    return this.travelCost + this.extraCost + this.misses * this.model.missPenalty;
   }
 
   get overload(): number {
@@ -88,20 +89,27 @@ export class Route {
   }
 
   insert(job: number, position: number): void {
+    const stop = (position + 1) * STOP;
     this.resize(this.length + 1);
-    const { stops } = this;
-    const slot = (position + 1) * STOP;
-    for (let stop = this.length * STOP; stop > slot; stop -= STOP) {
-      stops[stop + JOB] = stops[stop - STOP + JOB];
-    }
-    stops[slot + JOB] = job;
-    this.refresh();
+    this.stops.copyWithin(stop + STOP, stop, (this.length + 1) * STOP);
+    this.travelCost -= this.stops[stop - STOP + COST_TO_NEXT];
+    this.putJob(stop, job);
+    this.addLegInto(stop + STOP);
+    this.refresh(stop, stop);
   }
 
   assign(jobs: Int32Array, length: number): void {
     this.resize(length);
-    for (let index = 0; index < length; index++) this.stops[(index + 1) * STOP + JOB] = jobs[index];
-    this.refresh();
+    const { model, stops, vehicle } = this;
+    const end = (length + 1) * STOP;
+    this.load = this.travelCost = stops[COST_TO_NEXT] = 0;
+    for (let position = 0; position < length; position++) this.putJob((position + 1) * STOP, jobs[position]);
+    stops[end + PLACE] = model.end[vehicle];
+    stops[end + LATEST_ARRIVAL] = model.endBy[vehicle];
+    stops[end + LATENESS_TO_COME] = 0;
+    stops[end + LATEST_ON_TIME] = stops[end + LATEST_UNDELAYED] = NEVER;
+    if (length > 0) this.addLegInto(end);
+    this.refresh(STOP, end - STOP);
   }
 
   copyFrom(other: Route): void {
@@ -113,7 +121,7 @@ export class Route {
     this.load = other.load;
     this.travelCost = other.travelCost;
     this.misses = other.misses;
-    this.moveCost = other.moveCost;
+    this.extraCost = other.extraCost;
     this.lateness = other.lateness;
   }
 
@@ -124,7 +132,7 @@ export class Route {
     const row = model.place[job] * model.places;
     const earliest = model.earliest[job];
     const duration = model.duration[job];
-    const latest = this.latestStart(job);
+    const latest = model.latestStart(job, this.vehicle);
     let longestDetour = Math.min(LONGEST_DETOUR, best.cost - surcharge) | 0;
     for (let position = 0; position <= length; position++) {
       const before = position * STOP;
@@ -141,8 +149,11 @@ export class Route {
       const lateness = stops[before + LATENESS_SO_FAR] + lateHere + lateAfter;
       let cost = surcharge + detour + (lateness - this.lateness) * latenessPrice;
       if (cost >= best.cost) continue;
-      if (start > model.lastOnTime[job]) cost += model.missPenalty;
-      if (nextArrival > stops[after + LATEST_ON_TIME]) cost += model.missPenalty;
+      if (model.hasPreferences) {
+        if (start > model.lastOnTime[job]) cost += model.missPenalty;
+        if (nextArrival > stops[after + LATEST_ON_TIME]) cost += model.missPenalty;
+        if (nextArrival > stops[after + LATEST_UNDELAYED]) cost += model.delayCost * (length - position);
+      }
       if (cost >= best.cost || random.chance(blinkRate)) continue;
       best.cost = cost;
       best.vehicle = this.vehicle;
@@ -151,10 +162,19 @@ export class Route {
     }
   }
 
-  private latestStart(job: number): number {
-    const { model } = this;
-    const latest = model.latest[job] - excess(model.latest[job] + model.duration[job] - this.until);
-    return model.home[job] === this.vehicle ? Math.max(latest, model.toleratedStart[job]) : latest;
+  private putJob(stop: number, job: number): void {
+    this.stops[stop + JOB] = job;
+    this.stops[stop + PLACE] = this.model.place[job];
+    this.stops[stop + LATEST_START] = this.model.latestStart(job, this.vehicle);
+    this.load += this.model.load[job];
+    this.addLegInto(stop);
+  }
+
+  private addLegInto(stop: number): void {
+    const { model, stops } = this;
+    const leg = stops[stop - STOP + PLACE] * model.places + stops[stop + PLACE];
+    stops[stop - STOP + TIME_TO_NEXT] = model.times[leg];
+    this.travelCost += stops[stop - STOP + COST_TO_NEXT] = model.costs[leg];
   }
 
   private resize(length: number): void {
@@ -166,63 +186,65 @@ export class Route {
     this.stops = larger;
   }
 
-  private refresh(): void {
-    this.driveForward();
-    this.allowBackward();
+  /** Brings the times up to date after the stops from `first` to `last` changed. */
+  private refresh(first: number, last: number): void {
+    this.driveFrom(first);
+    this.allowBackFrom(last);
+    if (this.model.hasPreferences) this.weighPreferences();
   }
 
-  private driveForward(): void {
-    const { model, stops, vehicle } = this;
-    const { times, costs, places, place, earliest, duration, lastOnTime } = model;
-    const last = this.length * STOP;
-    let at = stops[PLACE];
-    let time = stops[EARLIEST_DEPARTURE];
-    let lateness = 0;
-    let load = 0;
-    let travelCost = 0;
-    this.misses = this.moveCost = 0;
-    for (let stop = STOP; stop <= last; stop += STOP) {
+  private driveFrom(first: number): void {
+    const { model, stops } = this;
+    const { earliest, duration } = model;
+    const end = (this.length + 1) * STOP;
+    let time = stops[first - STOP + EARLIEST_DEPARTURE];
+    let lateness = stops[first - STOP + LATENESS_SO_FAR];
+    for (let stop = first; stop < end; stop += STOP) {
       const job = stops[stop + JOB];
-      const leg = at * places + place[job];
-      const latest = this.latestStart(job);
-      const start = earliest[job] + excess(time + times[leg] - earliest[job]);
-      const late = excess(start - latest);
-      const missed = start > lastOnTime[job];
-      if (missed) this.misses++;
-      if (model.home[job] !== vehicle) this.moveCost += model.moveCost[job];
-      load += model.load[job];
-      travelCost += stops[stop - STOP + COST_TO_NEXT] = costs[leg];
-      stops[stop + PLACE] = at = place[job];
+      const start = earliest[job] + excess(time + stops[stop - STOP + TIME_TO_NEXT] - earliest[job]);
+      const late = excess(start - stops[stop + LATEST_START]);
       stops[stop + EARLIEST_DEPARTURE] = time = start - late + duration[job];
       stops[stop + LATENESS_SO_FAR] = lateness += late;
-      stops[stop + LATEST_ARRIVAL] = latest;
-      stops[stop + LATEST_ON_TIME] = missed ? NEVER : lastOnTime[job];
     }
-    const wayHome = at * places + model.end[vehicle];
-    stops[last + COST_TO_NEXT] = last === 0 ? 0 : costs[wayHome];
-    this.load = load;
-    this.travelCost = travelCost + stops[last + COST_TO_NEXT];
-    this.lateness = last === 0 ? 0 : lateness + excess(time + times[wayHome] - model.endBy[vehicle]);
+    const lateHome = excess(time + stops[end - STOP + TIME_TO_NEXT] - stops[end + LATEST_ARRIVAL]);
+    this.lateness = this.length === 0 ? 0 : lateness + lateHome;
   }
 
-  private allowBackward(): void {
-    const { model, stops, vehicle } = this;
-    const { times, places, duration, earliest } = model;
-    const end = (this.length + 1) * STOP;
-    let next = (stops[end + PLACE] = model.end[vehicle]);
-    let latest = (stops[end + LATEST_ARRIVAL] = model.endBy[vehicle]);
-    let onTime = (stops[end + LATEST_ON_TIME] = NEVER);
-    let lateness = (stops[end + LATENESS_TO_COME] = 0);
-    for (let stop = end - STOP; stop > 0; stop -= STOP) {
+  private allowBackFrom(last: number): void {
+    const { stops } = this;
+    const { duration, earliest } = this.model;
+    let latest = stops[last + STOP + LATEST_ARRIVAL];
+    let lateness = stops[last + STOP + LATENESS_TO_COME];
+    for (let stop = last; stop > 0; stop -= STOP) {
       const job = stops[stop + JOB];
-      const needed = duration[job] + times[stops[stop + PLACE] * places + next];
-      latest -= needed + excess(latest - needed - stops[stop + LATEST_ARRIVAL]);
-      onTime -= needed + excess(onTime - needed - stops[stop + LATEST_ON_TIME]);
+      latest -= duration[job] + stops[stop + TIME_TO_NEXT];
+      latest -= excess(latest - stops[stop + LATEST_START]);
       const late = excess(earliest[job] - latest);
       stops[stop + LATEST_ARRIVAL] = latest += late;
       stops[stop + LATENESS_TO_COME] = lateness += late;
+    }
+  }
+
+  private weighPreferences(): void {
+    const { model, stops, vehicle } = this;
+    let onTime = NEVER;
+    let undelayed = NEVER;
+    this.misses = this.extraCost = 0;
+    for (let stop = this.length * STOP; stop > 0; stop -= STOP) {
+      const job = stops[stop + JOB];
+      const start = stops[stop + EARLIEST_DEPARTURE] - model.duration[job];
+      const needed = model.duration[job] + stops[stop + TIME_TO_NEXT];
+      onTime -= needed;
+      undelayed -= needed;
+      this.extraCost += model.extraCostOf(job, vehicle);
+      if (start > model.lastOnTime[job]) this.misses++;
+      else onTime = Math.min(onTime, model.lastOnTime[job]);
+      if (model.held[job] && model.home[job] === vehicle) {
+        if (start > model.toleratedStart[job]) this.extraCost += model.delayCost;
+        else undelayed = Math.min(undelayed, model.toleratedStart[job]);
+      }
       stops[stop + LATEST_ON_TIME] = onTime;
-      next = stops[stop + PLACE];
+      stops[stop + LATEST_UNDELAYED] = undelayed;
     }
   }
 }

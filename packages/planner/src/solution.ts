@@ -11,11 +11,13 @@ export class Solution {
   /** The vehicles and the jobs that changed since the last commit. */
   readonly touched: IndexSet;
   readonly moved: IndexSet;
-  /** These four are as of the last commit. */
+  /** These are as of the last commit. */
   readonly unplaced: IndexSet;
   readonly infeasible: IndexSet;
   score = 0;
   travelCost = 0;
+  extraCost = 0;
+  misses = 0;
   private readonly committedRoutes: Route[];
   private readonly committedVehicleOf: Int32Array;
 
@@ -84,6 +86,8 @@ export class Solution {
       const before = this.committedRoutes[now.vehicle];
       this.score += now.cost - before.cost;
       this.travelCost += now.travelCost - before.travelCost;
+      this.extraCost += now.extraCost - before.extraCost;
+      this.misses += now.misses - before.misses;
       if (now.feasible) this.infeasible.delete(now.vehicle);
       else this.infeasible.add(now.vehicle);
     }

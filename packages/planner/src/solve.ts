@@ -8,7 +8,8 @@ import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
 const ITERATIONS_BETWEEN_REPORTS = 50;
-const FINISHING_ITERATIONS_PER_JOB = 2;
+/** A search that is stopped while still hot is cooled at once, in up to this many iterations a job. */
+const FINISHING_ITERATIONS = 20;
 const MENDING_ITERATIONS = 5000;
 /** When a first plan leaves more than this share over, there is no hope of placing everything. */
 const HOPELESS_SHARE = 0.25;
@@ -39,7 +40,8 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
   if (first.best.leftOver.length <= HOPELESS_SHARE * model.jobCount) bendRules(first);
 
   let search = first;
-  for (let iterations = 0, spent = 0; ; iterations += ITERATIONS_BETWEEN_REPORTS) {
+  let spent = 0;
+  for (let iterations = 0; ; iterations += ITERATIONS_BETWEEN_REPORTS) {
     const progress = options.progress(iterations);
     if (progress >= 1) break;
     if (progress >= TUNING.lastHope && !search.prices.strict && search.best.leftOver.length > 0) {
@@ -51,7 +53,7 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
   }
 
   const finish = searchFrom(madeFeasible(search));
-  finish.iterate(FINISHING_ITERATIONS_PER_JOB * model.jobCount, 1);
+  finish.iterate(FINISHING_ITERATIONS * model.jobCount * (1 - spent), 1);
   return [first.best, search.best, finish.best].reduce(better);
 }
 

@@ -90,3 +90,14 @@ test('two full rounds that each suit the other vehicle are exchanged', () => {
   const vehicles = [vehicleAt(0, { round: far.toReversed() }), vehicleAt(100, { round: near.toReversed() })];
   expect(solveFor({ travel, vehicles, jobs }, 3000).rounds).toEqual([near, far]);
 });
+
+test('a held job is delayed only to save more than its delay costs', () => {
+  const problem = { travel, vehicles: [vehicleAt(0, { round: [0] })], jobs: [jobAt(40, { hold: 'locked' }), jobAt(10)] };
+  expect(solveFor({ ...problem, delayCost: 29 }).rounds).toEqual([[1, 0]]);
+  expect(solveFor({ ...problem, delayCost: 31 }).rounds).toEqual([[0, 1]]);
+});
+
+test('of two like vehicles, the one whose stops cost less is used', () => {
+  const vehicles = [vehicleAt(0, { stopCost: 1 }), vehicleAt(0)];
+  expect(solveFor({ travel, vehicles, jobs: [jobAt(10, EITHER), jobAt(20, EITHER)] }).rounds).toEqual([[], [0, 1]]);
+});

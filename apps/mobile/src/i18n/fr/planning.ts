@@ -78,6 +78,7 @@ export const planning: typeof en = {
     moved: 'Déplacée',
     retimed: 'Nouvel horaire',
     was: 'Avant\u00a0: {{name}}, {{time}}',
+    wasAt: 'Avant\u00a0: {{time}}',
     missesSla: 'Manque son SLA',
     due: 'Échéance {{time}}',
     takenOff: 'Quitte la tournée de {{name}} pour la liste à affecter',

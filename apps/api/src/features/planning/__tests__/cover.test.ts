@@ -1,8 +1,10 @@
+import { roundDay } from '@roundbook/domain';
 import { assign } from '@roundbook/test/support/dispatch';
-import { PLACES } from '@roundbook/test/support/roads';
+import { gridPosition, PLACES } from '@roundbook/test/support/roads';
 import { addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
-import { between } from '../../dispatch/__tests__/desk';
+import { between, MONDAY } from '../../dispatch/__tests__/desk';
+import { roundsToCoverWith } from '../solving/cover';
 import { leftOverOf, openPlanningDesk, PENCIL } from './planning-desk';
 
 const server = suiteServer();
@@ -34,6 +36,7 @@ test('others’ work slips within its window when nothing else would do', async 
   const unas = await give(desk.una);
   expect(await desk.apply(await coverTom())).toMatchObject({ reassigned: 1, retimed: 1 });
   expect(await desk.stopsOf(desk.una)).toEqual([early.id, unas.id]);
+  expect(desk.messagesTo(desk.una).at(-1)).toContain(`#${unas.number} has been rescheduled`);
 });
 
 test('what nobody can take returns to the unassigned list', async () => {
@@ -44,4 +47,17 @@ test('what nobody can take returns to the unassigned list', async () => {
   await desk.apply(run);
   expect(await desk.read(work)).toMatchObject({ status: 'planned', technicianId: null });
   expect(await desk.stopsOf(desk.una)).toEqual([unas.id]);
+});
+
+test('in a large company, only the nearest people with time to spare are considered', async () => {
+  const work = { ...(await desk.add()), travelMinEst: 0 };
+  const day = roundDay(MONDAY, '08:00', 'Europe/Paris');
+  const profile = { active: true, employment: 'employee', skillIds: [], dailyHours: 8, workingWeekdays: [1], absences: [] };
+  const farthestFirst = Array.from({ length: 300 }, (_, index) => {
+    const distance = 299 - index;
+    const stops = Array(distance % 2 ? 8 : 5).fill({ ...work, position: gridPosition(4, distance) });
+    return { technicianId: distance, technician: profile, day, stops };
+  });
+  const taken = roundsToCoverWith([work], farthestFirst, day.start).map(({ technicianId }) => technicianId);
+  expect(taken).toEqual(Array.from({ length: 100 }, (_, index) => 2 * index));
 });

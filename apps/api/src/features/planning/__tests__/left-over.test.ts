@@ -15,7 +15,7 @@ test('each job left over has its reason in plain words', async () => {
   await desk.recordAbsence(desk.dispatcher, desk.una);
   const cases = [
     [{ requiredSkillIds: [fibre] }, 'Needs Fibre; the only technician with it is absent'],
-    [{ requiredSkillIds: [fibre, gas] }, 'Needs Fibre and Gas; no in-house technician has them all'],
+    [{ requiredSkillIds: [fibre, gas] }, 'Needs Fibre and Gas; no in-house technician has these skills'],
     [{ subcontracted: true }, 'There is no active subcontractor'],
     [{ status: 'draft' }, 'It is still a draft'],
     [between('05:00', '06:00'), 'Its window has closed; give it a new one'],

@@ -1,8 +1,9 @@
 import type { PlanMove, PlanOutcome, SkippedWork } from '@roundbook/contract';
-import { hasSetOut, indexById } from '@roundbook/domain';
+import { hasSetOut, indexById, isDeployed } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { applyMoves } from '../../dispatch/assignments/apply-moves';
 import { releases, type Move } from '../../dispatch/assignments/move';
+import { tellTechnicians } from '../../dispatch/assignments/notices';
 import { planMoves, type CheckedMove } from '../../dispatch/assignments/plan-moves';
 import { unassignInterventions } from '../../dispatch/assignments/unassign';
 import { briefOf } from '../../dispatch/board/brief';
@@ -84,12 +85,14 @@ export async function applyProposal(
       : [];
   });
   const { made, ordered, skipped } = await makeCleanMoves(context, wanted, changes);
-  const retimed = standing.filter((move) => !changesRound(move) && !skipped.some(({ id }) => id === move.id));
-  const notRetimed = retimed.filter(({ to }) => !ordered.has(roundId(to)));
+  const staying = standing.filter((move) => !changesRound(move) && !skipped.some(({ id }) => id === move.id));
+  const retimed = staying.filter(({ to }) => ordered.has(roundId(to))).map(({ id }) => works.get(id)!);
+  const notRetimed = staying.filter(({ to }) => !ordered.has(roundId(to)));
+  await tellTechnicians(context, 'moved', retimed.filter(({ status }) => isDeployed(status)));
   return {
     pencilled: made.filter((move) => !releases(move)).length,
     reassigned: made.filter(releases).length,
-    retimed: retimed.length - notRetimed.length,
+    retimed: retimed.length,
     unassigned: unassignedIds.length,
     notified: context.services.notifier !== undefined,
     skipped: [

@@ -14,9 +14,11 @@ export interface Diagnosis {
 }
 
 export function diagnoser(
-  { rounds, now, request, skillNames }: Situation,
+  situation: Situation,
   roads: RoadTable,
 ): (work: Work) => Diagnosis {
+  const { now, request, skillNames, passedOver = [] } = situation;
+  const rounds = [...situation.rounds, ...passedOver];
   const shifts = rounds.map(({ technician, day }) => ({
     ...plannableShift(technician, day, now),
     ...(technician.id === request.coverTechnicianId && { away: 'absent' as const }),

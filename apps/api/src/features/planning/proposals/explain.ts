@@ -81,7 +81,7 @@ export function explain(
   if (isAboutTheWork(reason)) return translate(language, ABOUT_THE_WORK[reason]);
   const values = {
     qualified,
-    it: skillNames.length > 1 ? 'them all' : 'it',
+    it: skillNames.length > 1 ? 'these skills' : 'it',
     person: (subcontracted ? SUBCONTRACTOR : TECHNICIAN)[language],
     kind: (subcontracted ? SUBCONTRACTOR : EMPLOYEE)[language],
   };

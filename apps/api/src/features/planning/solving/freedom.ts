@@ -30,7 +30,7 @@ export function freedomOf(
   if (isProtected(stop, request)) return 'fixed';
   if (!chosen) return 'delayable';
   if (shift.away === 'absent' || !shift.technician.active) return 'free';
-  // The rules give it to nobody, so the dispatcher's own choice stands.
-  if (!suitsSomeone) return 'delayable';
+  // The dispatcher's own choice stands if the rules give it to nobody, or if it was brought forward.
+  if (!suitsSomeone || Date.parse(stop.plannedStart) >= shift.dayEnd) return 'delayable';
   return isDeployed(stop.status) || stop.pinned ? 'movable' : 'free';
 }

@@ -1,5 +1,6 @@
 import {
   addMinutes,
+  daysBetween,
   isDeployed,
   LIMITS,
   obstacleFinder,
@@ -19,6 +20,10 @@ const PRESSING_MIN = 24 * 60;
 
 /** In seconds of driving. To cover an absence, others' work changes hands only if that lets more be placed. */
 const MOVE_COSTS = { pencilled: 30, deployed: 600, inCover: 36_000 };
+
+const DELAY_COSTS = { inPlan: 120, inCover: 1800 };
+/** Other things being equal, work is done sooner rather than later. */
+const COST_OF_A_DAY_LATER = 10;
 
 const HOLDS: Record<Freedom, Job['hold']> = {
   fixed: 'locked',
@@ -48,18 +53,15 @@ function moveCostOf({ work, freedom }: OpenStop, { request }: Situation): number
   return isDeployed(work.status) || work.pinned ? MOVE_COSTS.deployed : MOVE_COSTS.pencilled;
 }
 
-/** States a situation in the solver's terms. With `inGapsOnly`, only free work may change at all. */
-export function poseProblem(situation: Situation, roads: RoadTable, inGapsOnly = false): PosedProblem {
-  const { rounds, waiting, now, end } = situation;
+/** States a situation in the solver's terms. */
+export function poseProblem(situation: Situation, roads: RoadTable): PosedProblem {
+  const { rounds, waiting, now, end, request } = situation;
   const clock = (moment: number): number => (moment - Date.parse(end)) / 1000;
   const pressingUntil = addMinutes(end, PRESSING_MIN);
   const shifts = rounds.map(({ technician, day }) => plannableShift(technician, day, now));
   const eligible = new Map(everyWork(situation).map((work) => [work, shiftsFor(work, shifts, situation)]));
   const openRounds = rounds.map((round, index) =>
-    openRound(round, shifts[index], now, (stop) => {
-      const freedom = freedomOf(stop, shifts[index], situation, eligible.get(stop)!.length > 0);
-      return inGapsOnly && freedom !== 'free' ? 'fixed' : freedom;
-    }),
+    openRound(round, shifts[index], now, (stop) => freedomOf(stop, shifts[index], situation, eligible.get(stop)!.length > 0)),
   );
 
   const newJob = (work: Work): Job => ({
@@ -89,17 +91,19 @@ export function poseProblem(situation: Situation, roads: RoadTable, inGapsOnly =
   const openStops = openRounds.flatMap(({ open }) => open);
   const ids = [...openStops.map(({ work }) => work), ...waiting].map(({ id }) => id);
   const jobOf = new Map(ids.map((id, job) => [id, job]));
-  const vehicles = openRounds.map(({ settled, open, origin, from, until }) => ({
+  const vehicles = openRounds.map(({ settled, open, origin, from, until }, index) => ({
     start: roads.placeOf(origin),
     end: null,
     from: Math.ceil(clock(from)),
     until: Math.floor(clock(until)),
     capacity: LIMITS.stopsPerRound - settled.length,
+    stopCost: COST_OF_A_DAY_LATER * daysBetween(request.from, rounds[index].date),
     round: open.map(({ work }) => jobOf.get(work.id)!),
   }));
+  const delayCost = request.coverTechnicianId ? DELAY_COSTS.inCover : DELAY_COSTS.inPlan;
   const jobs = [...openStops.map(existingJob), ...waiting.map(newJob)];
   return {
-    problem: { travel: roads.toTravel(), vehicles, jobs },
+    problem: { travel: roads.toTravel(), vehicles, jobs, delayCost },
     freeIds: new Set(ids.filter((_, job) => !jobs[job].hold)),
     toArrangement: (planned) =>
       openRounds.map(({ settled }, index) => [

@@ -10,7 +10,7 @@ import { isProtected } from './freedom';
 import { distinctPositions } from './road-table';
 import { everyWork, originOf, type Situation } from './situation';
 
-type Scope = Pick<Situation, 'rounds' | 'waiting' | 'chosenIds'>;
+type Scope = Pick<Situation, 'rounds' | 'passedOver' | 'waiting' | 'chosenIds'>;
 
 const NEAREST_DEADLINE_FIRST = `order by i.sla_due_at, i.number limit ${LIMITS.planJobs + 1}`;
 const idsOf = (works: readonly { id: string }[]): Set<string> => new Set(works.map(({ id }) => id));
@@ -64,6 +64,7 @@ function cover({ now }: CompanyContext, technicianId: string, rounds: Round[]): 
   );
   return {
     rounds: rounds.filter((round) => own.includes(round) || others.has(round)),
+    passedOver: rounds.filter((round) => !own.includes(round) && !others.has(round)).map((round) => ({ ...round, stops: [] })),
     waiting: [],
     chosenIds: idsOf(works),
   };

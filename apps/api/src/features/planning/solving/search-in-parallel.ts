@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import type { Workers } from '../../../platform/workers';
-import { bestFinding, type Ground, type SearchControls, type searchPlan } from './search-tasks';
+import type { Ground, SearchControls, searchPlan } from './search-tasks';
 import { everyWork, type Arrangement } from './situation';
 
 /** Each thread holds its own copy of the travel times, and more than this add little. */
@@ -31,7 +31,8 @@ export async function searchInParallel(
     const searches = Array.from({ length: threads }, (_, seed) =>
       workers.run<typeof searchPlan>('searchPlan', { ...ground, ...controls, seed, seconds }),
     );
-    return bestFinding(await Promise.all(searches)).arrangement;
+    const findings = await Promise.all(searches);
+    return findings.reduce((best, each) => (each.score < best.score ? each : best)).arrangement;
   } finally {
     // If one thread crashed, the others must not search on.
     Atomics.store(controls.stop, 0, 1);

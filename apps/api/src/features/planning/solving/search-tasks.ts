@@ -1,4 +1,3 @@
-import { compareKeys } from '@roundbook/domain';
 import { mend, solve } from '@roundbook/planner';
 import type { RoadMatrix } from '../../../platform/roads/matrix';
 import { poseProblem } from './pose-problem';
@@ -20,43 +19,20 @@ export interface SearchControls {
   progress: Float32Array;
 }
 
-export interface Finding {
-  arrangement: Arrangement;
-  /** Lower is better. */
-  rank: number[];
-}
-
-export function bestFinding(findings: Finding[]): Finding {
-  return findings.reduce((best, finding) => (compareKeys(finding.rank, best.rank) < 0 ? finding : best));
-}
-
-/** A cover that delays nobody's work is searched for too, and is preferred if it achieves as much. */
-export function searchPlan(input: Ground & SearchControls & { seed: number; seconds: number }): Finding {
+export function searchPlan(input: Ground & SearchControls & { seed: number; seconds: number }): { arrangement: Arrangement; score: number } {
   const { situation, matrix, seed, seconds, stop, progress } = input;
-  const roads = new RoadTable(situation.positions, matrix);
-  const passes = situation.request.coverTechnicianId ? [true, false] : [false];
-  const findings = passes.map((inGapsOnly, pass) => {
-    const startedAt = performance.now();
-    const { problem, toArrangement } = poseProblem(situation, roads, inGapsOnly);
-    const enough =
-      FEWEST_ITERATIONS +
-      ITERATIONS_PER_PAIR_OF_JOBS *
-        problem.jobs.length *
-        problem.jobs.filter(({ hold }) => hold !== 'locked').length;
-    const { rounds, score, travelCost } = solve(problem, {
-      seed,
-      progress(iterations) {
-        const spent = Math.max(
-          iterations / enough,
-          ((performance.now() - startedAt) * passes.length) / (seconds * 1000),
-        );
-        progress[0] = Math.max(progress[0], (pass + Math.min(spent, 1)) / passes.length);
-        return Atomics.load(stop, 0) ? 1 : spent;
-      },
-    });
-    return { arrangement: toArrangement(rounds), rank: [score - travelCost, pass, travelCost] };
+  const startedAt = performance.now();
+  const { problem, toArrangement } = poseProblem(situation, new RoadTable(situation.positions, matrix));
+  const movable = problem.jobs.filter(({ hold }) => hold !== 'locked');
+  const enough = FEWEST_ITERATIONS + ITERATIONS_PER_PAIR_OF_JOBS * problem.jobs.length * movable.length;
+  const { rounds, score } = solve(problem, {
+    seed,
+    progress(iterations) {
+      progress[0] = Math.min(1, Math.max(iterations / enough, (performance.now() - startedAt) / (seconds * 1000)));
+      return Atomics.load(stop, 0) ? 1 : progress[0];
+    },
   });
-  return bestFinding(findings);
+  return { arrangement: toArrangement(rounds), score };
 }
 
 export function mendPlan({

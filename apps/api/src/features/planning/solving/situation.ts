@@ -10,6 +10,8 @@ export interface Situation {
   /** When the plan's last day ends. */
   end: Instant;
   rounds: Round[];
+  /** Rounds too full or too far to be worth measuring, without their stops. */
+  passedOver?: Round[];
   /** Work to plan that is on none of these rounds. */
   waiting: Work[];
   /** The work that the plan is about. Null when it is about everything on its days. */

@@ -29,7 +29,7 @@ function show(figure: Figure, value: number, format: Format): string {
 
 /** More travel is no fault: it usually comes of placing more work. */
 function toneOf(figure: Figure, was: number, is: number): Tone {
-  if (FAULTS.includes(figure)) return is > 0 ? 'danger' : 'success';
+  if (FAULTS.includes(figure)) return is > 0 && is >= was ? 'danger' : 'success';
   if (is === was) return 'neutral';
   return figure !== 'load' && is > was === (figure === 'stops') ? 'success' : 'info';
 }

@@ -1,6 +1,7 @@
 import type { LeftOverWork, PlanOutcome, PlanRun, SkippedWork } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { usePlanRun } from '../../hooks/use-planning';
 import { useWarningText } from '../assignment-warnings/use-warning-text';
 import { WorkName } from '../deploy/work-name';
@@ -86,12 +87,12 @@ export function PlanOutcomeView({
 
   const footer = (
     <>
-      <Button variant="neutral" label={t('outcome.planAgain')} onPress={onPlanAgain} />
+      <View className="flex-row flex-wrap gap-2"><Button variant="neutral" className="grow" label={t('outcome.planAgain')} onPress={onPlanAgain} />
       <Button
         variant={pencilled > 0 ? 'secondary' : 'primary'}
         label={t('outcome.openBoard')}
         onPress={() => navigation.navigate('Board', { date: from })}
-      />
+ className="grow"     /></View>
       {pencilled > 0 && (
         <Button
           icon="send"

@@ -1,4 +1,12 @@
-import { addDays, dateIn, timeIn, type Instant, type Language, type LocalDate } from '@roundbook/domain';
+import {
+  addDays,
+  dateIn,
+  timeIn,
+  unique,
+  type Instant,
+  type Language,
+  type LocalDate,
+} from '@roundbook/domain';
 import { i18n } from '.';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
@@ -58,7 +66,9 @@ function createFormat(language: Language, timeZone: string, currency: string): F
   const dateTime: Format['dateTime'] = (instant) => `${date(instant, 'day')}, ${time(instant)}`;
   const number: Format['number'] = (value, mostDecimals = 1) => numbers(mostDecimals).format(value);
   const dateTimeRange: Format['dateTimeRange'] = (from, to) =>
-    `${dateTime(from)} – ${dayOf(from) === dayOf(to) ? time(to) : dateTime(to)}`;
+    from === to
+      ? dateTime(from)
+      : `${dateTime(from)} – ${dayOf(from) === dayOf(to) ? time(to) : dateTime(to)}`;
 
   return {
     date,
@@ -72,7 +82,7 @@ function createFormat(language: Language, timeZone: string, currency: string): F
       return `${date(from, sameYear ? 'short' : 'medium')} – ${date(to)}`;
     },
     timeRange: (from, to) =>
-      dayOf(from) === dayOf(to) ? `${time(from)} – ${time(to)}` : dateTimeRange(from, to),
+      dayOf(from) === dayOf(to) ? unique([time(from), time(to)]).join(' – ') : dateTimeRange(from, to),
     weekday: (weekday, length = 'short') =>
       date(addDays(A_MONDAY, weekday - 1), length === 'short' ? 'shortWeekday' : 'weekday'),
     duration(signedMinutes) {

@@ -24,7 +24,7 @@ export {
 } from './recurring/rhythm';
 export * from './sheet/column-match';
 export * from './sheet/import-fields';
-export { IMPORT_NOTE_CODES, type ImportNote, type ImportNoteCode } from './sheet/import-notes';
+export { IMPORT_NOTE_CODES, type ImportNoteCode } from './sheet/import-notes';
 export * from './sheet/read-table';
 export * from './sheet/sheet-table';
 export { windowClock } from './window-clock';

@@ -11,9 +11,9 @@ export const rollouts: typeof en = {
     sites_one: '{{count, number}} site reste à positionner pour estimer les trajets.',
     sites_other: '{{count, number}} sites restent à positionner pour estimer les trajets.',
     interventions_one:
-      '{{count, number}} intervention a un site sans position\u00a0: la planification automatique ne peut pas la placer.',
+      '{{count, number}} intervention a un site sans position\u00a0: la planification auto ne peut pas la placer.',
     interventions_other:
-      '{{count, number}} interventions ont un site sans position\u00a0: la planification automatique ne peut pas les placer.',
+      '{{count, number}} interventions ont un site sans position\u00a0: la planification auto ne peut pas les placer.',
     place: 'Positionner les sites',
   },
   list: {
@@ -48,7 +48,7 @@ export const rollouts: typeof en = {
     title: 'Campagne',
     doneOf: 'Terminées\u00a0: {{done, number}} sur {{total, number}}',
     allCancelled: 'Entièrement annulée',
-    autoPlan: 'Planifier automatiquement ({{total, number}})',
+    autoPlan: 'Planification auto ({{total, number}})',
     deploy: 'Déployer ({{total, number}})',
     rename: 'Renommer la campagne',
     update: 'Importer une nouvelle version de la feuille',
@@ -99,7 +99,7 @@ export const rollouts: typeof en = {
     lastDay: 'Dernier jour',
     startTime: 'Début du créneau',
     endTime: 'Fin du créneau',
-    bookedAhead: 'Programmé à l’avance',
+    bookedAhead: 'Programmées à l’avance',
     bookedAheadHint: 'Le SLA court à partir du début de chaque créneau, et non de la saisie.',
   },
   plans: {

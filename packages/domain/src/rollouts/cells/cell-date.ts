@@ -8,7 +8,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
 /** What a cell means under each order. They are equal when its spelling leaves no doubt. */
-export interface CellDate extends Record<DateOrder, LocalDate | null> {
+interface CellDate extends Record<DateOrder, LocalDate | null> {
   time?: TimeOfDay;
 }
 

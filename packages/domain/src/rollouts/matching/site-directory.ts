@@ -34,7 +34,7 @@ export class SiteDirectory {
     let names: string[] = [];
     if (label && address) names = [`${labelKey}\n${addressKey}`, `${labelKey}\n${KEYS.address('')}`];
     else if (label) names = [labelKey];
-    if (address && (!label || label === address)) names.push(addressKey);
+    else if (address) names = [addressKey];
 
     const keys = reference ? [KEYS.reference(reference), ...names.map((name) => `? ${name}`)] : names;
     const sites = this.sitesByKey.get(keys.find((key) => this.sitesByKey.has(key)) ?? '');

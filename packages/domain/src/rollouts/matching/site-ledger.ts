@@ -39,11 +39,10 @@ function respelt(stored: string, cell: string | undefined): string {
 }
 
 function withCells(site: ImportedSite, cells: SiteCells): ImportedSite {
-  const isNamedByAddress = site.label !== '' && cells.label === cells.address;
   return {
     ...site,
     reference: site.reference || (cells.reference ?? ''),
-    label: isNamedByAddress ? site.label : respelt(site.label, cells.label),
+    label: respelt(site.label, cells.label),
     address: respelt(site.address, cells.address),
     position: cells.position ?? site.position,
     contactName: respelt(site.contactName, cells.contactName),
@@ -77,8 +76,13 @@ export class SiteLedger {
     const matches = this.matches(cells, presentId);
     if (matches.length > 1) return { code: 'severalMatches' };
     if (matches.length === 0) {
-      if (!cells.label) return { code: 'missingSite' };
-      return { site: withCells({ ...BLANK_SITE, id: `row ${row}` }, cells), isNew: true, differences: [] };
+      const label = cells.label ?? cells.defaultLabel;
+      if (!label) return { code: 'missingSite' };
+      return {
+        site: withCells({ ...BLANK_SITE, id: `row ${row}`, label }, cells),
+        isNew: true,
+        differences: [],
+      };
     }
 
     const [before] = matches;

@@ -1,4 +1,5 @@
 import { LIMITS } from '../../limits';
+import type { Position } from '../../vocabulary';
 import { readCellDate } from '../cells/cell-date';
 import { readCellCoordinate, readCellPosition } from '../cells/cell-position';
 import { cellLine, looseKey, shortened } from '../cells/cell-text';
@@ -14,6 +15,7 @@ import {
 import type { SheetTable } from './sheet-table';
 
 const SAMPLE_SIZE = 50;
+const NEAR_DEGREES = 10;
 const POSITION_FIELDS: readonly ImportField[] = ['lat', 'lng', 'position', 'positionLngFirst'];
 
 const READERS: Partial<Record<ImportField, (cell: string) => unknown>> = {
@@ -48,19 +50,33 @@ function lacksDegrees(field: ImportField, sample: string[]): boolean {
   return POSITION_FIELDS.includes(field) && sample.length > 0 && fit(field, sample) === 0;
 }
 
+/** When that order reads far more cells, or alone puts them in the company's part of the world. */
+function hasLongitudeFirst(sample: string[], depot: Position | null): boolean {
+  const isNear = ({ lat, lng }: Position): boolean =>
+    depot !== null && Math.hypot(lat - depot.lat, lng - depot.lng) < NEAR_DEGREES;
+  const [usual, reversed] = [false, true].map((order) =>
+    sample.flatMap((cell) => readCellPosition(cell, order) ?? []),
+  );
+  return reversed.length > 2 * usual.length || (reversed.some(isNear) && !usual.some(isNear));
+}
+
 interface Candidate {
   column: number;
   field: ImportField;
   score: number;
 }
 
-function candidatesFor(table: SheetTable, column: number, kind: ImportKind): Candidate[] {
+function candidatesFor(
+  table: SheetTable,
+  column: number,
+  kind: ImportKind,
+  depot: Position | null,
+): Candidate[] {
   const sample = columnSample(table, column, SAMPLE_SIZE);
   return headerMatches(table.headers[column]).flatMap(({ field: named, score }) => {
     let field = named;
     if (named === 'reference' && kind === 'sites') field = 'siteReference';
-    if (named === 'position' && fit('positionLngFirst', sample) > 2 * fit(named, sample))
-      field = 'positionLngFirst';
+    if (named === 'position' && hasLongitudeFirst(sample, depot)) field = 'positionLngFirst';
 
     if (lacksDegrees(field, sample) || !importFieldsOf(kind).includes(field)) return [];
     return { column, field, score: score + fit(field, sample) / 2 };
@@ -78,11 +94,12 @@ export function matchColumns(
   table: SheetTable,
   kind: ImportKind,
   remembered: RememberedColumns,
+  depot: Position | null = null,
 ): ColumnMatch {
   const confirmed = new Map(remembered);
   const candidates = headerKeys(table.headers).flatMap((key, column) => {
     const field = confirmed.get(key);
-    if (field === undefined) return candidatesFor(table, column, kind);
+    if (field === undefined) return candidatesFor(table, column, kind, depot);
     return field ? [{ column, field, score: Number.MAX_SAFE_INTEGER }] : [];
   });
 

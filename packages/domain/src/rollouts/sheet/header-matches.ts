@@ -3,7 +3,7 @@ import { looseKey } from '../cells/cell-text';
 import { HEADER_NAMES, OTHER_SUBJECTS } from './header-names';
 import { IMPORT_FIELDS, type ImportField } from './import-fields';
 
-export interface HeaderMatch {
+interface HeaderMatch {
   field: ImportField;
   /** Higher for a name that covers more of the header. */
   score: number;

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../company-time';
 import { LIMITS } from '../../limits';
 import { provenDateOrder, readCellDate, type DateOrder } from '../cells/cell-date';
-import { cellLine } from '../cells/cell-text';
+import { cellLine, shortened } from '../cells/cell-text';
 import type { ColumnMatch } from './import-fields';
 import type { ImportNote } from './import-notes';
 import { RowReader } from './row-reader';
@@ -17,7 +17,7 @@ export interface ReadRow {
 }
 
 /** Present when the sheet's dates depend on whether the day or the month comes first. */
-export interface DateQuestion extends Record<DateOrder, LocalDate | null> {
+interface DateQuestion extends Record<DateOrder, LocalDate | null> {
   /** Null when the sheet does not settle it and nobody has answered. */
   answer: DateOrder | null;
   row: number;
@@ -51,7 +51,7 @@ export function readTable(
   return table.rows.map(({ row, cells }) => {
     const reader = new RowReader(cells, match);
     const site = readSiteCells(reader);
-    if (isListOfAddresses) site.label = reader.limited('address', site.address ?? '', LIMITS.nameLength);
+    if (isListOfAddresses) site.defaultLabel = site.address && shortened(site.address, LIMITS.nameLength);
     return { row, site, work: readWorkCells(reader, calendar), notes: reader.notes };
   });
 }

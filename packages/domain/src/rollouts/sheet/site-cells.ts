@@ -8,6 +8,8 @@ import type { RowReader } from './row-reader';
 export interface SiteCells {
   reference?: string;
   label?: string;
+  /** What a new site is called when the sheet has no column of names. */
+  defaultLabel?: string;
   address?: string;
   position?: Position;
   contactName?: string;

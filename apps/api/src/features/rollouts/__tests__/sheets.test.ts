@@ -4,7 +4,7 @@ import { AppError } from '../../../platform/app-error';
 import { readSheet } from '../sheets/read-sheet';
 
 const read = (file, kind = 'sites', choices = {}) =>
-  readSheet({ file, kind, choices, remembered: [], timeZone: 'Europe/Paris' });
+  readSheet({ file, kind, choices, remembered: [], company: { timeZone: 'Europe/Paris', depot: null } });
 const CAFE = { label: 'Café du Port', address: '3 Quai Baco, Nantes', position: { lat: 47.21, lng: -1.55 } };
 
 test.each([

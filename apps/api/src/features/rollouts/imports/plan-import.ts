@@ -22,7 +22,7 @@ export interface PlanRequest {
 
 export type ImportWrites = Omit<ImportPlan, 'rows'>;
 
-export interface PlannedImport extends Pick<ImportPreview, 'rows' | 'counts' | 'fingerprint'> {
+interface PlannedImport extends Pick<ImportPreview, 'rows' | 'counts' | 'fingerprint'> {
   writes: ImportWrites;
 }
 

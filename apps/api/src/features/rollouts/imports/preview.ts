@@ -22,7 +22,7 @@ async function read(
   { clientId, ...choices }: SheetRequest['choices'] & { clientId?: string },
 ): Promise<Sheet> {
   const remembered = clientId ? await rememberedColumns(db, { clientId, kind }) : [];
-  const request = { file, kind, remembered, choices, timeZone: company.timeZone };
+  const request = { file, kind, remembered, choices, company };
   const sheet = await services.workers.run<typeof readSheetOrRefuse>('readSheetOrRefuse', request);
   if ('code' in sheet) throw new AppError(sheet.code, sheet.details, sheet.fields);
   return sheet;

@@ -20,7 +20,7 @@ const WITHDRAWN: Wording = {
   fr: 'Ne fait plus partie du plan récurrent « {{name}} »',
 };
 
-export interface OpenVisit extends RecurringVisit {
+interface OpenVisit extends RecurringVisit {
   id: string;
 }
 

@@ -17,6 +17,7 @@ import {
   type SheetTable,
 } from '@roundbook/domain';
 import { AppError, invalidField } from '../../../platform/app-error';
+import type { Company } from '../../../platform/context';
 import { readCsv } from './read-csv';
 import { isXlsx, readXlsx, type Tab } from './read-xlsx';
 import { tooManyRows } from './sheet-limits';
@@ -27,7 +28,7 @@ const NO_SUCH_TAB: Wording = { en: 'The file has no such tab', fr: 'Le fichier n
 export interface SheetRequest {
   file: Uint8Array;
   kind: ImportKind;
-  timeZone: string;
+  company: Pick<Company, 'timeZone' | 'depot'>;
   remembered: RememberedColumns;
   choices: { tab?: number; headerRow?: number; columns?: ColumnMatch; dateOrder?: DateOrder };
 }
@@ -50,7 +51,7 @@ function likeliestTab(tabs: Tab[]): number {
   return Math.max(tables.indexOf(list), 0) + 1;
 }
 
-export async function readSheet({ file, kind, timeZone, remembered, choices }: SheetRequest): Promise<Sheet> {
+export async function readSheet({ file, kind, company, remembered, choices }: SheetRequest): Promise<Sheet> {
   const tabs = isXlsx(file) ? await readXlsx(file) : [{ name: '', rows: readCsv(file) }];
   const tab = choices.tab ?? likeliestTab(tabs);
   if (tab > tabs.length) throw invalidField('tab', NO_SUCH_TAB);
@@ -58,7 +59,7 @@ export async function readSheet({ file, kind, timeZone, remembered, choices }: S
   if (table.rows.length === 0) throw new AppError('sheetEmpty');
   if (table.rows.length > LIMITS.importRows) throw tooManyRows();
 
-  const guessed = matchColumns(table, kind, remembered);
+  const guessed = matchColumns(table, kind, remembered, company.depot);
   const match = table.headers.map((_, column) => (choices.columns ?? guessed)[column] ?? null);
   const dateQuestion = askDateOrder(table, match, choices.dateOrder);
   return {
@@ -75,7 +76,7 @@ export async function readSheet({ file, kind, timeZone, remembered, choices }: S
       dateQuestion,
     },
     table,
-    rows: readTable(table, match, { timeZone, dateOrder: dateQuestion?.answer ?? null }),
+    rows: readTable(table, match, { timeZone: company.timeZone, dateOrder: dateQuestion?.answer ?? null }),
     toRemember: columnsToRemember(table.headers, match, guessed),
   };
 }

@@ -45,6 +45,15 @@ describe('sites', () => {
     ]);
   });
 
+  test('a list with no names finds sites by address, and calls new ones by theirs', () => {
+    const result = planSiteImport(rowsOf('sites', 'Address;Contact', '1 Quay;', '9 Hill;'), [site('Bakery')]);
+    expect(result).toMatchObject({ changedSites: [], newSites: [{ label: '9 Hill' }] });
+  });
+
+  test('a site named after its town is not another site in that town', () => {
+    expect(outcomes(plan([], ';Rezé Nord;Rezé;', ';Rezé;Rezé;'))).toEqual(['created', 'created']);
+  });
+
   test('repeats are pointed out, never merged', () => {
     const result = plan(
       [],

@@ -3,7 +3,6 @@ import { formatPosition, positionOf } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWindowText } from '../rollouts/use-window-text';
 import { OUTCOME_TONES } from './outcome-tones';
 import { RowRemarks } from './row-remarks';
 import { Card, Chip, Tag, Text } from '@/components/kit';
@@ -16,7 +15,6 @@ function dotted(...parts: unknown[]): string {
 export function PreviewRow({ row }: { row: ImportRow }): ReactNode {
   const { t } = useTranslation('rollouts');
   const format = useFormat();
-  const windowText = useWindowText();
   const isDesk = useIsDesk();
   const { reference, service, plannedStart, plannedEnd, estimatedDurationMin } = row.intervention ?? {};
   const position = positionOf(row);
@@ -24,7 +22,7 @@ export function PreviewRow({ row }: { row: ImportRow }): ReactNode {
   const details = row.intervention
     ? [
         dotted(reference, service, estimatedDurationMin && format.duration(estimatedDurationMin)),
-        plannedStart && plannedEnd && windowText({ plannedStart, plannedEnd }),
+        plannedStart && plannedEnd && format.dateTimeRange(plannedStart, plannedEnd),
       ]
     : [position && formatPosition(position)];
 

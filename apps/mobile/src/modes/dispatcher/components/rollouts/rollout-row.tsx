@@ -2,7 +2,6 @@ import type { RolloutIntervention } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useWindowText } from './use-window-text';
 import { Card, Checkbox, Chip, StatusChip, Text, Touchable } from '@/components/kit';
 import { useFormat } from '@/hooks';
 
@@ -16,7 +15,6 @@ interface RolloutRowProps {
 export function RolloutRow({ work, selected, onToggle, onPress }: RolloutRowProps): ReactNode {
   const { t } = useTranslation('rollouts');
   const format = useFormat();
-  const windowText = useWindowText();
   const { number, siteLabel, scheduledStart, technicianName } = work;
   const title = t('rollout.numbered', { number, siteLabel });
 
@@ -33,7 +31,9 @@ export function RolloutRow({ work, selected, onToggle, onPress }: RolloutRowProp
         </View>
         <View className="desk:flex-[2]">
           <Text tabular variant="label" className="font-medium">
-            {scheduledStart ? format.dateTime(scheduledStart) : windowText(work)}
+            {scheduledStart
+              ? format.dateTime(scheduledStart)
+              : format.dateTimeRange(work.plannedStart, work.plannedEnd)}
           </Text>
           <Text variant="secondary">{`${work.serviceName} · ${technicianName ?? t('rollout.noTechnician')}`}</Text>
         </View>

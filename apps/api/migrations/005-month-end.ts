@@ -73,8 +73,6 @@ export const monthEnd = `
   create trigger status_copied after insert or update of status on reports
     for each row execute function copy_report_status();
 
-  create index visits_ended on visits (company_id, technician_id, ended_at)
-    where ended_at is not null and travelling_at is not null;
   create index visits_under_way on visits (company_id, travelling_at)
     where outcome is null and travelling_at is not null;
   create index interventions_unfinished on interventions (company_id, planned_start)

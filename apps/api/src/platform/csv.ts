@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { Language } from '@roundbook/domain';
-import { stringify } from 'csv-stringify';
+import { stringify, type Options } from 'csv-stringify/sync';
 
 /** A decimal held as text, such as an amount, to be written as a number. */
 export interface DecimalCell {
@@ -16,24 +16,42 @@ const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
   fr: { delimiter: ';', decimalMark: ',' },
 };
 
+// Each chunk costs a turn of the compressor and of the socket.
+const ROWS_A_CHUNK = 200;
+
+function optionsFor(language: Language): Options {
+  const { delimiter, decimalMark } = DIALECTS[language];
+  // Options returned with a cell are slow to apply, and only a minus sign needs any.
+  const asNumber = (digits: string) => {
+    const value = digits.replace('.', decimalMark);
+    return value.startsWith('-') ? { value, escape_formulas: false } : value;
+  };
+  return {
+    delimiter,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_match: /^(?!-?\d+,\d+$).*?[\r\n,;\t]/s,
+    cast: {
+      number: (value) => asNumber(String(value)),
+      object: (cell) => asNumber((cell as unknown as DecimalCell).decimal),
+    },
+  };
+}
+
 /** CSV as Excel expects it in that language. Text that starts like a formula stays text. */
 export function csvStream(
   language: Language,
   rows: Iterable<CsvCell[]> | AsyncIterable<CsvCell[]>,
 ): Readable {
-  const { delimiter, decimalMark } = DIALECTS[language];
-  const asNumber = (digits: string) => ({ value: digits.replace('.', decimalMark), escape_formulas: false });
-  return Readable.from(rows).compose(
-    stringify({
-      bom: true,
-      delimiter,
-      record_delimiter: 'windows',
-      escape_formulas: true,
-      quoted_match: /[\r\n,;\t]/,
-      cast: {
-        number: (value) => ({ ...asNumber(String(value)), quoted_match: null }),
-        object: (cell) => ({ ...asNumber((cell as unknown as DecimalCell).decimal), quoted_match: null }),
-      },
-    }),
-  );
+  async function* chunks(): AsyncGenerator<string> {
+    const options = { ...optionsFor(language), bom: true };
+    const waiting: CsvCell[][] = [];
+    for await (const row of rows) {
+      if (waiting.push(row) < ROWS_A_CHUNK) continue;
+      yield stringify(waiting.splice(0), options);
+      options.bom = false;
+    }
+    yield stringify(waiting, options);
+  }
+  return Readable.from(chunks(), { objectMode: false });
 }

@@ -44,30 +44,30 @@ export function visitsAround(
 ): Promise<EndedVisit[]> {
   return db.rows(
     `with changed as (
-       select v.technician_id, min(least(v.travelling_at, e.travelling_at)) as since,
-         min(least(v.work_date, e.work_date)) as own_first_day,
+       select v.technician_id as owner_id, min(least(v.work_date, e.work_date)) as own_first_day,
          max(greatest(v.work_date, date(v.ended_at at time zone :timeZone), e.ended_date)) as last_day
        from visits v left join time_entries e using (company_id, id)
        where v.company_id = :companyId and v.id = any(:visitIds)
          and v.ended_at is not null and v.travelling_at is not null
        group by v.technician_id
      ), days as materialized (
-       select technician_id, last_day,
-         least(own_first_day, (
-           select min(earlier.work_date) from visits earlier
-           where earlier.company_id = :companyId and earlier.technician_id = changed.technician_id
-             and earlier.ended_at > since and earlier.travelling_at is not null
-         )) as first_day
-       from changed
+       select owner_id, first_day, last_day, cast(first_day as timestamp) at time zone :timeZone as since
+       from changed cross join lateral (
+         select least(own_first_day, min(work_date)) as first_day from time_entries
+         where company_id = :companyId and user_id = owner_id and ended_date >= own_first_day
+       ) overnight
      )
      select v.id, v.intervention_id, v.technician_id, v.outcome, v.work_date, v.clock_suspect,
        v.travelling_at, v.onsite_at, v.working_at, v.ended_at, coalesce(v.report_status, 'draft') as report_status,
        i.client_id, i.contract_id, i.site_id, i.sla_due_at, i.estimated_duration_min,
        ${positionJson('s.lat', 's.lng')} as site, ${positionJson('u.base_lat', 'u.base_lng')} as base,
        v.work_date between first_day and last_day as affected
-     from days
-     join visits v on v.company_id = :companyId and v.technician_id = days.technician_id
-       and v.travelling_at is not null and v.ended_at >= cast(first_day as timestamp) at time zone :timeZone
+     from days cross join lateral (
+       -- The offset keeps this a look-up: as a join, it reads the whole history of the technician.
+       select * from visits
+       where company_id = :companyId and technician_id = owner_id and ended_at >= since and travelling_at is not null
+       offset 0
+     ) v
      join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
      join sites s on s.company_id = i.company_id and s.id = i.site_id
      join users u on u.company_id = v.company_id and u.id = v.technician_id`,

@@ -32,10 +32,12 @@ const COLUMNS: CsvColumns<PeriodRow> = {
   ...BILL_COLUMNS,
 };
 
-export function interventionsCsv(
+export async function interventionsCsv(
   context: CompanyContext,
   query: PeriodFilter & { includeInternalCosts: boolean },
 ): Promise<FileReply> {
+  // Enough to sort 100,000 rows without going to disk.
+  await context.db.rows(`set local work_mem = '64MB'`);
   return csvFile<PeriodRow>(context, query, {
     name: { en: 'interventions', fr: 'interventions' },
     columns: { ...COLUMNS, ...(query.includeInternalCosts && COST_COLUMN), ...CURRENCY_COLUMN },

@@ -4,10 +4,15 @@ import { IN_REVIEW } from '../entries/stored-entry';
 import { fetchSqlPage } from '../sql-page';
 import { ENDED_IN_PERIOD, OPEN_WORK, periodBindings } from './period-sql';
 
+/** Under row-level security a join on `coalesce` cannot use an index, but one on `case` can. */
+function either(column: string, otherwise: string): string {
+  return `case when ${column} is null then ${otherwise} else ${column} end`;
+}
+
 /** One `PeriodRow` for each intervention that meets `condition`, with its moments as `moment` writes them. */
 function periodRowsSql(condition: string, moment: (column: string) => string): string {
-  const ofLastVisit = (column: string): string =>
-    `(array_agg(e.${column} order by e.ended_at desc, e.id))[1]`;
+  // The visits are sorted once, which is far quicker than an order inside each aggregate.
+  const ofLastVisit = (column: string): string => `(array_agg(e.${column}))[1]`;
   return `
     with worked as (
       select e.intervention_id, count(*) as visits,
@@ -20,7 +25,10 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
         sum(e.labour) as labour, sum(e.overtime_premium) as overtime_premium, sum(e.travel) as travel,
         sum(e.billable) as billable, sum(e.subcontract_cost) as subcontract_cost,
         bool_or(${IN_REVIEW}) as in_review
-      from time_entries e where ${ENDED_IN_PERIOD} and ${condition} group by e.intervention_id
+      from (
+        select * from time_entries e where ${ENDED_IN_PERIOD} and ${condition}
+        order by e.intervention_id, e.ended_at desc, e.id
+      ) e group by e.intervention_id
     ), unfinished as (select * from (${OPEN_WORK}) work where ${condition})
     select intervention_id, w.last_visit_id, i.number, i.reference,
       cl.name as client_name, cl.billing_ref, co.name as contract_name, se.name as service_name,
@@ -34,12 +42,16 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
       coalesce(w.travel, 0.00) as travel, coalesce(w.billable, 0.00) as billable,
       coalesce(w.subcontract_cost, 0.00) as subcontract_cost, coalesce(w.in_review, false) as in_review
     from worked w full join unfinished o using (intervention_id)
-    join interventions i on i.company_id = :companyId and i.id = intervention_id
-    join contracts co on co.company_id = :companyId and co.id = coalesce(w.contract_id, o.contract_id)
+    cross join lateral (
+      -- The offset keeps this a look-up: as a join, it reads every intervention there has ever been.
+      select * from interventions
+      where company_id = :companyId and id = ${either('w.intervention_id', 'o.intervention_id')} offset 0
+    ) i
+    join contracts co on co.company_id = :companyId and co.id = ${either('w.contract_id', 'o.contract_id')}
     join clients cl on cl.company_id = :companyId and cl.id = co.client_id
     join services se on se.company_id = :companyId and se.id = i.service_id
     join sites si on si.company_id = :companyId and si.id = i.site_id
-    left join users u on u.company_id = :companyId and u.id = coalesce(w.user_id, i.technician_id)`;
+    left join users u on u.company_id = :companyId and u.id = ${either('w.user_id', 'i.technician_id')}`;
 }
 
 /** Every row of the period, its moments as the company's wall clock in a form that spreadsheets read. */

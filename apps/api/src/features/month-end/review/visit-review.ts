@@ -48,11 +48,10 @@ async function decisionsAbout(db: CompanyDb, visitId: string): Promise<ReviewDec
 
 async function overlapsWith(db: CompanyDb, entry: StoredEntry): Promise<VisitReview['overlaps']> {
   const nearby = await db.rows<VisitReview['overlaps'][number]>(
-    `select v.id as visit_id, i.number, v.travelling_at, v.ended_at
-     from visits v join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
-     where v.company_id = :companyId and v.technician_id = :userId
-       and v.ended_at > :travellingAt and v.travelling_at < :endedAt
-     order by v.travelling_at`,
+    `select e.id as visit_id, i.number, e.travelling_at, e.ended_at
+     from time_entries e join interventions i on i.company_id = e.company_id and i.id = e.intervention_id
+     where e.company_id = :companyId and e.user_id = :userId and e.ended_date >= :workDate and e.work_date <= :endedDate
+     order by e.travelling_at`,
     { ...entry },
   );
   return nearby.filter((other) => visitsOverlap(entry, { ...other, id: other.visitId }));

@@ -52,7 +52,7 @@ runAsProgram(async () => {
   const expoUrl = `http://localhost:${expoPort}`;
   await startGateway(port, host, { api: `http://127.0.0.1:${server.port}`, expo: expoUrl });
 
-  const expo = startExpo(expoPort);
+  const expo = startExpo(expoPort, host === 'localhost' ? 'localhost' : 'lan');
   for (const event of ['exit', 'SIGINT', 'SIGTERM']) process.on(event, () => expo.kill());
   void once(expo, 'exit').then(async ([code]) => {
     await server.close();

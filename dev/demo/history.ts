@@ -93,7 +93,7 @@ async function recordReports({ db, actor, now }: Context, world: World, jobs: Pa
 /** Finished and validated work, written in bulk: tapping through it would take minutes. The server prices it. */
 export function loadHistory(world: World, dates: LocalDate[]): Promise<void> {
   const jobs = dates.flatMap((date) => {
-    const orderedAt = atTime(addDays(date, -1), `${world.dice.between(13, 17)}:30`, world.timeZone);
+    const orderedAt = atTime(addDays(date, -1), `${world.dice.between(11, 14)}:30`, world.timeZone);
     return world.crew.flatMap((technician) =>
       dayOfJobs(world, technician, date, world.dice.between(55, 112) / 100).map((job, index) => ({
         ...job,

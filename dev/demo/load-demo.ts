@@ -10,7 +10,6 @@ import {
   datesBetween,
   startOfDay,
   startOfMonth,
-  timeIn,
   weekdayOf,
   type Instant,
 } from '@roundbook/domain';
@@ -21,28 +20,7 @@ import { Dice } from './dice';
 import { loadHistory } from './history';
 import { Stage } from './stage';
 import { planAhead, playDay, recordAbsences } from './this-week';
-
-const OWN_ZONE = Intl.DateTimeFormat().resolvedOptions().timeZone;
-const ZONES = [
-  'Europe/Paris',
-  'America/Sao_Paulo',
-  'America/New_York',
-  'America/Los_Angeles',
-  'Pacific/Honolulu',
-  'Pacific/Auckland',
-  'Australia/Brisbane',
-  'Asia/Singapore',
-  'Asia/Dubai',
-  'Europe/London',
-];
-
-/** This machine's zone during its working day. At other hours, one where the day is under way. */
-function zoneAtWork(now: Instant): string {
-  return (
-    [OWN_ZONE, ...ZONES].find((zone) => timeIn(now, zone) >= '10:00' && timeIn(now, zone) < '14:00') ??
-    OWN_ZONE
-  );
-}
+import { OWN_ZONE, zoneAtWork } from './time-zone';
 
 async function findCompany({ pool }: Services, code: string): Promise<string | undefined> {
   return (await pool('companies').where({ code }).first('id'))?.id;

@@ -48,7 +48,7 @@ export async function playDay(world: World, date: LocalDate): Promise<void> {
       world,
       technician,
       date,
-      technician.username === OVERLOADED ? 1.25 : world.dice.between(62, 84) / 100,
+      technician.username === OVERLOADED ? 1.25 : world.dice.between(72, 88) / 100,
     ),
   );
   await book(world, rounds.flat(), 'assign', atTime(addDays(date, -1), '17:30', world.timeZone));

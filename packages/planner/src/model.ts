@@ -1,6 +1,7 @@
+import { longestLeg, transposed, withNowhere } from './matrices';
 import { UNREACHABLE, type Job, type Problem } from './problem';
 
-/** The problem as flat arrays, with one more place, no distance from any other, where open rounds end. */
+/** The problem as flat arrays. */
 export class Model {
   readonly jobCount: number;
   readonly vehicleCount: number;
@@ -43,13 +44,15 @@ export class Model {
   private readonly eligible: Uint8Array;
 
   constructor(readonly problem: Problem) {
-    const { travel, jobs, vehicles } = problem;
+    const { jobs, vehicles } = problem;
     this.jobCount = jobs.length;
     this.vehicleCount = vehicles.length;
-    this.places = travel.places + 1;
-    [this.times, this.timesInto] = bothWays(travel.times, travel.places);
-    [this.costs, this.costsInto] =
-      travel.costs === travel.times ? [this.times, this.timesInto] : bothWays(travel.costs, travel.places);
+    const travel = vehicles.some(({ end }) => end === null) ? withNowhere(problem.travel) : problem.travel;
+    this.places = travel.places;
+    this.times = travel.times;
+    this.costs = travel.costs;
+    this.timesInto = transposed(travel.times, travel.places);
+    this.costsInto = travel.costs === travel.times ? this.timesInto : transposed(travel.costs, travel.places);
 
     this.place = Int32Array.from(jobs, (job) => job.place);
     this.duration = Int32Array.from(jobs, (job) => job.duration);
@@ -62,13 +65,16 @@ export class Model {
     this.locked = Int32Array.from(jobs, (job) => Number(job.hold === 'locked'));
     this.held = Int32Array.from(jobs, (job) => Number(job.hold !== undefined));
     this.delayCost = problem.delayCost ?? 0;
-    this.hasPreferences = jobs.some((job) => job.due !== undefined) || vehicles.some((vehicle) => vehicle.round || vehicle.stopCost);
+    this.hasPreferences =
+      jobs.some((job) => job.due !== undefined) ||
+      vehicles.some((vehicle) => vehicle.round || vehicle.stopCost);
     const dearestLeg = longestLeg(travel.costs);
     this.costOfTime = dearestLeg / longestLeg(travel.times);
-    this.missPenalty = 4 * (dearestLeg + 2 * this.delayCost + Math.max(0, ...this.moveCost, ...this.stopCost));
+    this.missPenalty =
+      4 * (dearestLeg + 2 * this.delayCost + Math.max(0, ...this.moveCost, ...this.stopCost));
     this.leftOverPenalty = leftOverPenalties(jobs, this.missPenalty);
 
-    this.end = Int32Array.from(vehicles, (vehicle) => vehicle.end ?? travel.places);
+    this.end = Int32Array.from(vehicles, (vehicle) => vehicle.end ?? travel.places - 1);
     this.until = Int32Array.from(vehicles, (vehicle) => clampTime(vehicle.until));
     this.endBy = this.until.slice();
     this.capacity = Int32Array.from(vehicles, (vehicle) => vehicle.capacity ?? UNREACHABLE);
@@ -125,33 +131,12 @@ const dueOf = (job: Job): number => job.due ?? Infinity;
 
 const clampTime = (time: number): number => Math.max(-UNREACHABLE / 2, Math.min(time, UNREACHABLE / 2));
 
-function longestLeg(costs: Int32Array): number {
-  let longest = 1;
-  for (let leg = 0; leg < costs.length; leg++) {
-    if (costs[leg] > longest && costs[leg] < UNREACHABLE) longest = costs[leg];
-  }
-  return longest;
-}
-
-/** The matrix and its transpose, each with a last row and column of zeros. */
-function bothWays(matrix: Int32Array, places: number): [Int32Array, Int32Array] {
-  const size = places + 1;
-  const outward = new Int32Array(size * size);
-  const inward = new Int32Array(size * size);
-  let symmetric = true;
-  for (let from = 0; from < places; from++) {
-    for (let to = 0; to < places; to++) {
-      const leg = matrix[from * places + to];
-      outward[from * size + to] = inward[to * size + from] = leg;
-      symmetric &&= leg === matrix[to * places + from];
-    }
-  }
-  return [outward, symmetric ? outward : inward];
-}
-
 /** One more job placed outweighs any choice between deadlines, and a nearer deadline outweighs a miss. */
 function leftOverPenalties(jobs: readonly Job[], missPenalty: number): Float64Array {
   const farthestFirst = [...new Set(jobs.map(dueOf))].sort((a, b) => b - a);
   const urgency = new Map(farthestFirst.map((due, rank) => [due, rank]));
-  return Float64Array.from(jobs, (job) => 4 * missPenalty * (4 * urgency.size * (job.weight ?? 1) + urgency.get(dueOf(job))!));
+  return Float64Array.from(
+    jobs,
+    (job) => 4 * missPenalty * (4 * urgency.size * (job.weight ?? 1) + urgency.get(dueOf(job))!),
+  );
 }

@@ -6,8 +6,7 @@ import type { Insertion } from './route';
 import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
-const { nearbyJobs, reach, everyRouteRate, newRouteRate } = TUNING;
-const NEARBY_BASES = 2;
+const { nearbyJobs, nearbyBases, reach, everyRouteRate, newRouteRate } = TUNING;
 const MOST_ROUTES_TRIED = 250;
 
 /** Puts jobs back one by one, each at the cheapest position in the routes that pass near it. */
@@ -54,8 +53,10 @@ export class Recreate {
 
   private offerNearby(job: number): void {
     const { solution, proximity, best, offeredIn, turn } = this;
-    const { touched, vehicleOf } = solution;
+    const { touched, vehicleOf, committedVehicleOf } = solution;
     const { costs, place, places } = solution.model;
+    // Its last route is the likeliest, and a good position found early rules most others out cheaply.
+    if (committedVehicleOf[job] >= 0) this.offer(job, committedVehicleOf[job]);
     for (let index = 0; index < touched.size; index++) this.offer(job, touched.items[index]);
 
     const neighbours = proximity.jobs[job];
@@ -70,7 +71,7 @@ export class Recreate {
 
     if (proximity.remoteness[job] - slack > best.cost) return;
     const vehicles = proximity.vehicles[job];
-    for (let rank = 0; rank < NEARBY_BASES && rank < vehicles.length; rank++) this.offer(job, vehicles[rank]);
+    for (let rank = 0; rank < nearbyBases && rank < vehicles.length; rank++) this.offer(job, vehicles[rank]);
     if (proximity.remoteness[job] < best.cost) this.offerToAnIdleVehicle(job);
   }
 

@@ -10,7 +10,8 @@ import { Ruin } from './ruin';
 import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
-const { firstTemperature, lastTemperature, stayNearbyRate, troubleRate, tailExchangeRate } = TUNING;
+const { firstTemperature, lastTemperature, coolingDelay, stayNearbyRate, troubleRate, tailExchangeRate } =
+  TUNING;
 const { handOverRate, handOverAloneRate, handOverAfterRate, handOverSlack } = TUNING;
 const NEXT_CENTRE_AMONG = 20;
 
@@ -49,12 +50,16 @@ export class Search {
   /** The further the search has progressed, from 0 to 1, the less worsening it accepts. */
   iterate(iterations: number, progress: number): void {
     const { solution, random, prices } = this;
-    const temperature = solution.meanLeg * firstTemperature * (lastTemperature / firstTemperature) ** progress;
+    const temperature =
+      solution.meanLeg *
+      firstTemperature *
+      (lastTemperature / firstTemperature) ** (progress ** coolingDelay);
     for (let iteration = 0; iteration < iterations; iteration++) {
       // Drawn first, so that a change that is sure to be refused can be abandoned half-way.
       const margin = -temperature * Math.log(1 - random.fraction());
       this.centre = this.nextCentre();
-      const accepted = this.change(margin) && solution.routeCostChange(prices) + solution.leftOverChange() <= margin;
+      const accepted =
+        this.change(margin) && solution.routeCostChange(prices) + solution.leftOverChange() <= margin;
       if (accepted) this.record.commit();
       else solution.undo();
     }

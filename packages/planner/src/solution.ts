@@ -12,6 +12,7 @@ export class Solution {
   readonly touched: IndexSet;
   readonly moved: IndexSet;
   /** These are as of the last commit. */
+  readonly committedVehicleOf: Int32Array;
   readonly unplaced: IndexSet;
   readonly infeasible: IndexSet;
   score = 0;
@@ -19,7 +20,6 @@ export class Solution {
   extraCost = 0;
   misses = 0;
   private readonly committedRoutes: Route[];
-  private readonly committedVehicleOf: Int32Array;
 
   constructor(readonly model: Model) {
     const emptyRoutes = (): Route[] => model.problem.vehicles.map((_, vehicle) => new Route(model, vehicle));

@@ -4,7 +4,9 @@
  */
 export const TUNING = {
   firstTemperature: 4.5,
-  lastTemperature: 0.1,
+  lastTemperature: 0.08,
+  /** Above 1, more of the time is spent hot, where the number and the shape of the routes are settled. */
+  coolingDelay: 1.4,
   /** Ruining next to the last ruin finds that part of the matrix still in the processor's cache. */
   stayNearbyRate: 0.7,
   /** Ruining where a job is left over, or a route is late or overloaded. */
@@ -25,6 +27,7 @@ export const TUNING = {
   /** How often the best position so far is overlooked, so that recreating is not always greedy. */
   blinkRate: 0.01,
   nearbyJobs: 30,
+  nearbyBases: 2,
   /** Routes stop being tried once their nearest job is this much too far to beat the best position. */
   reach: 1,
   everyRouteRate: 0.02,

@@ -33,7 +33,8 @@ const HOLDS: Record<Freedom, Job['hold']> = {
 };
 
 export interface PosedProblem {
-  problem: Problem;
+  /** Less its travel, which is large and not always needed. */
+  problem: Omit<Problem, 'travel'>;
   /** The work that is planned afresh. */
   freeIds: Set<string>;
   toArrangement(rounds: number[][]): Arrangement;
@@ -61,7 +62,9 @@ export function poseProblem(situation: Situation, roads: RoadTable): PosedProble
   const shifts = rounds.map(({ technician, day }) => plannableShift(technician, day, now));
   const eligible = new Map(everyWork(situation).map((work) => [work, shiftsFor(work, shifts, situation)]));
   const openRounds = rounds.map((round, index) =>
-    openRound(round, shifts[index], now, (stop) => freedomOf(stop, shifts[index], situation, eligible.get(stop)!.length > 0)),
+    openRound(round, shifts[index], now, (stop) =>
+      freedomOf(stop, shifts[index], situation, eligible.get(stop)!.length > 0),
+    ),
   );
 
   const newJob = (work: Work): Job => ({
@@ -93,7 +96,7 @@ export function poseProblem(situation: Situation, roads: RoadTable): PosedProble
   const jobOf = new Map(ids.map((id, job) => [id, job]));
   const vehicles = openRounds.map(({ settled, open, origin, from, until }, index) => ({
     start: roads.placeOf(origin),
-    end: null,
+    end: roads.placeOf(null),
     from: Math.ceil(clock(from)),
     until: Math.floor(clock(until)),
     capacity: LIMITS.stopsPerRound - settled.length,
@@ -103,7 +106,7 @@ export function poseProblem(situation: Situation, roads: RoadTable): PosedProble
   const delayCost = request.coverTechnicianId ? DELAY_COSTS.inCover : DELAY_COSTS.inPlan;
   const jobs = [...openStops.map(existingJob), ...waiting.map(newJob)];
   return {
-    problem: { travel: roads.toTravel(), vehicles, jobs, delayCost },
+    problem: { vehicles, jobs, delayCost },
     freeIds: new Set(ids.filter((_, job) => !jobs[job].hold)),
     toArrangement: (planned) =>
       openRounds.map(({ settled }, index) => [

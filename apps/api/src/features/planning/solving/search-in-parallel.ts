@@ -3,8 +3,9 @@ import type { Workers } from '../../../platform/workers';
 import type { Ground, SearchControls, searchPlan } from './search-tasks';
 import { everyWork, type Arrangement } from './situation';
 
-/** Each thread holds its own copy of the travel times, and more than this add little. */
 const MOST_THREADS = 6;
+/** Each thread holds its own copy of the travel times, so a very large plan takes fewer. */
+const MOST_PAIRS_HELD = 5_000_000;
 const JOBS_PER_SECOND = 160;
 const DEFAULT_SECONDS = { least: 1, most: 10 };
 
@@ -24,7 +25,9 @@ export async function searchInParallel(
   ground: Ground,
   controls: SearchControls,
 ): Promise<Arrangement> {
-  const threads = Math.max(1, Math.min(MOST_THREADS, availableParallelism() - 1 - threadsSearching));
+  const freeCores = availableParallelism() - 1 - threadsSearching;
+  const copies = Math.floor(MOST_PAIRS_HELD / ground.situation.positions.length ** 2);
+  const threads = Math.max(1, Math.min(MOST_THREADS, freeCores, copies));
   const seconds = secondsFor(ground);
   threadsSearching += threads;
   try {

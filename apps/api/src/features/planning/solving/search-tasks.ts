@@ -19,19 +19,29 @@ export interface SearchControls {
   progress: Float32Array;
 }
 
-export function searchPlan(input: Ground & SearchControls & { seed: number; seconds: number }): { arrangement: Arrangement; score: number } {
+export function searchPlan(input: Ground & SearchControls & { seed: number; seconds: number }): {
+  arrangement: Arrangement;
+  score: number;
+} {
   const { situation, matrix, seed, seconds, stop, progress } = input;
   const startedAt = performance.now();
-  const { problem, toArrangement } = poseProblem(situation, new RoadTable(situation.positions, matrix));
+  const roads = new RoadTable(situation.positions, matrix);
+  const { problem, toArrangement } = poseProblem(situation, roads);
   const movable = problem.jobs.filter(({ hold }) => hold !== 'locked');
   const enough = FEWEST_ITERATIONS + ITERATIONS_PER_PAIR_OF_JOBS * problem.jobs.length * movable.length;
-  const { rounds, score } = solve(problem, {
-    seed,
-    progress(iterations) {
-      progress[0] = Math.min(1, Math.max(iterations / enough, (performance.now() - startedAt) / (seconds * 1000)));
-      return Atomics.load(stop, 0) ? 1 : progress[0];
+  const { rounds, score } = solve(
+    { ...problem, travel: roads.toTravel() },
+    {
+      seed,
+      progress(iterations) {
+        progress[0] = Math.min(
+          1,
+          Math.max(iterations / enough, (performance.now() - startedAt) / (seconds * 1000)),
+        );
+        return Atomics.load(stop, 0) ? 1 : progress[0];
+      },
     },
-  });
+  );
   return { arrangement: toArrangement(rounds), score };
 }
 
@@ -40,10 +50,8 @@ export function mendPlan({
   matrix,
   arrangement,
 }: Ground & { arrangement: Arrangement }): Arrangement {
-  const { problem, toArrangement, toRounds } = poseProblem(
-    situation,
-    new RoadTable(situation.positions, matrix),
-  );
-  const mended = mend(problem, toRounds(arrangement));
+  const roads = new RoadTable(situation.positions, matrix);
+  const { problem, toArrangement, toRounds } = poseProblem(situation, roads);
+  const mended = mend({ ...problem, travel: roads.toTravel() }, toRounds(arrangement));
   return mended ? toArrangement(mended.rounds) : arrangement;
 }

@@ -10,7 +10,8 @@ export interface StoredMatrix extends RoadMatrix {
 }
 
 function toCells(pieces: Buffer[]): Int32Array {
-  return new Int32Array(new Uint8Array(Buffer.concat(pieces)).buffer);
+  const { buffer, byteOffset, length } = Buffer.concat(pieces);
+  return new Int32Array(buffer, byteOffset, length / Int32Array.BYTES_PER_ELEMENT);
 }
 
 /** Of the company's stored matrices, the one that holds the most of these places. */

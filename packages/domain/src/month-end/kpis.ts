@@ -46,6 +46,10 @@ export function kpiFiguresOf(parts: readonly KpiSums[]): KpiFigures {
 export function axisMarks(largest: number): number[] {
   const roughStep = Math.max(1, largest / 4);
   const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * ([1, 2, 2.5, 5].find((factor) => Number.isInteger(factor * magnitude) && factor * magnitude >= roughStep) ?? 10);
+  const step =
+    magnitude *
+    ([1, 2, 2.5, 5].find(
+      (factor) => Number.isInteger(factor * magnitude) && factor * magnitude >= roughStep,
+    ) ?? 10);
   return Array.from({ length: Math.max(1, Math.ceil(largest / step)) + 1 }, (_, index) => index * step);
 }

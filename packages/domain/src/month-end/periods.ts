@@ -1,5 +1,14 @@
 import { unique } from '../collections';
-import { addDays, addMonths, datesBetween, daysBetween, endOfMonth, startOfMonth, startOfWeek, type LocalDate } from '../company-time';
+import {
+  addDays,
+  addMonths,
+  datesBetween,
+  daysBetween,
+  endOfMonth,
+  startOfMonth,
+  startOfWeek,
+  type LocalDate,
+} from '../company-time';
 
 /** Whole company days, both ends included. */
 export interface ReportPeriod {
@@ -7,7 +16,17 @@ export interface ReportPeriod {
   to: LocalDate;
 }
 
-export const PERIOD_PRESETS = ['today', 'thisWeek', 'lastWeek', 'thisMonth', 'lastMonth', 'thisQuarter', 'lastQuarter', 'thisYear', 'lastYear'] as const;
+export const PERIOD_PRESETS = [
+  'today',
+  'thisWeek',
+  'lastWeek',
+  'thisMonth',
+  'lastMonth',
+  'thisQuarter',
+  'lastQuarter',
+  'thisYear',
+  'lastYear',
+] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 function wholeMonths(from: LocalDate, count: number): ReportPeriod {

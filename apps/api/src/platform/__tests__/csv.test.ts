@@ -16,3 +16,8 @@ it.each(['=1+1', '+33 1', '-2+3', '@SUM(A1)'])('keeps %s as text', async (text) 
 it('keeps a line break inside its cell', async () => {
   expect(await written('en', [['a\n=b']])).toBe('\uFEFF"a\n=b"\r\n');
 });
+
+it('writes a long file whole, with one byte-order mark', async () => {
+  const rows = Array.from({ length: 1000 }, (_, index) => [index]);
+  expect(await written('en', rows)).toBe(`\uFEFF${rows.join('\r\n')}\r\n`);
+});

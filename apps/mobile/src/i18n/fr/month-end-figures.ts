@@ -18,11 +18,10 @@ export const monthEndFigures: typeof en = {
       'Les chiffres apparaissent au fil des interventions. Essayez une autre période ou un autre client.',
     comparedWith: 'Période comparée\u00a0: {{period}}',
     closed: 'Clôturé\u00a0: chiffres définitifs',
-    inReview_one: '{{count}} visite de ces totaux reste à valider ({{amount}}).',
-    inReview_other: '{{count, number}} visites de ces totaux restent à valider ({{amount}}).',
-    flagged_one: 'Pour {{count}}, un horaire, une distance ou un choix de facturation peut les modifier.',
-    flagged_other:
-      'Pour {{count, number}}, un horaire, une distance ou un choix de facturation peut les modifier.',
+    inReview_one: '{{count}} visite de cette période reste à valider ({{amount}}).',
+    inReview_other: '{{count, number}} visites de cette période restent à valider ({{amount}}).',
+    flagged_one: '{{count}} peut modifier ces totaux.',
+    flagged_other: '{{count, number}} peuvent modifier ces totaux.',
     openReview: 'Ouvrir la validation',
     late_one:
       '{{count}} visite est arrivée ou a changé après la clôture de son mois. Ces totaux n’en tiennent pas compte.',

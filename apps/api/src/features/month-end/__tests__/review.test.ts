@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { cancel } from '@roundbook/test/support/dispatch';
-import { cantComplete, jobFor, submitReport, tap, uploadPhoto } from '@roundbook/test/support/field';
-import { openBooks, paris } from '@roundbook/test/support/month-end';
+import {
+  cantComplete,
+  driveVisit,
+  jobFor,
+  submitReport,
+  tap,
+  uploadPhoto,
+} from '@roundbook/test/support/field';
+import { MARCH, openBooks, paris } from '@roundbook/test/support/month-end';
 import { addTemplate, field, setDepot } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 
@@ -102,6 +109,8 @@ describe('a forgotten Finish', () => {
     expect(await queue('all')).toEqual([]);
     await server.setClock(paris('03-16 07:00'));
     expect(await queue('attention')).toEqual([[1, 'forgottenFinish']]);
+    expect((await admin.api.getKpis({ query: MARCH })).inReview).toMatchObject({ visits: 1, flagged: 1 });
+    expect((await admin.api.listMonths()).months[0]).toMatchObject({ inReview: 1 });
 
     await decide('correctVisit', visit, { endedAt: paris('03-15 10:00') });
     expect(await reviewOf(visit)).toMatchObject({ flags: ['missingReport'], entry: { billable: '91.00' } });
@@ -215,4 +224,17 @@ it('bills a failed or cancelled visit only if a manager says so', async () => {
     { billable: '0.00' },
   ]);
   expect(await queue('all')).toEqual([]);
+});
+
+it('asks again about a cancelled job when more work on it arrives, but not after a correction', async () => {
+  const visit = await work('03-15 08:00', { until: 'travelling' });
+  await server.setClock(paris('03-15 08:10'));
+  await cancel(admin, visit);
+  await decide('decideVisitBilling', visit, { billed: false });
+  await driveVisit(server, technician, visit, { start: paris('03-15 08:00'), workMin: 180 });
+  expect(await queue('all')).toEqual([[1, 'cancelledWork']]);
+
+  await decide('decideVisitBilling', visit, { billed: true });
+  await decide('correctVisit', visit, { endedAt: paris('03-15 11:00') });
+  expect(await reviewOf(visit)).toMatchObject({ flags: [], billable: '151.00' });
 });

@@ -3,6 +3,7 @@ import { addMonths, dateIn, startOfMonth, type LocalDate } from '@roundbook/doma
 import type { CompanyContext } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import { IN_REVIEW } from '../entries/stored-entry';
+import { FORGOTTEN_VISITS } from '../review/running-too-long';
 import { fetchSqlPage } from '../sql-page';
 
 /** What has arrived for `closed_months m`: visits held back, and reports, which change no figure. */
@@ -33,13 +34,15 @@ export function accountingMonths({ db, company, now }: CompanyContext): Promise<
      )
      select months.month, m.closed_at, u.display_name as closed_by_name,
        (select count(*) from time_entries e where e.company_id = :companyId and ${IN_REVIEW}
-         and e.ended_date >= months.month and e.ended_date < months.next) as in_review,
+         and e.ended_date >= months.month and e.ended_date < months.next)
+       + (select count(*) from ${FORGOTTEN_VISITS}
+         and v.work_date >= months.month and v.work_date < months.next) as in_review,
        (select count(*) from (${ARRIVALS}) arrivals) as late_arrivals
      from months
      left join closed_months m on m.company_id = :companyId and m.month = months.month
      left join users u on u.company_id = m.company_id and u.id = m.closed_by
      order by months.month desc`,
-    { thisMonth, lastMonth: addMonths(thisMonth, -1) },
+    { now, thisMonth, lastMonth: addMonths(thisMonth, -1) },
   );
 }
 

@@ -10,13 +10,21 @@ type BilledLeg = Pick<StoredEntry, 'km' | 'kmEntered' | 'fromSiteId'>;
  * The road distance to each visit from the stop before it. A distance stays as long as that stop does,
  * so that a moved base or newer road data never changes an old bill.
  */
-export async function billedLegs(context: CompanyContext, days: EndedVisit[][], stored: Map<string, StoredEntry>): Promise<Map<string, BilledLeg>> {
+export async function billedLegs(
+  context: CompanyContext,
+  days: EndedVisit[][],
+  stored: Map<string, StoredEntry>,
+): Promise<Map<string, BilledLeg>> {
   const legs = new Map<string, BilledLeg>();
   const toRoute: { leg: BilledLeg; from: Position; to: Position }[] = [];
 
   for (const { visit, previous } of days.flatMap(withPreviousStops)) {
     const known = stored.get(visit.id);
-    const leg: BilledLeg = { km: null, kmEntered: known?.kmEntered ?? false, fromSiteId: previous?.siteId ?? null };
+    const leg: BilledLeg = {
+      km: null,
+      kmEntered: known?.kmEntered ?? false,
+      fromSiteId: previous?.siteId ?? null,
+    };
     const from = previous ? previous.site : (visit.base ?? context.company.depot);
     legs.set(visit.id, leg);
 

@@ -15,8 +15,13 @@ function monthsChangedBy(entry: StoredEntry, known: StoredEntry | undefined): Lo
 /**
  * Prices these visits and recomputes their technicians' days; those not started or not ended are
  * passed over. What would change a closed month is listed as a late arrival instead.
+ * `correctedId` is a visit whose new times are a manager's own, so that it stays billed or unbilled.
  */
-export async function settleVisits(context: CompanyContext, visitIds: readonly string[]): Promise<void> {
+export async function settleVisits(
+  context: CompanyContext,
+  visitIds: readonly string[],
+  { correctedId }: { correctedId?: string } = {},
+): Promise<void> {
   if (visitIds.length === 0) return;
   const { db } = context;
   await lockTechnicians(db, await techniciansOfVisits(db, visitIds));
@@ -24,13 +29,25 @@ export async function settleVisits(context: CompanyContext, visitIds: readonly s
   if (visits.length === 0) return;
 
   const closed = await holdClosedMonths(db, 'shared');
-  const stored = indexById(await entriesOf(db, visits.map(({ id }) => id)));
+  const stored = indexById(
+    await entriesOf(
+      db,
+      visits.map(({ id }) => id),
+    ),
+  );
   const late: LateVisit[] = [];
   const kept: StoredEntry[] = [];
-  for (const entry of await computeEntries(context, visits, stored)) {
+  for (const entry of await computeEntries(context, visits, stored, correctedId)) {
     const known = stored.get(entry.id);
     const frozen = monthsChangedBy(entry, known).filter((month) => closed.has(month));
-    late.push(...frozen.map((month) => ({ month, visitId: entry.id, billable: entry.billable, overtimeMin: entry.overtimeMin })));
+    late.push(
+      ...frozen.map((month) => ({
+        month,
+        visitId: entry.id,
+        billable: entry.billable,
+        overtimeMin: entry.overtimeMin,
+      })),
+    );
     if (frozen.length === 0) kept.push(entry);
     else if (known) kept.push({ ...known, flags: entry.flags });
   }
@@ -38,9 +55,14 @@ export async function settleVisits(context: CompanyContext, visitIds: readonly s
   const visitsById = indexById(visits);
   await db.insertMany(
     'time_entries',
-    kept.filter(({ id }) => !stored.has(id)).map((entry) => ({ ...entry, reportStatus: visitsById.get(entry.id)!.reportStatus })),
+    kept
+      .filter(({ id }) => !stored.has(id))
+      .map((entry) => ({ ...entry, reportStatus: visitsById.get(entry.id)!.reportStatus })),
   );
-  await db.updateMany('time_entries', kept.filter((entry) => stored.has(entry.id) && !isDeepStrictEqual(stored.get(entry.id), entry)));
+  await db.updateMany(
+    'time_entries',
+    kept.filter((entry) => stored.has(entry.id) && !isDeepStrictEqual(stored.get(entry.id), entry)),
+  );
   await recordLateArrivals(context, late);
   context.announce(['billing']);
 }

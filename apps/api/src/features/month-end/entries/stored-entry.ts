@@ -1,5 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { Instant, LocalDate, PriceableVisit, ReviewFlag, VisitOutcome, VisitPrice } from '@roundbook/domain';
+import type {
+  Instant,
+  LocalDate,
+  PriceableVisit,
+  ReviewFlag,
+  VisitOutcome,
+  VisitPrice,
+} from '@roundbook/domain';
 
 export interface StoredEntry extends PriceableVisit, VisitPrice {
   id: string;

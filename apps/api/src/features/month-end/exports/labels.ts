@@ -11,6 +11,7 @@ export const LABELS = {
   site: { en: 'Site', fr: 'Site' },
   address: { en: 'Address', fr: 'Adresse' },
   technician: { en: 'Technician', fr: 'Technicien' },
+  username: { en: 'Username', fr: 'Identifiant' },
   employment: { en: 'Employment', fr: 'Statut' },
   employee: { en: 'Employee', fr: 'Salarié' },
   subcontractor: { en: 'Subcontractor', fr: 'Sous-traitant' },

@@ -1,15 +1,13 @@
-import type {
-  BillingLine,
-  HoursLine,
-  PeriodFilter,
-  StatementKind,
-  SubcontractLine,
-  WorkedDay,
-} from '@roundbook/contract';
+import type { BillingLine, PeriodFilter, StatementKind, SubcontractLine } from '@roundbook/contract';
 import type { CompanyContext } from '../../../platform/context';
 import type { DecimalCell } from '../../../platform/csv';
 import type { FileReply } from '../../../platform/http/handlers';
-import { billingStatement, streamWorkedDays, subcontractStatement } from '../figures/statements';
+import {
+  billingStatement,
+  streamWorkedDays,
+  subcontractStatement,
+  type PayrollDay,
+} from '../figures/statements';
 import { BILL_COLUMNS, COST_COLUMN, csvFile, CURRENCY_COLUMN, type CsvColumns } from './csv-file';
 import { LABELS } from './labels';
 
@@ -36,8 +34,9 @@ const BILLING: CsvColumns<BillingLine> = {
   ...CURRENCY_COLUMN,
 };
 
-const HOURS: CsvColumns<WorkedDay & HoursLine> = {
+const HOURS: CsvColumns<PayrollDay> = {
   technician: (day) => day.technicianName,
+  username: (day) => day.username,
   employment: (day, { language }) => LABELS[day.employment][language],
   date: (day) => day.date,
   dailyHours: (day) => day.dailyHours,

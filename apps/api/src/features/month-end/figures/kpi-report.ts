@@ -12,7 +12,13 @@ import {
 import type { CompanyContext } from '../../../platform/context';
 import { closedMonths } from '../closing/closed-months';
 import { IN_REVIEW } from '../entries/stored-entry';
-import { ENDED_IN_PERIOD, LATE_IN_PERIOD, OPEN_WORK, periodBindings } from './period-sql';
+import {
+  ENDED_IN_PERIOD,
+  FORGOTTEN_IN_PERIOD,
+  LATE_IN_PERIOD,
+  OPEN_WORK,
+  periodBindings,
+} from './period-sql';
 
 type OpenCounts = Pick<PeriodKpis, 'open' | 'openOverdue'>;
 type DaySums = KpiSums & { date: LocalDate; clientId: null };
@@ -52,7 +58,8 @@ export async function kpiReport(context: CompanyContext, filter: PeriodFilter): 
     OpenCounts & KpiReport['inReview'] & { lateArrivals: number }
   >(
     `select *, (${LATE_IN_PERIOD}) as late_arrivals from (${OPEN_COUNTS}) counts, (
-       select count(*) as visits, count(*) filter (where e.flagged) as flagged,
+       select count(*) + (${FORGOTTEN_IN_PERIOD}) as visits,
+         count(*) filter (where e.flagged) + (${FORGOTTEN_IN_PERIOD}) as flagged,
          coalesce(sum(e.billable), 0.00) as billable
        from time_entries e where ${ENDED_IN_PERIOD} and ${IN_REVIEW}
      ) review`,

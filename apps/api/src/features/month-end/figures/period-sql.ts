@@ -1,6 +1,7 @@
 import type { PeriodFilter } from '@roundbook/contract';
 import { endOfDay, startOfDay } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
+import { FORGOTTEN_VISITS } from '../review/running-too-long';
 
 function ofChosenParty(alias: string): string {
   return `(cast(:clientId as uuid) is null or ${alias}.client_id = :clientId)
@@ -41,6 +42,9 @@ export const LATE_IN_PERIOD = `
   join visits v on v.company_id = l.company_id and v.id = l.visit_id
   join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
   where l.company_id = :companyId and v.ended_at >= :start and v.ended_at < :end and ${ofChosenParty('i')}`;
+
+export const FORGOTTEN_IN_PERIOD = `
+  select count(*) from ${FORGOTTEN_VISITS} and v.work_date between :from and :to and ${ofChosenParty('i')}`;
 
 /** The bindings of the SQL above. */
 export function periodBindings(

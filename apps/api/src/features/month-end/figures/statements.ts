@@ -16,6 +16,9 @@ interface Statement<Line, Total> {
   total: Total;
 }
 
+/** The username tells namesakes apart. */
+export type PayrollDay = WorkedDay & { technicianName: string; username: string };
+
 const TIME_SPENT = `count(*) as visits,
   coalesce(sum(e.travel_min), 0) as travel_min, coalesce(sum(e.work_min), 0) as work_min,
   coalesce(sum(e.overtime_min), 0) as overtime_min`;
@@ -85,7 +88,7 @@ export function subcontractStatement(
 
 function workedDaysSql(condition: string): string {
   return `
-    select sums.*, u.display_name as technician_name from (
+    select sums.*, u.display_name as technician_name, u.username from (
       select e.user_id as technician_id, e.work_date as date, e.employment, min(e.daily_hours) as daily_hours, ${TIME_SPENT}
       from time_entries e where ${ENDED_IN_PERIOD} and ${condition}
       group by e.user_id, e.work_date, e.employment
@@ -103,9 +106,6 @@ export function workedDaysOf(
   });
 }
 
-export function streamWorkedDays(
-  context: CompanyContext,
-  filter: PeriodFilter,
-): AsyncIterable<WorkedDay & HoursLine> {
+export function streamWorkedDays(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PayrollDay> {
   return context.db.stream(workedDaysSql('true'), periodBindings(context, filter));
 }

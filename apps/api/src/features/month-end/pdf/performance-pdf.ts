@@ -103,7 +103,11 @@ function printInterventions(
     printer,
     [
       { title: say(LABELS.number), share: 3, text: (row) => `${row.number}\n${row.reference}` },
-      { title: say(LABELS.site), share: 8, text: (row) => `${row.siteLabel}\n${row.serviceName}` },
+      {
+        title: say(LABELS.site),
+        share: 8,
+        text: (row) => `${row.siteLabel} · ${row.serviceName}\n${row.siteAddress}`,
+      },
       { title: say(LABELS.slaDueAt), share: 4.5, text: (row) => moment(row.slaDueAt) },
       ...lastColumns,
     ],

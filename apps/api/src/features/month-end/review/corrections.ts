@@ -111,7 +111,7 @@ export async function correctVisit(
   if (changed.some((key) => key !== 'km')) await retime(context, visit, moments);
   if ('km' in after)
     await context.db.updateMany('time_entries', [{ id: visitId, km: after.km, kmEntered: true }]);
-  await settleVisits(context, [visitId]);
+  await settleVisits(context, [visitId], { correctedId: visitId });
   await recordDecisions(context, 'visit.corrected', [{ visitId, reason, before: changedIn(current), after }]);
 }
 

@@ -1,16 +1,13 @@
 import type { Page, PageQuery, ReviewItem, ReviewView, VisitReview } from '@roundbook/contract';
-import { FORGOTTEN_FINISH } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { reportsOfVisits } from '../../field/reports/queries';
 import { IN_REVIEW } from '../entries/stored-entry';
 import { fetchSqlPage } from '../sql-page';
+import { FORGOTTEN_VISITS, RUNNING_TOO_LONG } from './running-too-long';
 
 export type VisitFacts = Omit<VisitReview, 'version' | 'overlaps' | 'monthClosed' | 'entry' | 'decisions'> & {
   reference: string;
 };
-
-const RUNNING_TOO_LONG = `(v.outcome is null and v.travelling_at is not null and
-  v.travelling_at + (i.estimated_duration_min * :timesEstimate + :marginMin) * interval '1 minute' < :now)`;
 
 const INTERVENTION = 'join interventions i on i.company_id = v.company_id and i.id = v.intervention_id';
 
@@ -21,7 +18,7 @@ const QUEUE = `
   union all
   select v.id, coalesce(v.travelling_at, v.assigned_at), not ${RUNNING_TOO_LONG} from visits v ${INTERVENTION}
   where v.company_id = :companyId and v.id in (
-    select v.id from visits v ${INTERVENTION} where v.company_id = :companyId and ${RUNNING_TOO_LONG}
+    select v.id from ${FORGOTTEN_VISITS}
     union (
       select visit_id from reports where company_id = :companyId and status = 'submitted'
       except select e.id from time_entries e where e.company_id = :companyId and ${IN_REVIEW}))`;
@@ -50,7 +47,7 @@ export async function visitFacts(context: Context, visitIds: string[]): Promise<
      join users u on u.company_id = v.company_id and u.id = v.technician_id
      left join sites origin on origin.company_id = v.company_id and origin.id = e.from_site_id
      where v.company_id = :companyId and v.id = any(:visitIds) order by array_position(:visitIds, v.id)`,
-    { ...FORGOTTEN_FINISH, visitIds, now: context.now },
+    { visitIds, now: context.now },
   );
   const reports = new Map(
     (await reportsOfVisits(context, visitIds)).map(
@@ -67,7 +64,7 @@ export async function reviewQueue(
   context: Context,
   query: PageQuery & { view: ReviewView },
 ): Promise<Page<ReviewItem> & { counts: Record<ReviewView, number> }> {
-  const bindings = { ...FORGOTTEN_FINISH, now: context.now };
+  const bindings = { now: context.now };
   const page = await fetchSqlPage<{ id: string }>(
     context.db,
     `select id from (${QUEUE}) queue where ${VIEWS[query.view]} order by since, id`,

@@ -1,12 +1,12 @@
 import type { ApiReply, ReviewItem, ReviewView, VisitReport, VisitReview } from '@roundbook/contract';
-import { groupBy } from '@roundbook/domain';
+import { groupBy, LIMITS } from '@roundbook/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation, useApiQuery, usePagedQuery, type ApiMutation, type PagedQuery } from '@/api';
 import { toast } from '@/components/kit';
 
 export function useReviewQueue(view: ReviewView): PagedQuery<ReviewItem, ApiReply<'listReviewQueue'>> {
-  return usePagedQuery('listReviewQueue', { query: { view } });
+  return usePagedQuery('listReviewQueue', { query: { view, limit: LIMITS.pageSize } });
 }
 
 export function useVisitReview(id: string): UseQueryResult<VisitReview> {

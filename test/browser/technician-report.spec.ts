@@ -117,6 +117,28 @@ test('a report takes ten photos across its fields, and skips a file that is no p
   await expect(shown(phone, 'Report and 9 of 9 photos received')).toBeVisible();
 });
 
+test('a report outlasts a server error and a restart, and both sides count its missing photo', async ({
+  day,
+}) => {
+  const { work, phone } = await openForm(day, [field('plate', 'photo')]);
+  const fail = (route) => route.fulfill({ status: 500 });
+  const [uploads, fieldCalls] = ['**/api/v1/files/*', '**/api/v1/field/**'];
+  await phone.route(uploads, fail);
+  await phone.route(fieldCalls, fail);
+  await addPhotos(phone, 'Plate');
+  await submitReportForm(phone);
+  await phone.reload();
+  await expect(shown(phone, 'Saved on this device, waiting to be sent')).toBeVisible();
+
+  await phone.unroute(fieldCalls);
+  await expect(shown(phone, 'Report and 0 of 1 photo received')).toBeVisible();
+  expect(await day.reportOf(work)).toMatchObject({ status: 'submitted', pendingPhotos: 1 });
+
+  await phone.unroute(uploads);
+  await expect(shown(phone, 'Report and 1 of 1 photo received')).toBeVisible();
+  expect(await day.reportOf(work)).toMatchObject({ pendingPhotos: 0 });
+});
+
 test('a report submitted with no signal stays a draft when dispatch has cancelled', async ({ day }) => {
   const work = await day.assign();
   const phone = await day.openPhone();

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgendaList } from '../components/home/agenda-list';
 import { JobDetail } from '../components/job/job-detail';
@@ -17,7 +17,8 @@ export function HomeScreen(): ReactNode {
   const { visitId } = useParams<'Home'>();
   const refresh = useRefresh();
   const isDesk = useIsDesk();
-  const agenda = useAgenda();
+  // Home lies under the intervention's screen, and must not hold up a tap made there.
+  const agenda = useDeferredValue(useAgenda());
   const selected = useJob(visitId ?? '');
   useInterruptedPhotos();
 

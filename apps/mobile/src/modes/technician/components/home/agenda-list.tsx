@@ -1,5 +1,5 @@
 import { addDays, groupBy, type LocalDate } from '@roundbook/domain';
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Agenda } from '../../day/agenda';
@@ -16,7 +16,11 @@ interface AgendaListProps {
   onOpen(visitId: string): void;
 }
 
-export function AgendaList({ agenda, selectedId, onOpen }: AgendaListProps): ReactNode {
+export const AgendaList = memo(function AgendaList({
+  agenda,
+  selectedId,
+  onOpen,
+}: AgendaListProps): ReactNode {
   const { t } = useTranslation(['technician', 'common']);
   const format = useFormat();
   const now = useServerNow();
@@ -87,4 +91,4 @@ export function AgendaList({ agenda, selectedId, onOpen }: AgendaListProps): Rea
       )}
     </Screen>
   );
-}
+});

@@ -27,8 +27,8 @@ export function DaySummary({ agenda }: { agenda: Agenda }): ReactNode {
   return (
     <View className="gap-2.5">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1">
-        <Text variant="title" role="heading" className="shrink capitalize">
-          {format.date(agenda.date, 'long')}
+        <Text variant="title" role="heading" className="shrink">
+          {format.date(agenda.date, 'long').replace(/^./, (initial) => initial.toUpperCase())}
         </Text>
         <PendingTag />
       </View>

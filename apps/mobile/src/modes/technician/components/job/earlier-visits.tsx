@@ -1,26 +1,21 @@
 import type { SiteFinding } from '@roundbook/contract';
-import type { ReportValue } from '@roundbook/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Fact, Facts, SectionCard, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { useAnswerText } from '@/hooks/use-answer-text';
 import { useWork } from '@/offline';
 
 const ANSWERS_AT_FIRST = 4;
 const FITS_HALF_A_ROW = 24;
-const EVERY_DECIMAL = 20;
 
 const Finding = memo(function Finding({ finding }: { finding: SiteFinding }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const worded = useAnswerText();
   const [shownCount, setShownCount] = useState(ANSWERS_AT_FIRST);
   const { endedAt, serviceName, technicianName, failureReason, notes, answers } = finding;
-
-  function worded(value: ReportValue): string {
-    if (typeof value === 'boolean') return t(value ? 'words.yes' : 'words.no');
-    return typeof value === 'number' ? format.number(value, EVERY_DECIMAL) : value;
-  }
 
   return (
     <View className="gap-2 border-l-2 border-line pl-3">
@@ -57,7 +52,13 @@ const Finding = memo(function Finding({ finding }: { finding: SiteFinding }) {
   );
 });
 
-export function EarlierVisits({ siteId, visitId }: { siteId: string; visitId: string }): ReactNode {
+export const EarlierVisits = memo(function EarlierVisits({
+  siteId,
+  visitId,
+}: {
+  siteId: string;
+  visitId: string;
+}): ReactNode {
   const { t } = useTranslation('technician');
   const findings = useWork().work?.findings.filter(
     (each) => each.siteId === siteId && each.visitId !== visitId,
@@ -70,4 +71,4 @@ export function EarlierVisits({ siteId, visitId }: { siteId: string; visitId: st
       ))}
     </SectionCard>
   );
-}
+});

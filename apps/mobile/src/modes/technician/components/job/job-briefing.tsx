@@ -1,0 +1,41 @@
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CantCompleteSheet } from './cant-complete-sheet';
+import { EarlierVisits } from './earlier-visits';
+import { JobFacts } from './job-facts';
+import { ReportLink } from './report-link';
+import { SiteCard } from './site-card';
+import { Button, SectionCard, Text } from '@/components/kit';
+import { SlaCountdown } from '@/components/sla-countdown';
+import type { Job } from '@/offline';
+
+/** The report moves up once the technician is on site. */
+export const JobBriefing = memo(function JobBriefing({ job }: { job: Job }): ReactNode {
+  const { t } = useTranslation('technician');
+  const [isGivingUp, setGivingUp] = useState(false);
+  const { visitId, outcome } = job;
+
+  return (
+    <>
+      {(outcome === null || outcome === 'done') && (
+        <SlaCountdown createdAt={job.createdAt} slaDueAt={job.slaDueAt} doneAt={job.endedAt} />
+      )}
+      {job.onsiteAt && <ReportLink job={job} />}
+      <SiteCard site={job.site} />
+      {job.instructions !== '' && (
+        <SectionCard icon="assignment" tone="violet" title={t('job.instructions')}>
+          <Text selectable className="text-ink">
+            {job.instructions}
+          </Text>
+        </SectionCard>
+      )}
+      <JobFacts job={job} />
+      <EarlierVisits siteId={job.site.id} visitId={visitId} />
+      {!job.onsiteAt && <ReportLink job={job} />}
+      {outcome === null && (
+        <Button variant="danger" icon="block" label={t('failure.title')} onPress={() => setGivingUp(true)} />
+      )}
+      {isGivingUp && <CantCompleteSheet visitId={visitId} onClose={() => setGivingUp(false)} />}
+    </>
+  );
+});

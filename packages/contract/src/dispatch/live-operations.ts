@@ -1,7 +1,7 @@
 import { LATE_RISKS, OFFICE } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { id, instant, localDate, position } from '../primitives';
+import { instant, localDate, position } from '../primitives';
 import { dispatchTechnician } from './assignments';
 import { dayAbsence } from './board';
 import { INTERVENTION_TOPICS, interventionBrief } from './interventions';

@@ -7,7 +7,7 @@ import { dayAbsence } from './board';
 import { INTERVENTION_TOPICS, interventionSummary } from './interventions';
 
 /** `noStart`: neither a base nor a depot. `previousStop`: the place that the leg starts from is at fault. */
-export const TRAVEL_PROBLEMS = [
+const TRAVEL_PROBLEMS = [
   'noStart',
   'noPosition',
   'offRoad',

@@ -50,7 +50,7 @@ export interface CheckableStop extends SchedulableStop, SkillNeeds {
   subcontracted: boolean;
 }
 
-export interface ProposedAssignment {
+interface ProposedAssignment {
   interventionId: string;
   technician: Assignee;
   day: RoundDay;

@@ -14,9 +14,9 @@ export const DEPLOY_OBSTACLES = [
   'technicianAbsent',
   'missingSkills',
 ] as const;
-export type DeployObstacle = (typeof DEPLOY_OBSTACLES)[number];
+type DeployObstacle = (typeof DEPLOY_OBSTACLES)[number];
 
-export interface ScheduledWork {
+interface ScheduledWork {
   scheduledDate: LocalDate | null;
   scheduledStart: Instant | null;
   estimatedDurationMin: number;

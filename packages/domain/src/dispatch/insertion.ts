@@ -5,7 +5,7 @@ import { scheduleRound, type LateRisk, type RoundDay, type SchedulableStop } fro
 import { hasSetOut } from './stages';
 
 /** Road minutes between two stops. With no `from`, the leg starts where the round does. */
-export type MinutesBetween<Stop> = (from: Stop | undefined, to: Stop) => number;
+type MinutesBetween<Stop> = (from: Stop | undefined, to: Stop) => number;
 
 export function insertStop<Stop extends SchedulableStop>(
   stops: readonly Stop[],

@@ -4,7 +4,7 @@ import type { LateRisk } from './round-schedule';
 /** Between technicians who fit equally well, a full day weighs as much as this many minutes of driving. */
 const FULL_DAY_AS_TRAVEL_MIN = 20;
 
-export interface RankableCandidate {
+interface RankableCandidate {
   warnings: readonly AssignmentWarning[];
   lateRisks: readonly LateRisk[];
   loadMin: number;

@@ -1,6 +1,6 @@
 import { addMinutes, type Instant } from '../company-time';
 
-export interface SlaTerms {
+interface SlaTerms {
   createdAt: Instant;
   slaHours: number;
   bookedAhead: boolean;

@@ -1,6 +1,6 @@
 import type { InterventionStatus } from '../vocabulary';
 
-export const UNDER_WAY_STATUSES: readonly InterventionStatus[] = ['travelling', 'onsite', 'working'];
+const UNDER_WAY_STATUSES: readonly InterventionStatus[] = ['travelling', 'onsite', 'working'];
 
 export function isUnderWay(status: InterventionStatus): boolean {
   return UNDER_WAY_STATUSES.includes(status);

@@ -5,7 +5,7 @@ import { applyMoves } from './apply-moves';
 import type { Move, PlacementResult, RoundOrder } from './move';
 import { planMoves } from './plan-moves';
 
-export interface Placement extends Omit<Move, 'work'> {
+interface Placement extends Omit<Move, 'work'> {
   interventionId: string;
   /** The version that the dispatcher saw. */
   version?: number;

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ApiReply, ApiRequest, Deployable, DeployResult } from '@roundbook/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -20,12 +21,15 @@ interface Deployment {
 
 export function useDeployment(): Deployment {
   const { dispatch, queue } = useOffline();
-  const [answer, setAnswer] = useState<DeployResult | null>(null);
+  const { params } = useRoute();
+  const [last, setLast] = useState<{ params: typeof params; reply: DeployResult | null }>();
+  // Coming back from the board with other work to deploy shows that work, not the last summary.
+  const answer = last?.params === params ? last?.reply : null;
   const late = useQueue().results.find((op) => op.entity === 'deployInterventions');
   return {
-    deploy: (works) => dispatch.deploy(works).then(setAnswer),
+    deploy: (works) => dispatch.deploy(works).then((reply) => setLast({ params, reply })),
     pendingIds: usePendingInterventionIds(),
     result: answer ?? late?.reply ?? null,
-    dismissResult: () => (answer || !late ? setAnswer(null) : queue.discard(late.id)),
+    dismissResult: () => (answer || !late ? setLast(undefined) : queue.discard(late.id)),
   };
 }

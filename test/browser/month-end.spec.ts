@@ -95,7 +95,7 @@ test('a manager reads the statements, closes the month and reopens it for a late
   await expect(dialog.getByRole('group', { name: 'Mon 15 Mar' })).toContainText(/9\sh1\sh$/);
   await page.keyboard.press('Escape');
 
-  await page.getByRole('button', { name: 'Open Month closing' }).click();
+  await page.getByRole('button', { name: 'See which' }).click();
   await march.getByRole('button', { name: 'See the list' }).click();
   await expect(dialog).toContainText(/New visit€61\.00/);
   await dialog.getByRole('button', { name: 'Reopen' }).click();

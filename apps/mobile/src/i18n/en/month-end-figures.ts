@@ -14,11 +14,11 @@ export const monthEndFigures = {
     inReview_other: '{{count, number}} visits of this period are still in review ({{amount}}).',
     flagged_one: '{{count}} may change these totals.',
     flagged_other: '{{count, number}} may change these totals.',
-    openReview: 'Open Review',
+    openReview: 'Review',
     late_one: '{{count}} visit arrived or changed after its month was closed. These totals leave that out.',
     late_other:
       '{{count, number}} visits arrived or changed after their month was closed. These totals leave that out.',
-    openClosing: 'Open Month closing',
+    openClosing: 'See which',
   },
   kpis: {
     done: 'Interventions done',

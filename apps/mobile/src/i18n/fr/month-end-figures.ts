@@ -11,8 +11,8 @@ export const monthEndFigures: typeof en = {
       hours: 'Heures',
       subcontracting: 'Sous-traitance',
     },
-    allClients: 'Tous les clients',
-    allContracts: 'Tous les contrats',
+    allClients: 'Tout client',
+    allContracts: 'Tout contrat',
     empty: 'Aucune donnée pour cette période',
     emptyHint:
       'Les chiffres apparaissent au fil des interventions. Essayez une autre période ou un autre client.',
@@ -22,12 +22,12 @@ export const monthEndFigures: typeof en = {
     inReview_other: '{{count, number}} visites de cette période restent à valider ({{amount}}).',
     flagged_one: '{{count}} peut modifier ces totaux.',
     flagged_other: '{{count, number}} peuvent modifier ces totaux.',
-    openReview: 'Ouvrir la validation',
+    openReview: 'Vérifier',
     late_one:
       '{{count}} visite est arrivée ou a changé après la clôture de son mois. Ces totaux n’en tiennent pas compte.',
     late_other:
       '{{count, number}} visites sont arrivées ou ont changé après la clôture de leur mois. Ces totaux n’en tiennent pas compte.',
-    openClosing: 'Ouvrir la clôture',
+    openClosing: 'Voir',
   },
   kpis: {
     done: 'Interventions terminées',

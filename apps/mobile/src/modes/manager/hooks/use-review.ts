@@ -17,8 +17,8 @@ export function useReportUnderReview(id: string): UseQueryResult<VisitReport | n
   return useApiQuery('getVisitReport', { params: { id } }, { select: ({ report }) => report });
 }
 
-/** Validates the revisions given, and says how each kind of outcome went. */
-export function useValidateReports(): (reports: { visitId: string; revision: number }[]) => Promise<void> {
+/** Validates the revisions given and tells the user how it went. True when none was refused. */
+export function useValidateReports(): (reports: { visitId: string; revision: number }[]) => Promise<boolean> {
   const { t } = useTranslation('monthEnd');
   const validate = useApiMutation('validateReports');
   return async (reports) => {
@@ -28,8 +28,10 @@ export function useValidateReports(): (reports: { visitId: string; revision: num
         t(result === 'validated' ? 'review.validated' : `review.refused.${result}`, { count }),
       )
       .join('\n');
-    if (results.every(({ result }) => result === 'validated')) toast.success(summary);
+    const allValidated = results.every(({ result }) => result === 'validated');
+    if (allValidated) toast.success(summary);
     else toast.error(summary);
+    return allValidated;
   };
 }
 

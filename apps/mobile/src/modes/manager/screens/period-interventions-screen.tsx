@@ -1,11 +1,12 @@
 import { ROW_SELECTIONS, type PeriodRow } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OneLine } from '../components/figures/one-line';
 import { PeriodFilters } from '../components/figures/period-filters';
 import { useRowColumns } from '../components/figures/use-row-columns';
 import { usePeriodFilter, usePeriodRows } from '../hooks/use-figures';
 import { ChipRow, EmptyState, FilterChip, PagedTable, Screen } from '@/components/kit';
-import { useAppNavigation, useParams } from '@/navigation';
+import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
 export function PeriodInterventionsScreen(): ReactNode {
   const { t } = useTranslation('monthEnd');
@@ -23,6 +24,7 @@ export function PeriodInterventionsScreen(): ReactNode {
 
   return (
     <Screen width="wide" scroll={false}>
+      <ScreenHeader title={t(`rows.selections.${select}`)} />
       <PagedTable
         query={rows}
         keyOf={({ interventionId }) => interventionId}
@@ -35,16 +37,18 @@ export function PeriodInterventionsScreen(): ReactNode {
               filter={filter}
               onChange={(change) => navigation.setParams({ ...filter, ...change })}
             />
-            <ChipRow label={t('review.show')}>
-              {ROW_SELECTIONS.map((name) => (
-                <FilterChip
-                  key={name}
-                  label={t(`rows.selections.${name}`)}
-                  selected={name === select}
-                  onPress={() => navigation.setParams({ select: name })}
-                />
-              ))}
-            </ChipRow>
+            <OneLine>
+              <ChipRow label={t('review.show')}>
+                {ROW_SELECTIONS.map((name) => (
+                  <FilterChip
+                    key={name}
+                    label={t(`rows.selections.${name}`)}
+                    selected={name === select}
+                    onPress={() => navigation.setParams({ select: name })}
+                  />
+                ))}
+              </ChipRow>
+            </OneLine>
           </>
         }
       />

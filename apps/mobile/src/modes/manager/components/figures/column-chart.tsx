@@ -4,7 +4,7 @@ import Svg, { G, Line, Rect, Text } from 'react-native-svg';
 import { AXIS_TEXT, useChartScale, type Bar, type ChartProps } from './use-chart-scale';
 import { colors, fonts } from '@/theme';
 
-const CHART = { height: 232, floor: 196, plot: 176, axis: 50, narrowestSlot: 32, widestBar: 56 };
+const CHART = { height: 232, floor: 196, plot: 176, axis: 50, narrowestSlot: 30, widestBar: 56 };
 
 /** A column's name under the axis, on two short lines. */
 export type Column = Bar & { tick: [string, string] };

@@ -7,7 +7,7 @@ import { Icon, Tag, Text, Touchable } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { colors } from '@/theme';
 
-const LONGEST_LARGE_FIGURE = 10;
+const LONGEST_LARGE_FIGURE = 11;
 
 interface KpiTileProps {
   name: MeasureName;
@@ -58,7 +58,7 @@ export function KpiTile(props: KpiTileProps): ReactNode {
       className="grow gap-1.5 rounded-card border-l-4 bg-card p-3 shadow-card hover:bg-primary-faint active:opacity-80 tablet:p-4"
       style={{ borderLeftColor: colors[allClear ? 'neutral' : tone].edge }}
     >
-      <View className="flex-row gap-1">
+      <View className="min-h-8 flex-row gap-1 desk:min-h-0">
         <Text variant="overline" className="flex-1 text-2xs text-ink-soft tablet:text-xs">
           {t(`kpis.${name}`)}
         </Text>
@@ -69,8 +69,8 @@ export function KpiTile(props: KpiTileProps): ReactNode {
         tabular
         className={
           figure.length > LONGEST_LARGE_FIGURE
-            ? 'text-lg tablet:text-2xl desk:text-3xl'
-            : 'text-2xl desk:text-3xl'
+            ? 'text-lg desk:text-2xl'
+            : 'text-[20px] leading-7 tablet:text-2xl desk:text-3xl'
         }
       >
         {figure}

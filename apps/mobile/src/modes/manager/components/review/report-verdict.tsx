@@ -72,7 +72,9 @@ export function ReportVerdict(props: ReportVerdictProps): ReactNode {
             className="grow tablet:min-w-40"
             label={t('review.validate')}
             disabled={pendingPhotos > 0}
-            onPress={() => validate([{ visitId, revision }]).then(props.onDecided)}
+            onPress={async () => {
+              if (await validate([{ visitId, revision }])) props.onDecided?.();
+            }}
           />
         </View>
       ) : (

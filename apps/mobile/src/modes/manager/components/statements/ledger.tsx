@@ -49,7 +49,7 @@ function LedgerRow<Figures>({
     >
       <View className={ROW}>
         <View className="flex-[2.4] flex-row items-center gap-1">
-          <View className={clsx('shrink', kind === 'item' && 'desk:pl-4')}>
+          <View className={clsx('shrink', kind === 'item' && 'pl-4')}>
             <Text variant="strong" className={isSum ? 'font-bold' : 'font-medium'}>
               {name}
             </Text>
@@ -71,7 +71,7 @@ function LedgerRow<Figures>({
         ))}
       </View>
       {!isDesk && (
-        <View className="-mt-1.5 gap-0.5 px-4 pb-3">
+        <View className={clsx('-mt-1.5 gap-0.5 pb-3 pr-4', kind === 'item' ? 'pl-8' : 'pl-4')}>
           {columns.slice(0, -1).map(({ title, text }) => (
             <View key={title} className="flex-row gap-3">
               <Text variant="caption" className="flex-1">

@@ -42,3 +42,29 @@ test('a copied template is rebuilt beside its preview, and wins for its scope', 
   await expect(page.getByRole('button', { name: /Visit report Outranked/ })).toBeVisible();
   await expectAccessible(page);
 });
+
+test('two people’s edits to a template never mix up its fields', async ({ server, openAs }) => {
+  const admin = await server.newCompany();
+  const fields = [field('serial'), field('photos', 'photo')];
+  const template = await addTemplate(admin, { fields });
+  const page = await openAs(admin, { path: `/template-builder?id=${template.id}` });
+
+  await fillIn(page.getByRole('group', { name: 'Field 1' }), { Label: 'Serial number' });
+  await admin.api.updateTemplate({
+    params: template,
+    body: { ...template, name: 'Renamed', fields: fields.toReversed() },
+  });
+  await press(page, /^Save/);
+  await expect(page.getByLabel('Name')).toHaveValue('Renamed');
+  await press(page, 'Save as version 3');
+
+  await expect
+    .poll(() => admin.api.getTemplate({ params: template }))
+    .toMatchObject({
+      name: 'Renamed',
+      fields: [
+        { type: 'text', label: 'Serial number' },
+        { type: 'photo', label: 'Photos' },
+      ],
+    });
+});

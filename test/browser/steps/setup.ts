@@ -98,7 +98,7 @@ export async function createSite(
   await saveSheet(sheet);
 }
 
-export interface BuiltField {
+interface BuiltField {
   type: 'Text' | 'Number' | 'Yes / no' | 'Choice' | 'Photo' | 'Signature';
   label: string;
   required?: boolean;

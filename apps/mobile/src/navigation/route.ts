@@ -10,6 +10,8 @@ export interface Route {
   title: TextKey;
   /** For a destination that the menu lists. */
   menu?: { icon: IconName; label?: TextKey; hint?: TextKey };
+  /** The destination that the rail marks when this screen was opened by its address. */
+  under?: string;
   /** Reads the params that are not text back from an address. */
   parse?: Record<string, (text: string) => unknown>;
   load(): Promise<ComponentType>;

@@ -21,12 +21,13 @@ interface ShellProps {
 
 /** Stands around the root stack, so that the rail stays in view on pushed screens. */
 export function Shell({ state, navigation, children }: ShellProps): ReactNode {
-  const { tabs } = use(SiteMapContext);
+  const { tabs, pushed } = use(SiteMapContext);
   const { left, right } = useSafeAreaInsets();
   const [tabsRoute, ...pushedRoutes] = state.routes;
   const current =
     pushedRoutes.findLast(({ name }) => isInMenu(name))?.name ??
     getFocusedRouteNameFromRoute(tabsRoute) ??
+    pushed.find(({ name }) => name === pushedRoutes[0]?.name)?.under ??
     tabs[0].name;
 
   function open(name: RouteName): void {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { ClockInput, Columns, Field, SegmentedField, useField, type BoundFieldProps } from '@/components/kit';
+import { ClockInput, Columns, Field, RadioTiles, useField, type BoundFieldProps } from '@/components/kit';
 
 type AbsenceValues = z.input<typeof absenceInput>;
 
@@ -13,6 +13,7 @@ export function AbsenceFields<Values extends AbsenceValues>({
   form,
 }: Pick<BoundFieldProps<Values>, 'form'>): ReactNode {
   const { t } = useTranslation(['setup', 'common']);
+  const type = useField({ form, name: 'type' as Path<Values>, label: t('absence.type') });
   const start = useField({ form, name: 'start' as Path<Values>, label: t('absence.start') });
   const end = useField({ form, name: 'end' as Path<Values>, label: t('absence.end') });
 
@@ -24,12 +25,12 @@ export function AbsenceFields<Values extends AbsenceValues>({
 
   return (
     <>
-      <SegmentedField
-        form={form}
-        name={'type' as Path<Values>}
-        label={t('absence.type')}
-        options={ABSENCE_TYPES.map((value) => ({ value, label: t(`common:absenceTypes.${value}`) }))}
-      />
+      <Field {...type.frame}>
+        <RadioTiles
+          {...type.control}
+          options={ABSENCE_TYPES.map((value) => ({ value, label: t(`common:absenceTypes.${value}`) }))}
+        />
+      </Field>
       <Columns>
         <Field {...start.frame}>
           <ClockInput mode="date" {...start.control} onChange={changeStart} />

@@ -1,6 +1,6 @@
 import type { ApiRequest, RecordKind } from '@roundbook/contract';
 import { useState, type ReactNode } from 'react';
-import type { EditorProps } from '../records/use-save-record';
+import type { EditorProps } from '../records/use-record-form';
 import { usePagedQuery, type PagedItem } from '@/api';
 import { SearchPicker, type Option, type Picked, type SearchPickerProps } from '@/components/kit';
 

@@ -4,7 +4,7 @@ import { SiteFormSheet } from '../site-form/site-form-sheet';
 import { asField } from './as-field';
 import { RecordPicker, type PickerProps } from './record-picker';
 
-export function SitePicker(props: PickerProps<'listSites'> & { clientId?: string | null }): ReactNode {
+function SitePicker(props: PickerProps<'listSites'> & { clientId?: string | null }): ReactNode {
   const { t } = useTranslation('setup');
   return (
     <RecordPicker

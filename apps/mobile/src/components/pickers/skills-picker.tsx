@@ -4,7 +4,7 @@ import { SkillFormSheet } from '../records/skill-form-sheet';
 import { asField } from './as-field';
 import { RecordPicker, type PickerProps } from './record-picker';
 
-export function SkillsPicker(props: PickerProps<'listSkills', string[]>): ReactNode {
+function SkillsPicker(props: PickerProps<'listSkills', string[]>): ReactNode {
   const { t } = useTranslation('setup');
   return (
     <RecordPicker

@@ -1,24 +1,20 @@
 import { clientInput, type ApiReply } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaveRecord, type EditorProps } from './use-save-record';
-import { FormSheet, TextField, useAppForm } from '@/components/kit';
+import { useRecordForm, type EditorProps } from './use-record-form';
+import { FormSheet, TextField } from '@/components/kit';
 
 export function ClientFormSheet(props: EditorProps<ApiReply<'getClient'>>): ReactNode {
   const { t } = useTranslation('setup');
-  const { record, defaults, onClose } = props;
-  const form = useAppForm({
-    schema: clientInput,
-    defaultValues: record ?? { name: defaults?.label ?? '', billingRef: '' },
-    version: record?.version,
-    onSubmit: useSaveRecord('Client', props),
-  });
+  const { record, defaults } = props;
+  const { form, ...frame } = useRecordForm(
+    'Client',
+    props,
+    clientInput,
+    record ?? { name: defaults?.label ?? '', billingRef: '' },
+  );
   return (
-    <FormSheet
-      form={form}
-      title={t(record ? 'collections.clients.edit' : 'collections.clients.new')}
-      onClose={onClose}
-    >
+    <FormSheet {...frame} form={form}>
       <TextField
         form={form}
         name="name"

@@ -1,24 +1,20 @@
 import { skillInput, type Skill } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSaveRecord, type EditorProps } from './use-save-record';
-import { FormSheet, TextField, useAppForm } from '@/components/kit';
+import { useRecordForm, type EditorProps } from './use-record-form';
+import { FormSheet, TextField } from '@/components/kit';
 
 export function SkillFormSheet(props: EditorProps<Skill>): ReactNode {
   const { t } = useTranslation('setup');
-  const { record, defaults, onClose } = props;
-  const form = useAppForm({
-    schema: skillInput,
-    defaultValues: record ?? { name: defaults?.label ?? '' },
-    version: record?.version,
-    onSubmit: useSaveRecord('Skill', props),
-  });
+  const { record, defaults } = props;
+  const { form, ...frame } = useRecordForm(
+    'Skill',
+    props,
+    skillInput,
+    record ?? { name: defaults?.label ?? '' },
+  );
   return (
-    <FormSheet
-      form={form}
-      title={t(record ? 'collections.skills.edit' : 'collections.skills.new')}
-      onClose={onClose}
-    >
+    <FormSheet {...frame} form={form}>
       <TextField
         form={form}
         name="name"

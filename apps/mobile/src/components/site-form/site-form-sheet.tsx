@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClientField } from '../pickers/client-picker';
 import { PositionField, positionText } from '../position/position-field';
-import { useSaveRecord, type EditorProps } from '../records/use-save-record';
-import { Columns, FormSheet, TextField, useAppForm } from '@/components/kit';
+import { useRecordForm, type EditorProps } from '../records/use-record-form';
+import { Columns, FormSheet, TextField } from '@/components/kit';
 import { useIdentity } from '@/stores/session';
 
 const siteForm = siteDetailsInput
@@ -16,24 +16,15 @@ const BLANK = { address: '', reference: '', contactName: '', contactPhone: '', a
 
 export function SiteFormSheet(props: EditorProps<Site>): ReactNode {
   const { t } = useTranslation('setup');
-  const { record, defaults, onClose } = props;
+  const { record, defaults } = props;
   const { user } = useIdentity();
-  const form = useAppForm({
-    schema: siteForm,
-    defaultValues: {
-      ...(record ?? { ...BLANK, clientId: defaults?.clientId ?? '', label: defaults?.label ?? '' }),
-      position: positionText(record && positionOf(record)),
-    },
-    version: record?.version,
-    onSubmit: useSaveRecord('Site', props),
+  const { form, ...frame } = useRecordForm('Site', props, siteForm, {
+    ...(record ?? { ...BLANK, clientId: defaults?.clientId ?? '', label: defaults?.label ?? '' }),
+    position: positionText(record && positionOf(record)),
   });
 
   return (
-    <FormSheet
-      form={form}
-      title={t(record ? 'collections.sites.edit' : 'collections.sites.new')}
-      onClose={onClose}
-    >
+    <FormSheet {...frame} form={form}>
       <ClientField
         form={form}
         name="clientId"

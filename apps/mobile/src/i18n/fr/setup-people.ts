@@ -100,7 +100,7 @@ export const setupPeople: typeof en = {
     rejected: 'Absence refusée',
     rejectTitle: 'Refuser la demande de {{name}}\u00a0?',
     othersAway: 'Autres absences ces jours-là',
-    alsoAway: 'Également absents\u00a0: {{names}}',
+    alsoAway: 'Autres absences\u00a0: {{names}}',
     nobodyElse: 'Personne d’autre n’est absent',
     overlaps_one: 'Chevauche {{count, number}} intervention',
     overlaps_other: 'Chevauche {{count, number}} interventions',

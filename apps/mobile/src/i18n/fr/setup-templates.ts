@@ -6,7 +6,7 @@ export const setupTemplates: typeof en = {
   fields: 'Champs',
   fieldCount_one: '{{count, number}} champ',
   fieldCount_other: '{{count, number}} champs',
-  scope: 'S’applique à',
+  scope: 'Périmètre',
   scopeHint: 'Laissez les trois choix ouverts pour le modèle par défaut. Le modèle le plus précis l’emporte.',
   anyClient: 'Tout client',
   anyContract: 'Tout contrat',

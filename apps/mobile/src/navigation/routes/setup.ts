@@ -18,6 +18,8 @@ const load =
   async () =>
     (await import('@/modes/manager/screens/setup'))[name];
 
+const IN_CONFIGURATION = { roles: MANAGERS, under: 'Configuration' };
+
 export const setupRoutes: Routes<SetupParams> = {
   Configuration: {
     path: 'configuration',
@@ -28,49 +30,49 @@ export const setupRoutes: Routes<SetupParams> = {
   },
   Skills: {
     path: 'skills',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.skills.title',
     load: load('SkillsScreen'),
   },
   Skill: {
     path: 'skills/:id',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.skills.one',
     load: load('SkillScreen'),
   },
   Services: {
     path: 'services',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.services.title',
     load: load('ServicesScreen'),
   },
   Service: {
     path: 'services/:id',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.services.one',
     load: load('ServiceScreen'),
   },
   Clients: {
     path: 'clients',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.clients.title',
     load: load('ClientsScreen'),
   },
   Client: {
     path: 'clients/:id',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.clients.one',
     load: load('ClientScreen'),
   },
   Contracts: {
     path: 'contracts',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.contracts.title',
     load: load('ContractsScreen'),
   },
   Contract: {
     path: 'contracts/:id',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.contracts.one',
     load: load('ContractScreen'),
   },
@@ -84,13 +86,13 @@ export const setupRoutes: Routes<SetupParams> = {
   Site: { path: 'sites/:id', roles: OFFICE, title: 'setup:collections.sites.one', load: load('SiteScreen') },
   Technicians: {
     path: 'technicians',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.technicians.title',
     load: load('TechniciansScreen'),
   },
   Technician: {
     path: 'technicians/:id',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.technicians.one',
     load: load('TechnicianScreen'),
   },
@@ -109,25 +111,25 @@ export const setupRoutes: Routes<SetupParams> = {
   },
   Templates: {
     path: 'templates',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.templates.title',
     load: load('TemplatesScreen'),
   },
   Template: {
     path: 'templates/:id',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.templates.one',
     load: load('TemplateScreen'),
   },
   TemplateBuilder: {
     path: 'template-builder',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:collections.templates.new',
     load: load('TemplateBuilderScreen'),
   },
   TemplateMatches: {
     path: 'template-matches',
-    roles: MANAGERS,
+    ...IN_CONFIGURATION,
     title: 'setup:template.whichWins',
     load: load('TemplateMatchesScreen'),
   },

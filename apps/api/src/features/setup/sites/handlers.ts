@@ -42,8 +42,8 @@ export const siteHandlers = recordHandlers('Site', {
     return site;
   },
   async afterUpdate(context, before, { lat, lng }) {
-    if (lat !== before.lat || lng !== before.lng) await recalculateTravel(context, 'site', before.id);
-    const rounds = await openRounds(context, 'site', before.id);
+    if (lat !== before.lat || lng !== before.lng) await recalculateTravel(context, 'site', [before.id]);
+    const rounds = await openRounds(context, 'site', [before.id]);
     context.announce(
       ['interventions'],
       rounds.map(({ technicianId }) => technicianId),

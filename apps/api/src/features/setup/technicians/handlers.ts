@@ -26,7 +26,7 @@ export const technicianHandlers: Handlers<typeof technicianEndpoints> = {
     await saveNextVersion(db, 'users', id, profileRow(body));
     await technicianRates.change(context, id, termsOf(body), body.effectiveFrom);
     if (!isSamePosition(before.base, body.base) || before.shiftStart !== body.shiftStart) {
-      await recalculateTravel(context, 'base', id);
+      await recalculateTravel(context, 'base', [id]);
     }
     context.announce(['users'], [id]);
     return loadTechnician(db, id);

@@ -59,9 +59,12 @@ export function useAppForm<Input extends FieldValues, Output>({
 
   // Once the other person's record has been refetched, the fields untouched here take their values.
   const merged = conflicted && latestVersion === version;
-  const merge = useEffectEvent(() =>
-    form.reset(defaultValues, { keepDirtyValues: Object.keys(dirtyFields).length > 0 }),
-  );
+  const merge = useEffectEvent(() => {
+    // Not `keepDirtyValues`: it merges a list row by row, which mixes up rows that were reordered.
+    const typed = Object.entries(form.getValues()).filter(([name]) => name in dirtyFields);
+    form.reset(defaultValues);
+    form.reset({ ...defaultValues, ...Object.fromEntries(typed) }, { keepDefaultValues: true });
+  });
   useEffect(() => {
     if (merged) merge();
   }, [merged]);

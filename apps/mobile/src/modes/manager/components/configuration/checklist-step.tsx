@@ -2,14 +2,15 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { StepNumber } from './step-number';
 import { Icon, IconDisc, Text, Touchable } from '@/components/kit';
 import { colors } from '@/theme';
-import { StepNumber } from './step-number';
 
 export interface StepPlace {
   number: number;
   isDone: boolean;
   isNext: boolean;
+  isOptional: boolean;
 }
 
 interface ChecklistStepProps extends StepPlace {
@@ -23,11 +24,12 @@ export function ChecklistStep({
   number,
   isDone,
   isNext,
+  isOptional,
   title,
   hint,
   onPress,
 }: ChecklistStepProps): ReactNode {
-  const { t } = useTranslation('setup');
+  const { t } = useTranslation(['setup', 'common']);
   return (
     <Touchable
       aria-label={t(isDone ? 'checklist.stepDone' : 'checklist.step', { number, title })}
@@ -49,6 +51,11 @@ export function ChecklistStep({
         </Text>
         {(isNext || (!onPress && !isDone)) && <Text variant="secondary">{hint}</Text>}
       </View>
+      {isOptional && !isDone && (
+        <Text variant="caption" className="font-normal">
+          {t('common:form.optional')}
+        </Text>
+      )}
       {isNext && onPress && <Icon name="arrow-forward" color={colors.primary.DEFAULT} />}
     </Touchable>
   );

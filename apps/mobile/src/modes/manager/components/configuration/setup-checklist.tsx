@@ -16,7 +16,8 @@ import { Button, Card, ProgressBar, Text } from '@/components/kit';
 import { useAppNavigation } from '@/navigation';
 
 /** Each comes after whatever its form asks for. */
-const STEPS: Collection[] = [skills, services, clients, contracts, sites, templates, technicians];
+const COLLECTIONS: Collection[] = [skills, services, clients, contracts, sites, templates, technicians];
+const OPTIONAL: Collection[] = [skills, templates];
 
 function CollectionStep({ collection, ...place }: StepPlace & { collection: Collection }): ReactNode {
   const { t } = useTranslation('setup');
@@ -43,24 +44,32 @@ export function SetupChecklist({
 }): ReactNode {
   const { t } = useTranslation('setup');
   const navigation = useAppNavigation();
-  const finished = [progress.company.depot !== null, ...STEPS.map(({ name }) => progress[name] > 0)];
-  const [depotPlace, ...places] = finished.map((isDone, index) => ({
+  const steps = [
+    { isDone: progress.company.depot !== null, isOptional: false },
+    ...COLLECTIONS.map((each) => ({ isDone: progress[each.name] > 0, isOptional: OPTIONAL.includes(each) })),
+  ];
+  const furthest = steps.findLastIndex(({ isDone }) => isDone);
+  const next = steps.findIndex(
+    ({ isDone, isOptional }, index) => !isDone && !(isOptional && index < furthest),
+  );
+  const placeOf = (index: number): StepPlace => ({
+    ...steps[index],
     number: index + 1,
-    isDone,
-    isNext: index === finished.indexOf(false),
-  }));
-  const [done, total] = [finished.filter(Boolean).length, finished.length];
-  const summary = t('checklist.progress', { done, total });
+    isNext: index === next,
+  });
+  const isReady = steps.every(({ isDone, isOptional }) => isDone || isOptional);
+  const done = steps.filter(({ isDone }) => isDone).length;
+  const summary = t('checklist.progress', { done, total: steps.length });
 
   return (
-    <Card flush className="desk:w-[420px]">
+    <Card flush className="desk:w-2/5">
       <View className="gap-2 p-4">
         <Text variant="heading" role="heading">
-          {t(done === total ? 'checklist.ready' : 'checklist.title')}
+          {t(isReady ? 'checklist.ready' : 'checklist.title')}
         </Text>
-        <ProgressBar value={done / total} label={summary} tone="success" />
+        <ProgressBar value={done / steps.length} label={summary} tone="success" />
         <Text variant="caption">{summary}</Text>
-        {done === total && (
+        {isReady && (
           <Button
             className="mt-2"
             icon="add"
@@ -70,13 +79,13 @@ export function SetupChecklist({
         )}
       </View>
       <ChecklistStep
-        {...depotPlace}
+        {...placeOf(0)}
         title={t('checklist.depot')}
         hint={t('checklist.depotHint')}
         onPress={onEditCompany}
       />
-      {STEPS.map((collection, index) => (
-        <CollectionStep key={collection.name} collection={collection} {...places[index]} />
+      {COLLECTIONS.map((collection, index) => (
+        <CollectionStep key={collection.name} collection={collection} {...placeOf(index + 1)} />
       ))}
     </Card>
   );

@@ -4,47 +4,31 @@ import { useTranslation } from 'react-i18next';
 import { asTyped } from '../rates/as-typed';
 import { useBackdating } from '../rates/use-backdating';
 import { useApi } from '@/api';
-import {
-  Columns,
-  DateField,
-  FormSheet,
-  MoneyField,
-  NumberField,
-  TextField,
-  useAppForm,
-} from '@/components/kit';
+import { Columns, DateField, FormSheet, MoneyField, NumberField, TextField } from '@/components/kit';
 import { ClientField } from '@/components/pickers/client-picker';
-import { useSaveRecord, type EditorProps } from '@/components/records/use-save-record';
+import { useRecordForm, type EditorProps } from '@/components/records/use-record-form';
 import { useToday } from '@/hooks';
 
 export function ContractFormSheet(props: EditorProps<Contract>): ReactNode {
   const { t } = useTranslation('setup');
-  const { record, defaults, onClose } = props;
+  const { record, defaults } = props;
   const api = useApi();
   const today = useToday();
+  const frame = useRecordForm('Contract', props, contractChange, {
+    ...(record ?? { clientId: defaults?.clientId ?? '', name: '', startDate: today, endDate: null }),
+    slaHours: asTyped(record?.slaHours),
+    hourlyRate: asTyped(record?.hourlyRate),
+    overtimeRate: asTyped(record?.overtimeRate),
+    travelRatePerKm: asTyped(record?.travelRatePerKm),
+    effectiveFrom: null,
+  });
   const { form, sheet } = useBackdating(
-    useAppForm({
-      schema: contractChange,
-      defaultValues: {
-        ...(record ?? { clientId: defaults?.clientId ?? '', name: '', startDate: today, endDate: null }),
-        slaHours: asTyped(record?.slaHours),
-        hourlyRate: asTyped(record?.hourlyRate),
-        overtimeRate: asTyped(record?.overtimeRate),
-        travelRatePerKm: asTyped(record?.travelRatePerKm),
-        effectiveFrom: null,
-      },
-      version: record?.version,
-      onSubmit: useSaveRecord('Contract', props),
-    }),
+    frame.form,
     record && ((body) => api.previewContractRates({ params: { id: record.id }, body })),
   );
 
   return (
-    <FormSheet
-      form={form}
-      title={t(record ? 'collections.contracts.edit' : 'collections.contracts.new')}
-      onClose={onClose}
-    >
+    <FormSheet {...frame} form={form}>
       <ClientField
         form={form}
         name="clientId"

@@ -2,7 +2,7 @@ import type { RecordKind } from '@roundbook/contract';
 import type { Role } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import type { IconName } from '@/components/kit';
-import type { EditorProps } from '@/components/records/use-save-record';
+import type { EditorProps } from '@/components/records/use-record-form';
 
 type CollectionKind = RecordKind | 'Technician' | 'User';
 

@@ -103,11 +103,9 @@ export function RecordBrowser({ collection, filter = {}, chips, children }: Reco
       }
     />
   );
-  const placeholder = hasNoneYet ? (
-    invitation
-  ) : (
-    <EmptyState icon={icon} title={t('records.choose')} hint={hint} />
-  );
+  const placeholder = hasNoneYet
+    ? invitation
+    : Boolean(records.data?.length) && <EmptyState icon={icon} title={t('records.choose')} hint={hint} />;
   const detail = selected && (
     <RecordDetail key={selected} collection={collection} id={selected} onDeleted={() => select()} />
   );

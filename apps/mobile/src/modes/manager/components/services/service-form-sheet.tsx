@@ -1,25 +1,21 @@
 import { serviceInput, type Service } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormSheet, NumberField, TextField, useAppForm } from '@/components/kit';
+import { FormSheet, NumberField, TextField } from '@/components/kit';
 import { SkillsField } from '@/components/pickers/skills-picker';
-import { useSaveRecord, type EditorProps } from '@/components/records/use-save-record';
+import { useRecordForm, type EditorProps } from '@/components/records/use-record-form';
 
 export function ServiceFormSheet(props: EditorProps<Service>): ReactNode {
   const { t } = useTranslation('setup');
-  const { record, onClose } = props;
-  const form = useAppForm({
-    schema: serviceInput,
-    defaultValues: record ?? { name: '', defaultDurationMin: '60', requiredSkillIds: [] },
-    version: record?.version,
-    onSubmit: useSaveRecord('Service', props),
-  });
+  const { record } = props;
+  const { form, ...frame } = useRecordForm(
+    'Service',
+    props,
+    serviceInput,
+    record ?? { name: '', defaultDurationMin: '60', requiredSkillIds: [] },
+  );
   return (
-    <FormSheet
-      form={form}
-      title={t(record ? 'collections.services.edit' : 'collections.services.new')}
-      onClose={onClose}
-    >
+    <FormSheet {...frame} form={form}>
       <TextField
         form={form}
         name="name"

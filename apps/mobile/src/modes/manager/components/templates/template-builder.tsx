@@ -6,8 +6,8 @@ import { FieldList } from './field-list';
 import { ScopeCard } from './scope-card';
 import type { TemplateValues } from './template-form';
 import { PreviewButton, PreviewPane } from './template-preview';
-import { Card, FormScreen, Screen, TextField, useAppForm } from '@/components/kit';
-import { useSaveRecord } from '@/components/records/use-save-record';
+import { Card, FormScreen, Screen, TextField } from '@/components/kit';
+import { useRecordForm } from '@/components/records/use-record-form';
 import { useIsDesk } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 
@@ -22,12 +22,7 @@ export function TemplateBuilder({
   const { t } = useTranslation('setup');
   const navigation = useAppNavigation();
   const isDesk = useIsDesk();
-  const form = useAppForm({
-    schema: templateInput,
-    defaultValues: initial,
-    version: record?.version,
-    onSubmit: useSaveRecord('Template', { record, onClose: navigation.goBack }),
-  });
+  const { form } = useRecordForm('Template', { record, onClose: navigation.goBack }, templateInput, initial);
 
   return (
     <FormScreen

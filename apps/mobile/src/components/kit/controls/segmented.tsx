@@ -41,7 +41,7 @@ export function Segmented<const Value>({
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            className="min-h-[44px] grow rounded-card p-[3px] active:opacity-70"
+            className="min-h-[44px] max-w-full grow rounded-card p-[3px] active:opacity-70"
           >
             <View
               className={clsx(

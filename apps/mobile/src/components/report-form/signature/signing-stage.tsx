@@ -47,7 +47,7 @@ export function SigningStage({ label, value, onDraw, onClose }: SigningStageProp
           </View>
         )}
       </View>
-      <View className="flex-row gap-3 self-center py-3" style={{ width: padWidth }}>
+      <View className="flex-row flex-wrap gap-3 self-center py-3" style={{ width: padWidth }}>
         <Button
           variant="onDark"
           icon="undo"
@@ -55,7 +55,7 @@ export function SigningStage({ label, value, onDraw, onClose }: SigningStageProp
           disabled={value.path === ''}
           onPress={() => onDraw('')}
         />
-        <Button icon="check" label={t('common:actions.done')} className="flex-1" onPress={onClose} />
+        <Button icon="check" label={t('common:actions.done')} className="grow" onPress={onClose} />
       </View>
     </FullScreen>
   );

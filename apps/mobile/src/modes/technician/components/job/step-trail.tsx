@@ -13,7 +13,7 @@ const Step = memo(function Step({ step, at }: { step: FieldStep; at: Instant | n
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <View role="listitem" className="flex-1 items-center">
+    <View role="listitem" className="min-w-16 grow items-center">
       <View className="mb-1.5 flex-row items-center gap-1 self-stretch">
         <View className={clsx('h-0.5 flex-1', step !== 'travelling' && 'bg-line')} />
         <View
@@ -24,7 +24,7 @@ const Step = memo(function Step({ step, at }: { step: FieldStep; at: Instant | n
         </View>
         <View className={clsx('h-0.5 flex-1', step !== 'done' && 'bg-line')} />
       </View>
-      <Text variant="caption" className="max-w-full text-center">
+      <Text variant="caption" className="text-center">
         {t(`statuses.${step}`)}
       </Text>
       <Text variant="label" tabular className={at ? 'text-ink' : 'text-ink-subtle'}>
@@ -37,7 +37,7 @@ const Step = memo(function Step({ step, at }: { step: FieldStep; at: Instant | n
 export function StepTrail({ job }: { job: Job }): ReactNode {
   const times = [job.travellingAt, job.onsiteAt, job.workingAt, job.status === 'done' ? job.endedAt : null];
   return (
-    <View role="list" className="-mx-3 flex-row">
+    <View role="list" className="-mx-3 flex-row flex-wrap gap-y-2">
       {FIELD_STEPS.map((step, index) => (
         <Step key={step} step={step} at={times[index]} />
       ))}

@@ -72,6 +72,7 @@ export async function buildRoads(extract: string, dir: string, options: BuildOpt
   const target = join(dir, version);
   try {
     await buildTiles(extract, join(scratch, version), options);
+    options.signal?.throwIfAborted();
     await rename(join(scratch, version), target).catch((error) => {
       // Another build of the same file got there first.
       if (!existsSync(target)) throw error;

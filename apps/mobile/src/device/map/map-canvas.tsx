@@ -2,9 +2,9 @@ import type { Position } from '@roundbook/domain';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
-import { colors } from '@/theme';
 import { PinFace } from './pin-face';
 import type { MapCanvasProps, MapPin } from './types';
+import { colors } from '@/theme';
 
 const ROOM_AROUND = 1.25;
 const PIN_SETTLES_MS = 500;

@@ -1,7 +1,7 @@
 import { lazy, Suspense, type ReactNode } from 'react';
-import { Skeleton } from '@/components/kit';
 import { MapBoundary } from './browser/map-boundary';
 import type { MapCanvasProps } from './types';
+import { Skeleton } from '@/components/kit';
 
 const GOOGLE_KEY: string | undefined = process.env.EXPO_PUBLIC_GOOGLE_MAPS_WEB_KEY;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { MapPin } from './types';
 import { Icon, Text } from '@/components/kit';
 import { colors } from '@/theme';
-import type { MapPin } from './types';
 
 export function PinFace({
   tone,

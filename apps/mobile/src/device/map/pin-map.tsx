@@ -2,10 +2,10 @@ import type { Position } from '@roundbook/domain';
 import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useApiQuery } from '@/api';
 import { frameAround } from './frame';
 import { MapCanvas } from './map-canvas';
 import type { MapCanvasProps } from './types';
+import { useApiQuery } from '@/api';
 
 const WORLD = { south: -50, west: -130, north: 65, east: 150 };
 const NO_ROUTES: Position[][] = [];

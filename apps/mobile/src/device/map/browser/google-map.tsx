@@ -1,9 +1,9 @@
 import { AdvancedMarker, APIProvider, Map, Polyline, useMap } from '@vis.gl/react-google-maps';
 import { useEffect, type ReactNode } from 'react';
-import { colors } from '@/theme';
 import { FRAME_PADDING } from '../frame';
 import { PinFace } from '../pin-face';
 import type { MapCanvasProps } from '../types';
+import { colors } from '@/theme';
 
 // Google draws custom markers only on a map that has an id, and offers this one to those who have made none.
 const MAP_ID: string = process.env.EXPO_PUBLIC_GOOGLE_MAPS_MAP_ID || 'DEMO_MAP_ID';

@@ -3,12 +3,12 @@ import type { GeoJSONSource, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useApiQuery } from '@/api';
-import { IconButton, Tag } from '@/components/kit';
-import { colors } from '@/theme';
 import type { MapCanvasProps } from '../types';
 import { RoadMapPin } from './road-map-pin';
 import { useRoadMap } from './use-road-map';
+import { useApiQuery } from '@/api';
+import { IconButton, Tag } from '@/components/kit';
+import { colors } from '@/theme';
 
 // More than this would hide the map and slow it, so they are drawn as dots.
 const MOST_PINS = 200;

@@ -1,10 +1,10 @@
 import { addProtocol, Map } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
-import { useApi } from '@/api';
-import { useIsOnline } from '@/hooks';
 import { FRAME_PADDING } from '../frame';
 import type { MapCanvasProps } from '../types';
 import { roadStyle, TILE_PROTOCOL } from './road-style';
+import { useApi } from '@/api';
+import { useIsOnline } from '@/hooks';
 
 function cornersOf({ west, south, east, north }: MapCanvasProps['frame']): [number, number, number, number] {
   return [west, south, east, north];

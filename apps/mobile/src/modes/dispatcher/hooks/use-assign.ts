@@ -3,12 +3,12 @@ import type { AssignmentWarning, AssignmentWarningKind, LocalDate, TimeOfDay } f
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWarningText } from '../components/assignment-warnings/use-warning-text';
+import type { WorkBrief } from '../components/work/work-brief';
 import { useApiQuery } from '@/api';
 import { toast } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useOffline } from '@/offline';
-import { useWarningText } from '../components/assignment-warnings/use-warning-text';
-import type { WorkBrief } from '../components/work/work-brief';
 
 export interface Assignment {
   work: WorkBrief;

@@ -1,8 +1,8 @@
 import type { ApiReply, BoardFilters, BoardTechnician, InterventionSummary } from '@roundbook/contract';
 import { indexById, type LocalDate } from '@roundbook/domain';
 import { keepPreviousData, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
-import { usePagedQuery, type PagedQuery } from '@/api';
 import { useTaggedQuery } from './use-tagged-query';
+import { usePagedQuery, type PagedQuery } from '@/api';
 
 export type UnassignedQuery = PagedQuery<InterventionSummary, { total: number }>;
 

@@ -2,9 +2,6 @@ import type { LocalDate, TimeOfDay } from '@roundbook/domain';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, ClockInput, Field, QueryView } from '@/components/kit';
-import { useIsOnline } from '@/hooks';
-import { usePendingInterventionIds } from '@/offline';
 import { useAssign, useCandidates, type Assignment } from '../../hooks/use-assign';
 import { useKnownTechnicians } from '../../hooks/use-board';
 import type { WorkBrief } from '../work/work-brief';
@@ -12,6 +9,9 @@ import type { Choice } from './candidate-card';
 import { CandidateList } from './candidate-list';
 import { OverrideSheet } from './override-sheet';
 import { WorkToAssign } from './work-to-assign';
+import { Banner, Button, ClockInput, Field, QueryView } from '@/components/kit';
+import { useIsOnline } from '@/hooks';
+import { usePendingInterventionIds } from '@/offline';
 
 export interface AssignFrameProps {
   title: string;

@@ -1,8 +1,8 @@
 import type { LocalDate } from '@roundbook/domain';
 import type { ReactNode } from 'react';
-import { Sheet } from '@/components/kit';
 import type { WorkBrief } from '../work/work-brief';
 import { AssignFlow } from './assign-flow';
+import { Sheet } from '@/components/kit';
 
 export function AssignSheet({
   work,

@@ -3,12 +3,12 @@ import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Icon, Tag, Text, Touchable } from '@/components/kit';
-import { useFormat } from '@/hooks';
-import { colors } from '@/theme';
 import { WarningList } from '../assignment-warnings/warning-list';
 import { LateRiskTags } from '../work/late-risk-tags';
 import { Workload } from '../work/workload';
+import { Avatar, Icon, Tag, Text, Touchable } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { colors } from '@/theme';
 
 /** Offline, only the person is known. */
 export type Choice = AssignmentCandidate | Pick<AssignmentCandidate, 'technician' | 'warnings'>;

@@ -2,9 +2,9 @@ import type { Intervention } from '@roundbook/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, EmptyState, SearchBox } from '@/components/kit';
 import { nameMatches } from '../work/name-matches';
 import { CandidateCard, type Choice } from './candidate-card';
+import { Button, EmptyState, SearchBox } from '@/components/kit';
 
 const PAGE = 12;
 const FEW = 5;

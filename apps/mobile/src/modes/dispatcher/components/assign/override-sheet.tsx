@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Sheet, Text } from '@/components/kit';
 import type { Assigner } from '../../hooks/use-assign';
 import { useWarningText } from '../assignment-warnings/use-warning-text';
+import { Banner, Button, Sheet, Text } from '@/components/kit';
 
 export function OverrideSheet({ assigner: { question, ask, send } }: { assigner: Assigner }): ReactNode {
   const { t } = useTranslation(['board', 'common']);

@@ -2,10 +2,10 @@ import type { Intervention } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DueTag } from '../work/due-tag';
 import { IconButton, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
-import { DueTag } from '../work/due-tag';
 
 /** With `onLeave`, it leads to the intervention's own page. */
 export function WorkToAssign({ work, onLeave }: { work: Intervention; onLeave?(): void }): ReactNode {

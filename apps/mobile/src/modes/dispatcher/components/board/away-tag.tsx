@@ -2,11 +2,11 @@ import { hasSetOut } from '@roundbook/domain';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '@/components/kit';
-import { colors, type Tone } from '@/theme';
 import type { Unavailability } from './availability';
 import { ActionsContext } from './board-context';
 import type { Slot } from './drag/board-drag';
+import { Icon, Text, Touchable, type IconName } from '@/components/kit';
+import { colors, type Tone } from '@/theme';
 
 const LOOKS: Record<Unavailability, { icon: IconName; tone: Tone }> = {
   inactive: { icon: 'person-off', tone: 'neutral' },

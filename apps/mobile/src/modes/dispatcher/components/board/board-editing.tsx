@@ -1,10 +1,6 @@
 import type { BoardStop, InterventionSummary } from '@roundbook/contract';
 import { dateIn, type LocalDate } from '@roundbook/domain';
 import { useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useToday } from '@/hooks';
-import { useAppNavigation } from '@/navigation';
-import { usePendingInterventionIds } from '@/offline';
-import { useIdentity } from '@/stores/session';
 import { useAssign } from '../../hooks/use-assign';
 import { useUnassign } from '../../hooks/use-intervention-actions';
 import { AssignSheet } from '../assign/assign-sheet';
@@ -14,6 +10,10 @@ import { ActionsContext, DragContext, PendingContext, type BoardActions } from '
 import { clockTime } from './day/day-layout';
 import { createBoardDrag } from './drag/board-drag';
 import { DragGhost } from './drag/drag-ghost';
+import { useToday } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
+import { usePendingInterventionIds } from '@/offline';
+import { useIdentity } from '@/stores/session';
 
 interface BoardEditingProps {
   date: LocalDate;

@@ -1,6 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FilterSheet } from './filter-sheet';
+import type { BoardView } from './use-board-view';
 import {
   Button,
   DateStepper,
@@ -11,8 +13,6 @@ import {
 } from '@/components/kit';
 import { useIsDesk } from '@/hooks';
 import { ScreenHeader, useAppNavigation } from '@/navigation';
-import { FilterSheet } from './filter-sheet';
-import type { BoardView } from './use-board-view';
 
 function Tool(props: ButtonProps & { icon: IconName }): ReactNode {
   return useIsDesk() ? <Button compact {...props} /> : <IconButton {...props} />;

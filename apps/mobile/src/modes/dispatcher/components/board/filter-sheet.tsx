@@ -1,10 +1,10 @@
 import { EMPLOYMENTS } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { BoardView } from './use-board-view';
 import { Button, Field, SearchBox, Segmented, Sheet } from '@/components/kit';
 import { ClientPicker } from '@/components/pickers/client-picker';
 import { RecordPicker } from '@/components/pickers/record-picker';
-import type { BoardView } from './use-board-view';
 
 export function FilterSheet({ view, onClose }: { view: BoardView; onClose(): void }): ReactNode {
   const { t } = useTranslation(['board', 'common']);

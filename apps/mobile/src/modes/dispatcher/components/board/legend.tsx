@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { STATUS_ICONS } from './status-icons';
 import { Tag } from '@/components/kit';
 import { STATUS_TONES } from '@/theme';
-import { STATUS_ICONS } from './status-icons';
 
 const ON_THE_BOARD = ['planned', 'assigned', 'travelling', 'onsite', 'working', 'done'] as const;
 

@@ -1,10 +1,10 @@
 import { MANAGERS } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { BoardView } from './use-board-view';
 import { EmptyState } from '@/components/kit';
 import { useAppNavigation } from '@/navigation';
 import { useIdentity } from '@/stores/session';
-import type { BoardView } from './use-board-view';
 
 export function NoTechnicians({ view }: { view: BoardView }): ReactNode {
   const { t } = useTranslation('board');

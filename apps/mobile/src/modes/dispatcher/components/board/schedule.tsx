@@ -2,10 +2,10 @@ import type { BoardTechnician } from '@roundbook/contract';
 import type { LocalDate } from '@roundbook/domain';
 import { useState, type ReactNode } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
-import { Text } from '@/components/kit';
 import { HighlightContext } from './board-context';
 import { DayGrid } from './day/day-grid';
 import { WeekGrid } from './week/week-grid';
+import { Text } from '@/components/kit';
 
 const CAPTION_HEIGHT = 16;
 

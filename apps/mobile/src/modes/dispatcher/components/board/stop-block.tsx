@@ -3,13 +3,13 @@ import clsx from 'clsx';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable } from '@/components/kit';
-import { useFormat } from '@/hooks';
-import { colors, STATUS_TONES } from '@/theme';
 import { ActionsContext, HighlightContext, PendingContext } from './board-context';
 import type { Slot } from './drag/board-drag';
 import { Movable } from './drag/movable';
 import { STATUS_ICONS } from './status-icons';
+import { Icon, Text, Touchable } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { colors, STATUS_TONES } from '@/theme';
 
 interface StopBlockProps {
   stop: BoardStop;

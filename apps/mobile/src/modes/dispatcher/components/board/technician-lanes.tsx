@@ -2,12 +2,12 @@ import type { BoardTechnician } from '@roundbook/contract';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Point } from '@/device/draggable-props';
-import { ScrollPlane } from '@/device/scroll-plane';
-import type { ScrollPlaneHandle } from '@/device/scroll-plane-props';
 import { useDragState } from './board-context';
 import type { Carried, Slot } from './drag/board-drag';
 import { useDropZone } from './drag/use-drop-zone';
+import type { Point } from '@/device/draggable-props';
+import { ScrollPlane } from '@/device/scroll-plane';
+import type { ScrollPlaneHandle } from '@/device/scroll-plane-props';
 
 const SPARE_LANES = 2;
 const EDGE_PX = 36;

@@ -2,11 +2,11 @@ import type { InterventionSummary } from '@roundbook/contract';
 import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Tag, Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
 import { DueTag } from '../work/due-tag';
 import { ActionsContext, PendingContext } from './board-context';
 import { Movable } from './drag/movable';
+import { Card, Tag, Text } from '@/components/kit';
+import { useFormat } from '@/hooks';
 
 export const UnassignedCard = memo(function UnassignedCard({
   work,

@@ -3,12 +3,12 @@ import clsx from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Checkbox, EmptyState, Icon, PagedList, Text, Touchable } from '@/components/kit';
-import { useFormat, useIsDesk } from '@/hooks';
 import { useUnassigned } from '../../hooks/use-board';
 import { useDragState } from './board-context';
 import { useDropZone } from './drag/use-drop-zone';
 import { UnassignedCard } from './unassigned-card';
+import { Checkbox, EmptyState, Icon, PagedList, Text, Touchable } from '@/components/kit';
+import { useFormat, useIsDesk } from '@/hooks';
 
 const FOLDS = {
   desk: {

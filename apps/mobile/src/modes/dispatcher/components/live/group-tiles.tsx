@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { isInGroup, LIVE_GROUPS, type LiveGroup, type LiveRow } from './live-rows';
 import { Text, Touchable } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { colors, STATUS_TONES, type Tone } from '@/theme';
-import { isInGroup, LIVE_GROUPS, type LiveGroup, type LiveRow } from './live-rows';
 
 const TONES: Record<LiveGroup, Tone> = {
   ...STATUS_TONES,

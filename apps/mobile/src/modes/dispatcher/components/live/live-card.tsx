@@ -2,11 +2,11 @@ import type { LiveJob, LiveTechnician } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Card, IconButton, IconDisc, StatusChip, Tag, Text, Touchable } from '@/components/kit';
-import { useFormat } from '@/hooks';
 import { DueTag } from '../work/due-tag';
 import { LateRiskTags } from '../work/late-risk-tags';
 import type { LiveRow } from './live-rows';
+import { Avatar, Card, IconButton, IconDisc, StatusChip, Tag, Text, Touchable } from '@/components/kit';
+import { useFormat } from '@/hooks';
 
 interface LiveCardProps {
   /** One technician's, or those that have none. */

@@ -3,15 +3,15 @@ import { groupBy } from '@roundbook/domain';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState, PagedList, SearchBox, Segmented } from '@/components/kit';
-import { useIsDesk } from '@/hooks';
-import { useAppNavigation } from '@/navigation';
 import { nameMatches } from '../work/name-matches';
 import { WorkSheet } from '../work/work-sheet';
 import { GroupTiles } from './group-tiles';
 import { LiveCard } from './live-card';
 import { LiveMap } from './live-map';
 import { isInGroup, liveRows, type LiveGroup } from './live-rows';
+import { EmptyState, PagedList, SearchBox, Segmented } from '@/components/kit';
+import { useIsDesk } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
 
 export function LiveDay({
   day,

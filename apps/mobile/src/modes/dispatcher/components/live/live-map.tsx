@@ -3,11 +3,11 @@ import { isUnderWay } from '@roundbook/domain';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button } from '@/components/kit';
-import { PinMap } from '@/device/map';
 import { useRouteLines } from '../../hooks/use-round';
 import { workPin } from '../work/work-pin';
 import type { LiveRow } from './live-rows';
+import { Button } from '@/components/kit';
+import { PinMap } from '@/device/map';
 
 interface LiveMapProps {
   rows: LiveRow[];

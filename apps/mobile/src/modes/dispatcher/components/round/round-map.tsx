@@ -1,9 +1,9 @@
 import type { Round, RoundStop } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PinMap, type MapPin } from '@/device/map';
 import { useRouteLines } from '../../hooks/use-round';
 import { workPin } from '../work/work-pin';
+import { PinMap, type MapPin } from '@/device/map';
 
 interface RoundMapProps {
   round: Round;

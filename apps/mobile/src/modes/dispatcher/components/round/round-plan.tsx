@@ -2,10 +2,10 @@ import type { Round, RoundStop } from '@roundbook/contract';
 import { hasSetOut } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, EmptyState, Text } from '@/components/kit';
-import { useAppNavigation } from '@/navigation';
 import { RoundTimeline } from './round-timeline';
 import { RoundTotals } from './round-totals';
+import { Banner, EmptyState, Text } from '@/components/kit';
+import { useAppNavigation } from '@/navigation';
 
 interface RoundPlanProps {
   round: Round;

@@ -3,13 +3,13 @@ import { hasSetOut } from '@roundbook/domain';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/kit';
-import { Draggable } from '@/device/draggable';
-import { PinFace } from '@/device/map';
 import { useReordering } from '../../hooks/use-round';
 import { LegConnector } from './leg-connector';
 import { placeAfterDrag, shiftDuringDrag, type ListDrag } from './list-drag';
 import { StopCard } from './stop-card';
+import { Text } from '@/components/kit';
+import { Draggable } from '@/device/draggable';
+import { PinFace } from '@/device/map';
 
 export function RoundTimeline({ round, onOpen }: { round: Round; onOpen(stop: RoundStop): void }): ReactNode {
   const { t } = useTranslation('board');

@@ -2,9 +2,9 @@ import type { Round } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Workload } from '../work/workload';
 import { Card, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
-import { Workload } from '../work/workload';
 
 export function RoundTotals({ round: { totals, stops } }: { round: Round }): ReactNode {
   const { t } = useTranslation('board');

@@ -2,11 +2,11 @@ import type { RoundStop } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LateRiskTags } from '../work/late-risk-tags';
 import { Card, IconButton, StatusChip, Tag, Text, Touchable } from '@/components/kit';
 import { PinFace } from '@/device/map';
 import { useFormat } from '@/hooks';
 import { STATUS_TONES } from '@/theme';
-import { LateRiskTags } from '../work/late-risk-tags';
 
 interface StopCardProps {
   stop: RoundStop;

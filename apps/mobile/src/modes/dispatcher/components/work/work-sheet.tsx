@@ -3,15 +3,15 @@ import { isOver, type LateRisk } from '@roundbook/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, Fact, Facts, QueryView, Sheet, SkeletonCards, StatusChip, Tag } from '@/components/kit';
-import { useFormat } from '@/hooks';
-import { useAppNavigation } from '@/navigation';
 import { useUnassign } from '../../hooks/use-intervention-actions';
 import { useIntervention } from '../../hooks/use-interventions';
 import { AssignSheet } from '../assign/assign-sheet';
 import { DueTag } from './due-tag';
 import { LateRiskTags } from './late-risk-tags';
 import type { WorkBrief } from './work-brief';
+import { Button, Fact, Facts, QueryView, Sheet, SkeletonCards, StatusChip, Tag } from '@/components/kit';
+import { useFormat } from '@/hooks';
+import { useAppNavigation } from '@/navigation';
 
 export type TappedWork = WorkBrief & { lateRisks: LateRisk[] };
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { AssignFlow, type AssignFrameProps } from '../../components/assign/assign-flow';
 import { Screen } from '@/components/kit';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
-import { AssignFlow, type AssignFrameProps } from '../../components/assign/assign-flow';
 
 function Page({ title, footer, children }: AssignFrameProps): ReactNode {
   return (

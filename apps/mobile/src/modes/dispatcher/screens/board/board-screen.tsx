@@ -1,8 +1,6 @@
 import { daysBetween } from '@roundbook/domain';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { QueryView, Screen } from '@/components/kit';
-import { useIsDesk } from '@/hooks';
 import { BoardEditing } from '../../components/board/board-editing';
 import { BoardSkeleton } from '../../components/board/board-skeleton';
 import { BoardToolbar } from '../../components/board/board-toolbar';
@@ -13,6 +11,8 @@ import { UnassignedPanel } from '../../components/board/unassigned-panel';
 import { useBoardView } from '../../components/board/use-board-view';
 import { nameMatches } from '../../components/work/name-matches';
 import { useBoard } from '../../hooks/use-board';
+import { QueryView, Screen } from '@/components/kit';
+import { useIsDesk } from '@/hooks';
 
 export function BoardScreen(): ReactNode {
   const isDesk = useIsDesk();

@@ -2,12 +2,12 @@ import { toInstant } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { LiveDay } from '../../components/live/live-day';
+import { useLiveOperations } from '../../hooks/use-board';
 import { useLive } from '@/api/use-live';
 import { Chip, QueryView, Screen, SkeletonCards, Strip } from '@/components/kit';
 import { useDebounced, useFormat } from '@/hooks';
 import { ScreenHeader } from '@/navigation';
-import { LiveDay } from '../../components/live/live-day';
-import { useLiveOperations } from '../../hooks/use-board';
 
 // Connecting takes a moment, which is not worth a warning.
 const GRACE_MS = 1500;

@@ -1,13 +1,13 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Avatar, Touchable } from '@/components/kit';
+import { Workload } from '../../work/workload';
 import { unavailabilityOn } from '../availability';
 import { AwayTag } from '../away-tag';
 import { ActionsContext } from '../board-context';
 import type { Slot } from '../drag/board-drag';
-import { Workload } from '../../work/workload';
 import { TechnicianName } from '../technician-name';
+import { Avatar, Touchable } from '@/components/kit';
 
 export function ColumnHeader({ technician, day, height }: Slot & { height: number }): ReactNode {
   const { t } = useTranslation('board');

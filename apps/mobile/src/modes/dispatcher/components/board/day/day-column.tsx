@@ -1,10 +1,6 @@
 import type { BoardTechnician } from '@roundbook/contract';
 import { Fragment, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text } from '@/components/kit';
-import { Sticky } from '@/device/scroll-plane';
-import { useFormat } from '@/hooks';
-import { useIdentity } from '@/stores/session';
 import { unavailabilityOn } from '../availability';
 import { DropPreview } from '../drag/drop-preview';
 import { Hatch } from '../hatch';
@@ -12,6 +8,10 @@ import { StopBlock } from '../stop-block';
 import { ColumnHeader } from './column-header';
 import { layOutBlocks, minuteOf } from './day-layout';
 import { daySizes, type Timeline } from './day-sizes';
+import { Icon, Text } from '@/components/kit';
+import { Sticky } from '@/device/scroll-plane';
+import { useFormat } from '@/hooks';
+import { useIdentity } from '@/stores/session';
 
 const SHORTEST_LABELLED_DRIVE_MIN = 11;
 const BLOCK_PADDING = 4;

@@ -1,15 +1,15 @@
 import type { BoardTechnician } from '@roundbook/contract';
 import { isOver, type LocalDate } from '@roundbook/domain';
 import type { ReactNode } from 'react';
-import type { Point } from '@/device/draggable-props';
-import { useNow } from '@/hooks';
-import { useIdentity } from '@/stores/session';
 import type { Carried, Slot } from '../drag/board-drag';
 import { TechnicianLanes, type Viewport } from '../technician-lanes';
 import { DayColumn } from './day-column';
 import { DAY_MIN, minuteOf, minuteOn, snapToQuarter } from './day-layout';
 import { daySizes } from './day-sizes';
 import { TimeGutter } from './time-gutter';
+import type { Point } from '@/device/draggable-props';
+import { useNow } from '@/hooks';
+import { useIdentity } from '@/stores/session';
 
 const LEAD_IN_MIN = 40;
 

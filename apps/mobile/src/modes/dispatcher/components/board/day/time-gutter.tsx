@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/kit';
-import { Sticky } from '@/device/scroll-plane';
 import { clockTime } from './day-layout';
 import { daySizes, type Timeline } from './day-sizes';
+import { Text } from '@/components/kit';
+import { Sticky } from '@/device/scroll-plane';
 
 const ROOM_FOR_NOW_MIN = 13;
 

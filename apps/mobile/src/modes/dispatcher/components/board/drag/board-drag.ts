@@ -1,8 +1,8 @@
 import type { BoardDay, BoardTechnician } from '@roundbook/contract';
 import { createStore, type StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
-import type { Point } from '@/device/draggable-props';
 import type { WorkBrief } from '../../work/work-brief';
+import type { Point } from '@/device/draggable-props';
 
 export interface Slot {
   technician: BoardTechnician;

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDragState } from '../board-context';
+import { useDropZone } from './use-drop-zone';
 import { Text } from '@/components/kit';
 import type { Point } from '@/device/draggable-props';
 import { useFormat } from '@/hooks';
-import { useDragState } from '../board-context';
-import { useDropZone } from './use-drop-zone';
 
 /** The card that follows the pointer, until a day's column shows where the work would land. */
 export function DragGhost(): ReactNode {

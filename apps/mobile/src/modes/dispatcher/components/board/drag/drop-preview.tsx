@@ -2,10 +2,10 @@ import type { BoardDay } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text } from '@/components/kit';
-import { colors } from '@/theme';
 import { useDragState } from '../board-context';
 import { clockTime, SHORTEST_BLOCK_MIN } from '../day/day-layout';
+import { Text } from '@/components/kit';
+import { colors } from '@/theme';
 
 /** Marks where the carried work would land on this day: at a time, or else anywhere in it. */
 export function DropPreview({ day, minuteHeight = 0 }: { day: BoardDay; minuteHeight?: number }): ReactNode {

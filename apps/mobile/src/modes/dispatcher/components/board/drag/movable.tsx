@@ -1,10 +1,10 @@
 import { isOver } from '@roundbook/domain';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { toast } from '@/components/kit';
-import { Draggable } from '@/device/draggable';
 import { ActionsContext, DragContext, PendingContext, useDragState } from '../board-context';
 import type { Carried } from './board-drag';
+import { toast } from '@/components/kit';
+import { Draggable } from '@/device/draggable';
 
 export function Movable({
   work,

@@ -1,8 +1,8 @@
 import { use, useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { LayoutRectangle, View } from 'react-native';
-import type { Point } from '@/device/draggable-props';
 import { DragContext } from '../board-context';
 import type { DropZone } from './board-drag';
+import type { Point } from '@/device/draggable-props';
 
 /** Makes a view take drops. Points are from its top left corner, and `hover` gets none while outside it. */
 export function useDropZone(

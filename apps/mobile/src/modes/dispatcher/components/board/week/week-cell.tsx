@@ -1,8 +1,6 @@
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Text, Touchable } from '@/components/kit';
-import { useFormat } from '@/hooks';
 import { Workload } from '../../work/workload';
 import { unavailabilityOn } from '../availability';
 import { AwayTag } from '../away-tag';
@@ -11,6 +9,8 @@ import type { Slot } from '../drag/board-drag';
 import { DropPreview } from '../drag/drop-preview';
 import { Hatch } from '../hatch';
 import { StopBlock } from '../stop-block';
+import { Text, Touchable } from '@/components/kit';
+import { useFormat } from '@/hooks';
 
 export interface CellRoom {
   /** How many stops fit. */

@@ -1,12 +1,12 @@
 import type { BoardTechnician } from '@roundbook/contract';
 import type { LocalDate } from '@roundbook/domain';
 import type { ReactNode } from 'react';
-import type { Point } from '@/device/draggable-props';
-import { useIsDesk, useToday } from '@/hooks';
 import type { Slot } from '../drag/board-drag';
 import { TechnicianLanes, type Viewport } from '../technician-lanes';
 import { WeekHeader } from './week-header';
 import { WeekRow } from './week-row';
+import type { Point } from '@/device/draggable-props';
+import { useIsDesk, useToday } from '@/hooks';
 
 const SIZES = { name: 96, header: 44, aboveStops: 44 };
 /** A pointer can pick from more, and smaller, stops than a thumb. */

@@ -2,10 +2,10 @@ import type { LocalDate } from '@roundbook/domain';
 import clsx from 'clsx';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ActionsContext } from '../board-context';
 import { Text, Touchable } from '@/components/kit';
 import { Sticky } from '@/device/scroll-plane';
 import { useFormat } from '@/hooks';
-import { ActionsContext } from '../board-context';
 
 interface WeekHeaderProps {
   dates: readonly LocalDate[];

@@ -1,10 +1,10 @@
 import type { BoardTechnician } from '@roundbook/contract';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Avatar } from '@/components/kit';
-import { Sticky } from '@/device/scroll-plane';
 import { TechnicianName } from '../technician-name';
 import { WeekCell, type CellRoom } from './week-cell';
+import { Avatar } from '@/components/kit';
+import { Sticky } from '@/device/scroll-plane';
 
 interface WeekRowProps extends CellRoom {
   technician: BoardTechnician;

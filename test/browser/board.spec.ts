@@ -1,0 +1,150 @@
+import { assign } from '../support/dispatch';
+import { cantComplete, tap } from '../support/field';
+import { PLACES } from '../support/roads';
+import { addSite, addSubcontractor } from '../support/setup';
+import { expect, expectAccessible, PHONE } from './fixtures';
+import { MONDAY, test } from './monday';
+import {
+  assignFromBoard,
+  blockOf,
+  carry,
+  drag,
+  expectLiveStatus,
+  laneOf,
+  openLiveView,
+  openRound,
+  tryToAssign,
+  unassignedCard,
+} from './steps/board';
+
+const HOUR_PX = 72;
+
+test('dragging assigns, moves, reassigns and unassigns', async ({ monday: { admin, plan, open } }) => {
+  await addSubcontractor(admin);
+  await plan('Bakery');
+  const page = await open();
+  const [toms, sams] = ['Tom Leroy', 'Sam Okafor'].map((name) => blockOf(page, name, 'Bakery'));
+
+  await drag(unassignedCard(page, 'Bakery'), page.getByRole('button', { name: 'Round of Tom Leroy' }));
+  await expect(toms).toHaveAccessibleName(/08:04 – 09:04, Assigned/);
+  await expect(laneOf(page, 'Tom Leroy')).toContainText('1 h 4 min of 8 h');
+  await expectAccessible(page);
+
+  await carry(toms, toms, HOUR_PX);
+  await expect(page.getByText('09:00 – 10:00')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await page.mouse.up();
+  await drag(toms, toms, 2 * HOUR_PX);
+  await expect(toms).toHaveAccessibleName(/10:00 – 11:00/);
+
+  await drag(toms, page.getByRole('button', { name: 'Round of Sam Okafor' }));
+  await page.getByRole('button', { name: 'Override and assign' }).click();
+  await expect(toms).toBeHidden();
+
+  await page.getByRole('radio', { name: 'Week' }).click();
+  const tuesday = laneOf(page, 'Sam Okafor').getByRole('group', { name: 'Tue' });
+  await expect(tuesday).toBeVisible();
+  await drag(sams, tuesday);
+  await expect(page.getByRole('dialog')).toContainText('Starts outside the planned window');
+  await page.getByRole('button', { name: 'Override and assign' }).click();
+  await expect(tuesday).toContainText('Bakery');
+  await expectAccessible(page);
+
+  await drag(sams, page.getByRole('region', { name: 'Unassigned' }));
+  await page.getByRole('button', { name: 'Unassign', exact: true }).click();
+  await expect(unassignedCard(page, 'Bakery')).toBeVisible();
+});
+
+test('the keyboard alone moves work, and filters survive a reload', async ({
+  monday: { admin, tom, plan, open },
+}) => {
+  await addSubcontractor(admin);
+  await assign(admin, await plan('Bakery'), tom);
+  const page = await open();
+
+  await page.getByRole('button', { name: 'Round of Tom Leroy' }).press('Tab');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Move or reassign' }).press('Enter');
+  await page.getByLabel('Not before').fill('14:30');
+  await page.getByRole('button', { name: 'Assign to Tom Leroy' }).press('Enter');
+  await expect(blockOf(page, 'Tom Leroy', 'Bakery')).toHaveAccessibleName(/14:30/);
+
+  await page.getByRole('button', { name: 'Filters' }).press('Enter');
+  await page.getByRole('radio', { name: 'Subcontractor' }).press('Space');
+  await expect(page).toHaveURL(/employment=subcontractor/);
+  await page.reload();
+  await expect(laneOf(page, 'Sam Okafor')).toBeVisible();
+  await expect(laneOf(page, 'Tom Leroy')).toBeHidden();
+});
+
+test('a phone assigns by tap, and shows an assignment made offline as pending', async ({
+  monday: { admin, tom, plan, open },
+}) => {
+  const returned = await assign(admin, await plan('Bakery'), tom);
+  await tap(tom, returned, 'travelling');
+  await cantComplete(tom, returned, { reason: 'noAccess' });
+  await plan('School');
+  const page = await open(PHONE);
+
+  await page.getByRole('button', { name: 'Unassigned 2' }).click();
+  await expect(unassignedCard(page, 'Bakery')).toContainText('Came back: No access');
+  await assignFromBoard(page, 'Bakery', 'Tom Leroy');
+
+  await page.context().setOffline(true);
+  await tryToAssign(page, 'School', 'Tom Leroy');
+  await expect(unassignedCard(page, 'School')).toContainText('Pending');
+  await expect(blockOf(page, 'Tom Leroy', 'School')).toBeHidden();
+  await page.context().setOffline(false);
+  await expect(blockOf(page, 'Tom Leroy', 'School')).toHaveAccessibleName(/Assigned/);
+});
+
+test('a round is reordered by button or drag, and names the stop that cannot be routed', async ({
+  monday: { admin, tom, catalogue, plan, open },
+}) => {
+  for (const site of ['Bakery', 'School']) await plan(site, { technicianId: tom.id });
+  const page = await open();
+  await openRound(page, 'Tom Leroy');
+  const stops = page.getByRole('list', { name: 'Stops' }).getByRole('listitem');
+
+  await page.getByRole('button', { name: 'Move School earlier' }).click();
+  await expect(page.getByTestId('leg')).toHaveText(['10 min · 5 km', '6 min · 3 km']);
+  await drag(stops.first(), stops.last());
+  await expect(page.getByTestId('leg')).toHaveText(['4 min · 2 km', '6 min · 3 km']);
+
+  const mast = await addSite(admin, catalogue.client.id, { label: 'Hilltop mast', ...PLACES.offRoad });
+  await assign(admin, await plan(mast.label, { siteId: mast.id }), tom, { index: 2 });
+  await expect(stops.last()).toContainText('The site is outside the road data');
+  await page.getByRole('button', { name: 'Recalculate' }).click();
+  await expect(page.getByText('Could not route to Hilltop mast')).toBeVisible();
+  await expect(page.getByTestId('leg')).toHaveCount(2);
+});
+
+test('live operations follow the field on a map that calls no outside host', async ({
+  monday: { admin, tom, plan, open },
+  server,
+}) => {
+  const bakery = await assign(admin, await plan('Bakery'), tom);
+  await assign(admin, await plan('School', { plannedEnd: `${MONDAY}T08:30:00+01:00` }), tom, { index: 1 });
+  const page = await open();
+  const requests = [];
+  page.context().on('request', (request) => requests.push(new URL(request.url())));
+  await openLiveView(page);
+  await expectLiveStatus(page, 'Bakery', 'Not opened yet');
+  await expectLiveStatus(page, 'School', 'May miss its window');
+
+  await tap(tom, bakery, 'travelling');
+  await expect(page.getByRole('group', { name: 'Tom Leroy' })).toContainText('Set out at 07:00');
+  await expect(page.getByRole('link', { name: 'OpenStreetMap' })).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: '1, Bakery, Travelling' }).click();
+  await expect(page.getByRole('dialog')).toContainText('4 Mill Lane');
+  await page.keyboard.press('Escape');
+
+  await expect.poll(() => requests.some(({ pathname }) => pathname.includes('/roads/tiles/'))).toBe(true);
+  expect(requests.filter(({ protocol, origin }) => protocol !== 'data:' && origin !== server.url)).toEqual(
+    [],
+  );
+
+  await page.context().setOffline(true);
+  await expect(page.getByText('Live updates are disconnected')).toBeVisible();
+});

@@ -1,3 +1,6 @@
+import { NoConnectionError } from '@/api/http-transport';
+import type { LiveListener } from '@/api/live-connection';
+import type { Server } from '@/api/server';
 import {
   API_PREFIX,
   createApi,
@@ -19,9 +22,6 @@ import { fieldHandlers } from './field-handlers';
 import { kpiHandlers } from './kpi-handlers';
 import { sessionHandlers } from './session-handlers';
 import { Refusal, World, type FakeUser } from './world';
-import { NoConnectionError } from '@/api/http-transport';
-import type { LiveListener } from '@/api/live-connection';
-import type { Server } from '@/api/server';
 
 type Handler = (world: World, request: AnyRequest & { actor?: FakeUser }) => object | undefined;
 

@@ -11,7 +11,7 @@ import { RootView } from '@/device/root-view';
 import { Gate, type HandIns } from '@/navigation/gate';
 import { noteActivity } from '@/stores/activity';
 import { restoreLanguage } from '@/stores/language';
-import { restoreSession } from '@/stores/session';
+import { followOtherTabs, restoreSession } from '@/stores/session';
 import { FONT_FILES } from '@/theme/font-files';
 
 void SplashScreen.preventAutoHideAsync();
@@ -38,6 +38,7 @@ export function App({
   SignedInExtra,
 }: HandIns & { server?: Server }): ReactNode {
   const isReady = useIsReady();
+  useEffect(() => followOtherTabs(), []);
   return (
     <RootView onActivity={noteActivity}>
       <StatusBar style="light" />

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SessionCompany, SessionUser } from '@roundbook/contract';
 import { create } from 'zustand';
+import { onStoredElsewhere } from '@/device/other-tabs';
 import { tokenStorage } from '@/device/token-storage';
 
 const IDENTITY_KEY = 'roundbook.identity';
@@ -64,6 +65,13 @@ export async function endSession(reason: SessionEnd['reason']): Promise<void> {
     AsyncStorage.removeItem(IDENTITY_KEY),
     ...listeners.map((listener) => listener(ended)),
   ]);
+}
+
+/** A session that ends in one browser tab ends in all, so that none is left showing its work. */
+export function followOtherTabs(): () => void {
+  return onStoredElsewhere(async (key) => {
+    if (key === IDENTITY_KEY && (await AsyncStorage.getItem(key)) === null) await endSession('expired');
+  });
 }
 
 export function onSessionEnd(listener: SessionEndListener): () => void {

@@ -30,7 +30,7 @@ export const backlogEndpoints = {
     path: '/field/backlog',
     summary: 'Make several field calls in order, in one round trip. If one is refused, none is applied',
     roles: TECHNICIANS,
-    body: z.object({ calls: z.array(backlogCall).min(1).max(LIMITS.pageSize) }),
+    body: z.object({ calls: z.array(backlogCall).min(1).max(LIMITS.backlogCalls) }),
     response: z.object({ receipts: z.array(visitReceipt.partial({ withdrawn: true })) }),
     changes: ['interventions', 'reports'],
   }),

@@ -40,7 +40,7 @@ const signature = z.object({
   signerName: z.string().max(LIMITS.nameLength),
   path: z
     .string()
-    .max(LIMITS.jsonBytes)
+    .max(LIMITS.signaturePathLength)
     .regex(/^(M[MLQ\d ,.-]*)?$/),
 });
 

@@ -19,7 +19,7 @@ export const PHOTO_GONE = 'photoGone';
 export function nextLoad(ready: readonly PendingOp[]): PendingOp[] {
   const firstApart = ready.findIndex(({ entity }) => !fitsInBacklog(entity));
   const together = firstApart === -1 ? ready.length : Math.max(firstApart, 1);
-  return ready.slice(0, Math.min(together, LIMITS.pageSize));
+  return ready.slice(0, Math.min(together, LIMITS.backlogCalls));
 }
 
 export function createDelivery(

@@ -1,5 +1,5 @@
 import type { PinnedTemplate, SiteFinding } from '@roundbook/contract';
-import type { ReportValue } from '@roundbook/domain';
+import { LIMITS, type ReportValue } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { PINNED_TEMPLATE_JSON } from '../reports/queries';
 
@@ -27,7 +27,7 @@ export async function findingsAt({ db, actor }: Context, siteIds: string[]): Pro
      ) earlier
      left join reports r on r.company_id = :companyId and r.visit_id = earlier.visit_id and r.status <> 'draft'
      order by earlier.ended_at desc, earlier.visit_id`,
-    { siteIds, perSite: 3 },
+    { siteIds, perSite: LIMITS.findingsPerSite },
   );
   return rows.map(({ values, template, ...finding }) => ({
     ...finding,

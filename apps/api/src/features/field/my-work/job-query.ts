@@ -73,7 +73,7 @@ export function jobRows({ db, actor, company }: Context, today: LocalDate): Prom
     {
       userId: actor.id,
       dayStart: startOfDay(today, company.timeZone),
-      weekAgo: startOfDay(addDays(today, -LIMITS.daysAheadOnPhone), company.timeZone),
+      weekAgo: startOfDay(addDays(today, -LIMITS.daysBackOnPhone), company.timeZone),
       lastDay: addDays(today, LIMITS.daysAheadOnPhone),
     },
   );

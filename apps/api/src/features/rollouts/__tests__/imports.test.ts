@@ -1,6 +1,7 @@
-import { assign } from '@roundbook/test/support/dispatch';
+import { addAssigned, assign } from '@roundbook/test/support/dispatch';
 import { tap } from '@roundbook/test/support/field';
 import { apiAt } from '@roundbook/test/support/people';
+import { PLACES } from '@roundbook/test/support/roads';
 import { csvOf } from '@roundbook/test/support/rollouts';
 import { addSite, addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
@@ -61,6 +62,20 @@ describe('sites', () => {
       status: 409,
       code: 'previewOutdated',
     });
+  });
+
+  test('a site that a sheet moves has its travel estimated again', async () => {
+    const office = await openOffice(server);
+    const { api, admin, client } = office;
+    const work = await addAssigned(admin, office, await addTechnician(admin));
+    const { lat, lng } = PLACES.clinic;
+    await api.importSites({
+      file: csvOf('Name;Lat;Lng', `Bakery;${lat};${lng}`),
+      query: { clientId: client.id },
+    });
+    expect((await api.getIntervention({ params: { id: work.id } })).travelKmEst).toBeGreaterThan(
+      work.travelKmEst,
+    );
   });
 
   test('corrected columns are remembered for that client only', async () => {

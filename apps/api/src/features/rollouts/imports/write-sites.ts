@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { dateIn, type ImportedSite, type LocalDate } from '@roundbook/domain';
+import { indexById, type ImportedSite } from '@roundbook/domain';
+import { AppError } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
-import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
+import { openRounds, recalculateTravel } from '../../setup/open-work/affected-travel';
 import type { ImportWrites } from './plan-import';
 
 function siteRow({
@@ -14,19 +15,26 @@ function siteRow({
 
 async function updateSites(context: Context, sites: ImportedSite[]): Promise<void> {
   if (sites.length === 0) return;
-  const { db, now, company } = context;
+  const { db } = context;
   const ids = sites.map(({ id }) => id);
+  // Someone may have edited a site while the sheet was being matched.
+  const stored = indexById<Pick<ImportedSite, 'id' | 'version'>>(
+    await db
+      .table('sites')
+      .whereRaw('id = any(?)', [ids])
+      .orderBy('id')
+      .forNoKeyUpdate()
+      .select('id', 'version'),
+  );
+  if (sites.some(({ id, version }) => stored.get(id)?.version !== version))
+    throw new AppError('previewOutdated');
+
   await db.updateMany(
     'sites',
     sites.map((site) => ({ ...siteRow(site), version: site.version + 1 })),
   );
-  const rounds = await db.rows<{ technicianId: string; date: LocalDate }>(
-    `select distinct technician_id, scheduled_date as date from interventions
-     where company_id = :companyId and site_id = any(:ids)
-       and status not in ('done', 'cancelled') and scheduled_date >= :today`,
-    { ids, today: dateIn(now, company.timeZone) },
-  );
-  await refreshRounds(context, rounds);
+  await recalculateTravel(context, 'site', ids);
+  const rounds = await openRounds(context, 'site', ids);
   context.announce(
     ['interventions'],
     rounds.map(({ technicianId }) => technicianId),

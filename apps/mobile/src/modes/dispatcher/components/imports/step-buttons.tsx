@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/components/kit';
 export function StepButtons({ onBack, ...next }: ButtonProps & { onBack(): void }): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <Button variant="neutral" label={t('actions.previous')} onPress={onBack} />
       <Button {...next} className="shrink grow" />
     </View>

@@ -16,7 +16,12 @@ export function useRhythmWords(): RhythmWords {
   const dayOfMonth: RhythmWords['dayOfMonth'] = (day) => t('rhythm.day', { count: day, ordinal: true });
   const months: RhythmWords['months'] = (rhythm) =>
     rhythmMonths(rhythm)
-      .map((month) => format.date(`2000-${String(month).padStart(2, '0')}-01`, 'shortMonth'))
+      .map((month) =>
+        format.date(
+          `2000-${String(month).padStart(2, '0')}-01`,
+          rhythm.frequency === 'quarterly' ? 'shortMonth' : 'monthName',
+        ),
+      )
       .join(', ');
 
   function listed(names: string[]): string {

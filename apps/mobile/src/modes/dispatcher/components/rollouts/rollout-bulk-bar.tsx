@@ -25,25 +25,26 @@ export function RolloutBulkBar({
   const ActionSheet = SHEETS[action];
   const close = (): void => setStage('closed');
 
+  function leftAloneText({ leftAlone }: RolloutBulkResult): string | undefined {
+    return leftAlone > 0 ? t('bulk.leftAlone', { count: leftAlone }) : undefined;
+  }
+
   function ask(chosen: keyof typeof SHEETS): void {
     setAction(chosen);
     setStage('asking');
   }
 
   function report(result: RolloutBulkResult): void {
-    const { changed, leftAlone, unmoved } = result;
+    const { changed, unmoved } = result;
     selection.setAll(false);
     if (unmoved.length > 0) return setStage(result);
     close();
-    toast.success(
-      t(`bulk.${action}`, { count: changed }),
-      leftAlone > 0 ? t('bulk.leftAlone', { count: leftAlone }) : undefined,
-    );
+    toast.success(t(`bulk.${action}`, { count: changed }), leftAloneText(result));
   }
 
   return (
     <BulkBar count={selection.count} total={total} onSelectAll={selection.setAll}>
-      <View className={clsx('flex-row gap-2', selection.count === 0 && 'hidden tablet:flex')}>
+      <View className={clsx('flex-row flex-wrap gap-2', selection.count === 0 && 'hidden tablet:flex')}>
         <Button
           variant="danger"
           label={t('bulk.cancel')}
@@ -64,7 +65,11 @@ export function RolloutBulkBar({
         <ActionSheet rollout={rollout} selection={selection} onDone={report} onClose={close} />
       )}
       {typeof stage === 'object' && (
-        <Sheet title={t(`bulk.${action}`, { count: stage.changed })} onClose={close}>
+        <Sheet
+          title={t(`bulk.${action}`, { count: stage.changed })}
+          subtitle={leftAloneText(stage)}
+          onClose={close}
+        >
           <UnmovedList unmoved={stage.unmoved} onOpen={close} />
         </Sheet>
       )}

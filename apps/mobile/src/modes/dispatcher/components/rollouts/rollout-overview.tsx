@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks';
 
 export function RolloutOverview({ rollout }: { rollout: Rollout }): ReactNode {
   const format = useFormat();
-  const { clientName, contractName, from, to, progress } = rollout;
+  const { name, clientName, contractName, from, to, progress } = rollout;
   return (
     <Card className="gap-4">
       <View className="gap-4 tablet:flex-row tablet:items-center">
@@ -16,9 +16,10 @@ export function RolloutOverview({ rollout }: { rollout: Rollout }): ReactNode {
           <IconDisc name="rocket-launch" size={44} />
           <View className="flex-1">
             <Text variant="heading" role="heading">
-              {clientName}
+              {name}
             </Text>
-            <Text variant="secondary">{`${contractName} · ${format.dateRange(from, to)}`}</Text>
+            <Text variant="secondary">{`${clientName} · ${contractName}`}</Text>
+            <Text variant="secondary">{format.dateRange(from, to)}</Text>
           </View>
         </View>
         {progress.planned > 0 && (

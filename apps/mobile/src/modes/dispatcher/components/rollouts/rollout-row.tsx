@@ -23,13 +23,13 @@ export function RolloutRow({ work, selected, onToggle, onPress }: RolloutRowProp
       <Checkbox hideLabel label={title} value={selected} onChange={onToggle} />
       <Touchable
         onPress={onPress}
-        className="flex-1 gap-1.5 py-3 pl-1 pr-4 hover:bg-page active:bg-muted web:!-outline-offset-2 desk:flex-row desk:items-center desk:gap-4"
+        className="flex-1 gap-1.5 py-3 pl-1 pr-4 hover:bg-page active:bg-muted web:!-outline-offset-2 tablet:flex-row tablet:items-center tablet:gap-4"
       >
-        <View className="desk:flex-[3]">
+        <View className="tablet:flex-[3]">
           <Text variant="strong">{title}</Text>
           <Text variant="secondary">{[work.reference, work.address].filter(Boolean).join(' · ')}</Text>
         </View>
-        <View className="desk:flex-[2]">
+        <View className="tablet:flex-[2]">
           <Text tabular variant="label" className="font-medium">
             {scheduledStart
               ? format.dateTime(scheduledStart)
@@ -37,7 +37,7 @@ export function RolloutRow({ work, selected, onToggle, onPress }: RolloutRowProp
           </Text>
           <Text variant="secondary">{`${work.serviceName} · ${technicianName ?? t('rollout.noTechnician')}`}</Text>
         </View>
-        <View className="flex-row flex-wrap gap-1.5 desk:w-52 desk:justify-end">
+        <View className="flex-row flex-wrap gap-1.5 tablet:w-28 desk:w-52 tablet:justify-end">
           {work.late && <Chip tone="danger" label={t('stages.late')} />}
           <StatusChip status={work.status} />
         </View>

@@ -41,7 +41,7 @@ function RolloutView({ rollout }: { rollout: Rollout }): ReactNode {
       scroll={false}
       footer={<RolloutBulkBar rollout={rollout} selection={selection} total={total} />}
     >
-      <ScreenHeader title={rollout.name}>
+      <ScreenHeader>
         <IconButton
           variant="onDark"
           icon="upload-file"

@@ -22,7 +22,7 @@ export function RolloutsScreen(): ReactNode {
       width="wide"
       scroll={false}
       footer={
-        <View className="flex-row gap-2">
+        <View className="flex-row flex-wrap gap-2">
           <Button
             variant="secondary"
             label={t('list.import')}

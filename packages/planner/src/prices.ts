@@ -20,8 +20,10 @@ export class Prices {
     return this.lateness === FORBIDDEN;
   }
 
-  forbid(): void {
-    this.lateness = this.overload = FORBIDDEN;
+  /** Even the highest price has not been enough to keep the rules. */
+  get exhausted(): boolean {
+    const { lowest } = this;
+    return this.lateness >= lowest.lateness * HIGHEST_RISE || this.overload >= lowest.overload * HIGHEST_RISE;
   }
 
   tolerate(costOfTime: number, costOfLoad: number): void {

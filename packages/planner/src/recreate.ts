@@ -28,7 +28,7 @@ export class Recreate {
   /** Gives up, and returns false, as soon as the changes since the last commit must add more than `margin`. */
   run({ jobs, length }: JobQueue, margin: number): boolean {
     const { solution, best } = this;
-    const { leftOverPenalty, held } = solution.model;
+    const { leftOverPenalty, missPenalty, held } = solution.model;
     let budget = margin - solution.routeCostChange(this.prices) - solution.leftOverChange();
     for (let index = 0; index < length; index++) budget += leftOverPenalty[jobs[index]];
 
@@ -39,7 +39,7 @@ export class Recreate {
       best.vehicle = -1;
       if (index === 0 && this.random.chance(newRouteRate)) this.offerToAnIdleVehicle(job);
       if (best.vehicle < 0) this.offerNearby(job);
-      if (best.cost === leftOverPenalty[job] || this.random.chance(everyRouteRate)) this.offerWidely(job);
+      if (best.cost >= missPenalty || this.random.chance(everyRouteRate)) this.offerWidely(job);
       if (best.vehicle >= 0) {
         solution.insert(job, best.vehicle, best.position);
         budget -= best.cost;

@@ -88,6 +88,14 @@ export class Route {
     return position;
   }
 
+  /** The first job that ends after this time, or else the last. */
+  positionAt(time: number): number {
+    let position = 0;
+    while (position < this.length - 1 && this.stops[(position + 1) * STOP + EARLIEST_DEPARTURE] <= time)
+      position++;
+    return position;
+  }
+
   insert(job: number, position: number): void {
     const stop = (position + 1) * STOP;
     this.resize(this.length + 1);

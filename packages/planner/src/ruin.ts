@@ -5,8 +5,10 @@ import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
 const { mostRemoved, longestString, gapRate, gapGrowth } = TUNING;
+const MOST_RIVALS = 4;
+const SHORT_STRING = 3;
 
-/** Removes strings of consecutive stops from routes that pass near one job. */
+/** Removes strings of consecutive stops, to be put back better. */
 export class Ruin {
   /** Where the string began in each route just ruined, by vehicle. */
   readonly cuts: Int32Array;
@@ -21,6 +23,7 @@ export class Ruin {
     this.spared = new Int32Array(solution.model.jobCount);
   }
 
+  /** Ruins the routes that pass nearest to a job. */
   around(centre: number): void {
     const { solution, random } = this;
     const neighbours = this.proximity.jobs[centre];
@@ -30,14 +33,32 @@ export class Ruin {
       const vehicle = solution.vehicleOf[job];
       if (vehicle < 0 || solution.touched.has(vehicle) || solution.model.locked[job]) continue;
       const route = solution.routes[vehicle];
-      const length = 1 + random.below(Math.min(route.length, longestString));
-      this.removeString(route, route.positionOf(job), length);
-      wanted -= length;
+      wanted -= this.removeString(route, route.positionOf(job), longestString);
     }
   }
 
-  private removeString(route: Route, through: number, length: number): void {
+  /** Ruins routes that a job may join, however far off, at about the time that it needs. */
+  makeRoomFor(job: number): void {
+    const { solution, random } = this;
+    const { earliest, latest } = solution.model;
+    const vehicles = this.proximity.vehicles[job];
+    const own = solution.vehicleOf[job] >= 0 && solution.routes[solution.vehicleOf[job]];
+    if (own) this.removeString(own, own.positionOf(job), SHORT_STRING);
+    for (let count = 1 + random.below(MOST_RIVALS); count > 0 && vehicles.length > 0; count--) {
+      const route = solution.routes[vehicles[random.below(vehicles.length)]];
+      if (route.length === 0 || solution.touched.has(route.vehicle)) continue;
+      this.removeString(
+        route,
+        route.positionAt(earliest[job] + random.below(latest[job] - earliest[job])),
+        SHORT_STRING,
+      );
+    }
+  }
+
+  /** Returns the length drawn. */
+  private removeString(route: Route, through: number, longest: number): number {
     const { solution, random, spared } = this;
+    const length = 1 + random.below(Math.min(route.length, longest));
     const gap = this.drawGap(length, route.length - length);
     const span = length + gap;
     const lowest = Math.max(0, through - span + 1);
@@ -53,6 +74,7 @@ export class Ruin {
     }
     solution.assign(route.vehicle, spared, count);
     this.cuts[route.vehicle] = first;
+    return length;
   }
 
   private drawGap(length: number, room: number): number {

@@ -10,9 +10,8 @@ import { Ruin } from './ruin';
 import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
-const { firstTemperature, lastTemperature, coolingDelay, stayNearbyRate, troubleRate, tailExchangeRate } =
-  TUNING;
-const { handOverRate, handOverAloneRate, handOverAfterRate, handOverSlack } = TUNING;
+const { stayNearbyRate, leftOverRate, infeasibleRate } = TUNING;
+const { tailExchangeRate, handOverRate, handOverAloneRate, handOverAfterRate, handOverSlack } = TUNING;
 const NEXT_CENTRE_AMONG = 20;
 
 /** Simulated annealing over ruin and recreate, starting from a feasible solution. */
@@ -47,17 +46,12 @@ export class Search {
     this.record.commit();
   }
 
-  /** The further the search has progressed, from 0 to 1, the less worsening it accepts. */
-  iterate(iterations: number, progress: number): void {
+  iterate(iterations: number, temperature: number): void {
     const { solution, random, prices } = this;
-    const temperature =
-      solution.meanLeg *
-      firstTemperature *
-      (lastTemperature / firstTemperature) ** (progress ** coolingDelay);
+    const meanMargin = temperature * solution.meanLeg;
     for (let iteration = 0; iteration < iterations; iteration++) {
       // Drawn first, so that a change that is sure to be refused can be abandoned half-way.
-      const margin = -temperature * Math.log(1 - random.fraction());
-      this.centre = this.nextCentre();
+      const margin = -meanMargin * Math.log(1 - random.fraction());
       const accepted =
         this.change(margin) && solution.routeCostChange(prices) + solution.leftOverChange() <= margin;
       if (accepted) this.record.commit();
@@ -65,26 +59,38 @@ export class Search {
     }
   }
 
-  private nextCentre(): number {
-    const { random } = this;
-    const { unplaced, infeasible, routes, model } = this.solution;
-    if (unplaced.size + infeasible.size > 0 && random.chance(troubleRate)) {
-      const trouble = random.below(unplaced.size + infeasible.size);
-      if (trouble < unplaced.size) return unplaced.items[trouble];
-      const route = routes[infeasible.items[trouble - unplaced.size]];
-      return route.jobAt(random.below(route.length));
-    }
-    if (!random.chance(stayNearbyRate)) return random.below(model.jobCount);
-    return this.proximity.jobs[this.centre][random.below(Math.min(NEXT_CENTRE_AMONG, model.jobCount))];
-  }
-
   private change(margin: number): boolean {
-    const { solution, exchange, random, centre } = this;
-    if (solution.vehicleOf[centre] >= 0 && random.chance(handOverAloneRate)) {
-      exchange.handOver(solution.vehicleOf[centre], margin);
+    const { solution, random } = this;
+    const troubleRate = solution.unplaced.size > 0 ? leftOverRate : infeasibleRate;
+    if (solution.unplaced.size + solution.infeasible.size > 0 && random.chance(troubleRate)) {
+      this.centre = this.jobInTrouble();
+      this.ruin.makeRoomFor(this.centre);
+      return this.rebuild(margin);
+    }
+    this.centre = random.chance(stayNearbyRate) ? this.nearbyJob() : random.below(solution.model.jobCount);
+    if (solution.vehicleOf[this.centre] >= 0 && random.chance(handOverAloneRate)) {
+      this.exchange.handOver(solution.vehicleOf[this.centre], margin);
       return true;
     }
-    this.ruin.around(centre);
+    this.ruin.around(this.centre);
+    return this.rebuild(margin);
+  }
+
+  private jobInTrouble(): number {
+    const { unplaced, infeasible, routes } = this.solution;
+    const trouble = this.random.below(unplaced.size + infeasible.size);
+    if (trouble < unplaced.size) return unplaced.items[trouble];
+    const route = routes[infeasible.items[trouble - unplaced.size]];
+    return route.jobAt(this.random.below(route.length));
+  }
+
+  private nearbyJob(): number {
+    const neighbours = this.proximity.jobs[this.centre];
+    return neighbours[this.random.below(Math.min(NEXT_CENTRE_AMONG, neighbours.length))];
+  }
+
+  private rebuild(margin: number): boolean {
+    const { solution, exchange, random, centre } = this;
     this.exchangeRuinedRoutes();
     this.queue.takeReleased(centre);
     if (!random.chance(handOverAfterRate)) return this.recreate.run(this.queue, margin);

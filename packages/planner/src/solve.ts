@@ -7,6 +7,7 @@ import { Search } from './search';
 import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
+const { firstTemperature, lastTemperature, coolingDelay, lastHope } = TUNING;
 const ITERATIONS_BETWEEN_REPORTS = 50;
 /** A search that is stopped while still hot is cooled at once, in up to this many iterations a job. */
 const FINISHING_ITERATIONS = 20;
@@ -44,16 +45,14 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
   for (let iterations = 0; ; iterations += ITERATIONS_BETWEEN_REPORTS) {
     const progress = options.progress(iterations);
     if (progress >= 1) break;
-    if (progress >= TUNING.lastHope && !search.prices.strict && search.best.leftOver.length > 0) {
-      search = searchFrom(madeFeasible(search));
-    }
+    if (mustKeepRules(search, progress)) search = searchFrom(madeFeasible(search));
     search.prices.adapt(search.solution.routes, progress, progress - spent);
-    search.iterate(ITERATIONS_BETWEEN_REPORTS, progress);
+    search.iterate(ITERATIONS_BETWEEN_REPORTS, temperatureAt(progress));
     spent = progress;
   }
 
   const finish = searchFrom(madeFeasible(search));
-  finish.iterate(FINISHING_ITERATIONS * model.jobCount * (1 - spent), 1);
+  finish.iterate(FINISHING_ITERATIONS * model.jobCount * (1 - spent), lastTemperature);
   return [first.best, search.best, finish.best].reduce(better);
 }
 
@@ -63,7 +62,7 @@ export function mend(problem: Problem, rounds: Plan['rounds']): Plan | null {
   const search = new Search(fromRounds(model, rounds), measureProximity(model), new Random(0));
   for (let tries = 0; search.solution.infeasible.size > 0; tries++) {
     if (tries === MENDING_ITERATIONS) return null;
-    search.iterate(1, 1);
+    search.iterate(1, 0);
   }
   search.placeWhatFits();
   return search.best;
@@ -71,11 +70,19 @@ export function mend(problem: Problem, rounds: Plan['rounds']): Plan | null {
 
 const better = (a: Plan, b: Plan): Plan => (b.score < a.score ? b : a);
 
+function temperatureAt(progress: number): number {
+  return firstTemperature * (lastTemperature / firstTemperature) ** (progress ** coolingDelay);
+}
+
 function bendRules(search: Search): void {
   const { meanLeg, model } = search.solution;
   const meanLoad = model.load.reduce((sum, load) => sum + load, 1) / model.jobCount;
   search.prices.tolerate(model.costOfTime, meanLeg / meanLoad);
   search.placeWhatFits();
+}
+
+function mustKeepRules({ prices, best }: Search, progress: number): boolean {
+  return !prices.strict && (prices.exhausted || (progress >= lastHope && best.leftOver.length > 0));
 }
 
 /** The search's current rounds less the jobs that break a rule, or its best ones if held jobs do. */

@@ -9,8 +9,9 @@ export const TUNING = {
   coolingDelay: 1.4,
   /** Ruining next to the last ruin finds that part of the matrix still in the processor's cache. */
   stayNearbyRate: 0.7,
-  /** Ruining where a job is left over, or a route is late or overloaded. */
-  troubleRate: 0.1,
+  /** Making room for a job that is left over, or on a late or overloaded route. */
+  leftOverRate: 0.3,
+  infeasibleRate: 0.08,
 
   mostRemoved: 20,
   longestString: 7,
@@ -33,7 +34,7 @@ export const TUNING = {
   everyRouteRate: 0.02,
   newRouteRate: 0.06,
 
-  lowestLatenessPrice: 12,
+  lowestLatenessPrice: 6,
   lowestOverloadPrice: 1,
   priceAgility: 40,
   /** The share of routes that may be late or overloaded at first, and the progress by which none may. */

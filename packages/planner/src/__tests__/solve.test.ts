@@ -1,7 +1,16 @@
 import fc from 'fast-check';
 import { mend, solve } from '..';
 import { checkPlan } from './check-plan';
-import { anyFreshProblem, anyProblemWithGaps, anyProblemWithRounds, anyTravel, jobAt, solveFor, straightRoad, vehicleAt } from './problems';
+import {
+  anyFreshProblem,
+  anyProblemWithGaps,
+  anyProblemWithRounds,
+  anyTravel,
+  jobAt,
+  solveFor,
+  straightRoad,
+  vehicleAt,
+} from './problems';
 
 const travel = straightRoad();
 const EITHER = { vehicles: [0, 1] };
@@ -30,7 +39,11 @@ describe('the independent checker accepts every plan', () => {
   });
 
   test('but not one that is late, or gives a job to the wrong vehicle', () => {
-    const problem = { travel, vehicles: [vehicleAt(0)], jobs: [jobAt(50, { latest: 10 }), jobAt(50, { vehicles: [] })] };
+    const problem = {
+      travel,
+      vehicles: [vehicleAt(0)],
+      jobs: [jobAt(50, { latest: 10 }), jobAt(50, { vehicles: [] })],
+    };
     expect(checkPlan(problem, { rounds: [[0, 1]], leftOver: [], misses: 0, travelCost: 50 })).toEqual([
       'vehicle 0 is late for job 0',
       'vehicle 0 may not take job 1',
@@ -72,7 +85,8 @@ describe('when not everything fits', () => {
 });
 
 test('a deadline is met at the price of a detour, and finishing on the dot is a miss', () => {
-  const planWith = (due) => solveFor({ travel, vehicles: [vehicleAt(0)], jobs: [jobAt(10), jobAt(40, { due })] });
+  const planWith = (due) =>
+    solveFor({ travel, vehicles: [vehicleAt(0)], jobs: [jobAt(10), jobAt(40, { due })] });
   expect(planWith(161)).toMatchObject({ rounds: [[0, 1]], misses: 0, travelCost: 40 });
   expect(planWith(160)).toMatchObject({ rounds: [[1, 0]], misses: 0, travelCost: 70 });
 });
@@ -85,19 +99,46 @@ test('a job leaves its vehicle only to save more than its move costs', () => {
 });
 
 test('two full rounds that each suit the other vehicle are exchanged', () => {
-  const jobs = [0, 1].flatMap((side) => Array.from({ length: 15 }, (_, step) => jobAt(side ? 1 + step : 99 - step, { ...EITHER, duration: 25 })));
+  const jobs = [0, 1].flatMap((side) =>
+    Array.from({ length: 15 }, (_, step) => jobAt(side ? 1 + step : 99 - step, { ...EITHER, duration: 25 })),
+  );
   const [far, near] = [0, 15].map((first) => Array.from({ length: 15 }, (_, step) => first + step));
   const vehicles = [vehicleAt(0, { round: far.toReversed() }), vehicleAt(100, { round: near.toReversed() })];
   expect(solveFor({ travel, vehicles, jobs }, 3000).rounds).toEqual([near, far]);
 });
 
 test('a held job is delayed only to save more than its delay costs', () => {
-  const problem = { travel, vehicles: [vehicleAt(0, { round: [0] })], jobs: [jobAt(40, { hold: 'locked' }), jobAt(10)] };
+  const problem = {
+    travel,
+    vehicles: [vehicleAt(0, { round: [0] })],
+    jobs: [jobAt(40, { hold: 'locked' }), jobAt(10)],
+  };
   expect(solveFor({ ...problem, delayCost: 29 }).rounds).toEqual([[1, 0]]);
   expect(solveFor({ ...problem, delayCost: 31 }).rounds).toEqual([[0, 1]]);
 });
 
 test('of two like vehicles, the one whose stops cost less is used', () => {
   const vehicles = [vehicleAt(0, { stopCost: 1 }), vehicleAt(0)];
-  expect(solveFor({ travel, vehicles, jobs: [jobAt(10, EITHER), jobAt(20, EITHER)] }).rounds).toEqual([[], [0, 1]]);
+  expect(solveFor({ travel, vehicles, jobs: [jobAt(10, EITHER), jobAt(20, EITHER)] }).rounds).toEqual([
+    [],
+    [0, 1],
+  ]);
+});
+
+test('a day that only just fits is filled completely', () => {
+  const durations = [
+    [200, 280],
+    [100, 150, 230],
+    [90, 120, 130, 140],
+    [170, 310],
+    [60, 110, 310],
+    [240, 240],
+  ];
+  const vehicles = durations.map(() => vehicleAt(0));
+  const jobs = durations
+    .flat()
+    .map((duration, index) =>
+      jobAt(0, { duration, due: 1000 + ((index * 7) % 16), vehicles: [...vehicles.keys()] }),
+    );
+  expect(solveFor({ travel, vehicles, jobs }, 5000).leftOver).toEqual([]);
 });

@@ -47,6 +47,7 @@ export class RoadTable {
 
   /** Replaces a leg, and tells whether the new one takes longer. */
   correct(trip: Trip, leg: Leg): boolean {
+    if ('failure' in leg && leg.failure === 'routingFailed') return false;
     const minutesOf = (each: Leg): number => ('failure' in each ? Infinity : each.minutes);
     const longer = minutesOf(leg) > minutesOf(this.leg(trip));
     const cell = this.cell(trip);

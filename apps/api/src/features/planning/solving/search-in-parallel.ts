@@ -6,6 +6,7 @@ import { everyWork, type Arrangement } from './situation';
 const MOST_THREADS = 6;
 /** Each thread holds its own copy of the travel times, so a very large plan takes fewer. */
 const MOST_PAIRS_HELD = 5_000_000;
+const JOBS_WORTH_A_THREAD = 30;
 const JOBS_PER_SECOND = 160;
 const DEFAULT_SECONDS = { least: 1, most: 10 };
 
@@ -26,8 +27,9 @@ export async function searchInParallel(
   controls: SearchControls,
 ): Promise<Arrangement> {
   const freeCores = availableParallelism() - 1 - threadsSearching;
+  const worthStarting = Math.ceil(everyWork(ground.situation).length / JOBS_WORTH_A_THREAD);
   const copies = Math.floor(MOST_PAIRS_HELD / ground.situation.positions.length ** 2);
-  const threads = Math.max(1, Math.min(MOST_THREADS, freeCores, copies));
+  const threads = Math.max(1, Math.min(MOST_THREADS, freeCores, copies, worthStarting));
   const seconds = secondsFor(ground);
   threadsSearching += threads;
   try {

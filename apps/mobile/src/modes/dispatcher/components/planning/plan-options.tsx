@@ -1,4 +1,4 @@
-import type { PlanRun } from '@roundbook/contract';
+import { localDate, type PlanRun } from '@roundbook/contract';
 import { LIMITS, plannableDays } from '@roundbook/domain';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,9 @@ export function PlanOptions({ previous }: { previous?: PlanRun['request'] }): Re
   const { t } = useTranslation('planning');
   const navigation = useAppNavigation<'AutoPlan'>();
   const today = useToday();
-  const { from = today, to = from, interventionIds, rolloutId, coverTechnicianId } = useParams<'AutoPlan'>();
+  const { interventionIds, rolloutId, coverTechnicianId, ...asked } = useParams<'AutoPlan'>();
+  const from = localDate.safeParse(asked.from).data ?? today;
+  const to = localDate.safeParse(asked.to).data ?? from;
   const [moveDeployed, setMoveDeployed] = useState(previous?.moveDeployed ?? false);
   const [movePinned, setMovePinned] = useState(previous?.movePinned ?? false);
   const [thorough, setThorough] = useState(previous?.seconds !== undefined);

@@ -20,6 +20,9 @@ test('a manager works the review queue down to nothing', async ({ server, openAs
   await expect(page.getByText('Signed by Claire Martin')).toBeVisible();
   await expect(page.getByAltText('Photo 1 of 1')).toHaveJSProperty('naturalWidth', 64);
   await expectAccessible(page);
+  await press(/Photo 1 of 1/);
+  await expect(page.getByRole('dialog').getByAltText('Photo 1 of 1')).toBeVisible();
+  await press('Close');
   expect((await download(page, 'PDF for the client')).bytes.toString('latin1', 0, 5)).toBe('%PDF-');
 
   await submitReport(technician, first, { ...content, notes: 'Second thoughts' });

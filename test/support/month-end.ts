@@ -23,7 +23,7 @@ type Job = NonNullable<Parameters<typeof driveVisit>[3]> & {
   details?: Parameters<typeof addAssigned>[3];
 };
 
-export interface Books {
+interface Books {
   admin: Person;
   technician: Person;
   catalogue: Catalogue;

@@ -27,7 +27,7 @@ export const PERIOD_PRESETS = [
   'thisYear',
   'lastYear',
 ] as const;
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
 function wholeMonths(from: LocalDate, count: number): ReportPeriod {
   return { from, to: addDays(addMonths(from, count), -1) };

@@ -10,7 +10,7 @@ export interface EndedVisitMoments extends VisitMoments {
   endedAt: Instant;
 }
 
-export interface VisitDurations {
+interface VisitDurations {
   travelMin: number;
   workMin: number;
   onsiteMin: number;

@@ -6,14 +6,13 @@ import { View } from 'react-native';
 import { StoredImage } from './stored-image';
 import { StoredPhotos } from './stored-photos';
 import { Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
+import { useAnswerText } from '@/hooks/use-answer-text';
 
-const EVERY_DECIMAL = 20;
 const SIGNATURE_SHAPE = { aspectRatio: SIGNATURE_BOX.width / SIGNATURE_BOX.height };
 
 export function ReportAnswer({ report, field }: { report: VisitReport; field: TemplateField }): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'common']);
-  const format = useFormat();
+  const { t } = useTranslation('monthEnd');
+  const answerText = useAnswerText();
   const files = report.attachments.filter(({ fieldKey }) => fieldKey === field.key);
   const value = report.values[field.key];
   const answer = (text: string): ReactNode => (
@@ -36,8 +35,6 @@ export function ReportAnswer({ report, field }: { report: VisitReport; field: Te
       </View>
     );
   }
-  if (typeof value === 'boolean') return answer(t(value ? 'common:words.yes' : 'common:words.no'));
-  if (typeof value === 'number') return answer(format.number(value, EVERY_DECIMAL));
-  if (typeof value === 'string' && value !== '') return answer(value);
+  if (Object.hasOwn(report.values, field.key) && value !== '') return answer(answerText(value));
   return <Text className="text-ink-subtle">{t('report.unanswered')}</Text>;
 }

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StoredImage } from './stored-image';
-import { Icon, IconButton, Sheet, Text, Touchable } from '@/components/kit';
+import { Icon, Text, Touchable } from '@/components/kit';
+import { PhotoViewer } from '@/components/photo-viewer';
 import { colors } from '@/theme';
 
 const TILE = 'h-[72px] w-[72px] overflow-hidden rounded-input';
@@ -14,10 +15,9 @@ interface StoredPhotosProps {
 
 /** Thumbnails, each of which opens at full size. */
 export function StoredPhotos({ label, photos }: StoredPhotosProps): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'common']);
+  const { t } = useTranslation('monthEnd');
   const [openId, setOpenId] = useState<string | null>(null);
   const arrived = photos.filter(({ pending }) => !pending).map(({ id }) => id);
-  const position = arrived.findIndex((id) => id === openId);
   const caption = (id: string): string =>
     t('report.photoOf', { position: arrived.indexOf(id) + 1, total: arrived.length });
 
@@ -42,29 +42,14 @@ export function StoredPhotos({ label, photos }: StoredPhotosProps): ReactNode {
           </Touchable>
         ),
       )}
-      {position >= 0 && (
-        <Sheet wide title={label} onClose={() => setOpenId(null)}>
-          <View className="aspect-square overflow-hidden rounded-card bg-night tablet:aspect-[4/3]">
-            <StoredImage id={arrived[position]} label={label} fit="contain" />
-          </View>
-          <View className="flex-row items-center justify-center gap-4">
-            <IconButton
-              icon="chevron-left"
-              label={t('common:actions.previous')}
-              disabled={position === 0}
-              onPress={() => setOpenId(arrived[position - 1])}
-            />
-            <Text variant="label" tabular aria-live="polite">
-              {caption(arrived[position])}
-            </Text>
-            <IconButton
-              icon="chevron-right"
-              label={t('common:actions.next')}
-              disabled={position === arrived.length - 1}
-              onPress={() => setOpenId(arrived[position + 1])}
-            />
-          </View>
-        </Sheet>
+      {openId && (
+        <PhotoViewer
+          label={label}
+          ids={arrived}
+          firstId={openId}
+          renderPhoto={(id) => <StoredImage id={id} label={caption(id)} fit="contain" />}
+          onClose={() => setOpenId(null)}
+        />
       )}
     </View>
   );

@@ -3,7 +3,7 @@ export const monthEndFigures = {
     title: 'Reports',
     hint: 'KPIs, statements and exports',
     section: 'Section',
-    sections: { overview: 'Overview', billing: 'Billing', hours: 'Hours', subcontracting: 'Subcontracting' },
+    sections: { overview: 'KPIs', billing: 'Billing', hours: 'Hours', subcontracting: 'Subcontracting' },
     allClients: 'All clients',
     allContracts: 'All contracts',
     empty: 'No data for this period',

@@ -54,7 +54,7 @@ const TILES: { label: Wording; value(kpis: PeriodKpis, format: PrintFormat): str
   { label: LABELS.billable, value: ({ billable }, format) => format.money(billable) },
 ];
 
-export interface PerformanceContent {
+interface PerformanceContent {
   issuer: Issuer;
   /** The client and the contract, when the report is narrowed to them. */
   scope: string[];

@@ -38,7 +38,7 @@ const MOMENTS: Record<VisitMoment, Wording> = {
 const PHOTO = { columns: 3, height: 122, pixels: 1000 };
 const SIGNATURE_HEIGHT = 90;
 
-export interface VisitReportContent {
+interface VisitReportContent {
   issuer: Issuer;
   visit: VisitFacts;
   report: VisitReport;

@@ -47,7 +47,7 @@ export function ReportsScreen(): ReactNode {
       <View className="desk:flex-row desk:items-center desk:justify-between">
         <OneLine>
           <Segmented
-            className="grow desk:min-w-[520px]"
+            className="grow desk:min-w-[520px] desk:grow-0"
             label={t('reports.section')}
             value={statement ?? 'overview'}
             onChange={(section) => navigation.setParams({ section })}

@@ -9,17 +9,23 @@ export function PinFace({
   number,
   icon = 'place',
   flagged,
+  minor,
 }: Omit<MapPin, 'id' | 'position' | 'label'>): ReactNode {
+  const size = minor ? 20 : 30;
   return (
     <View className="p-1">
       <View
-        className="h-[30px] w-[30px] items-center justify-center rounded-full border-2 border-white shadow-floating"
-        style={{ backgroundColor: colors[tone].DEFAULT }}
+        className="items-center justify-center rounded-full border-2 border-white shadow-card"
+        style={{ width: size, height: size, backgroundColor: colors[tone].DEFAULT }}
       >
         {number === undefined ? (
-          <Icon name={icon} size={16} color={colors.white} />
+          <Icon name={icon} size={size * 0.55} color={colors.white} />
         ) : (
-          <Text allowFontScaling={false} className="font-bold text-[13px] leading-[16px] text-white">
+          <Text
+            allowFontScaling={false}
+            className="font-bold text-white"
+            style={{ fontSize: size * 0.47, lineHeight: size * 0.6 }}
+          >
             {number}
           </Text>
         )}

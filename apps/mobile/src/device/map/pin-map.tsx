@@ -1,10 +1,10 @@
 import type { Position } from '@roundbook/domain';
 import clsx from 'clsx';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { frameAround } from './frame';
 import { MapCanvas } from './map-canvas';
-import type { MapCanvasProps } from './types';
+import type { MapCanvasProps, MapPin } from './types';
 import { useApiQuery } from '@/api';
 
 const WORLD = { south: -50, west: -130, north: 65, east: 150 };
@@ -23,6 +23,17 @@ function isSamePlace(a: Position, b: Position): boolean {
   return Math.hypot(a.lat - b.lat, a.lng - b.lng) < SAME_PLACE_DEGREES;
 }
 
+/** Sets pins that share a position a few metres apart, so that zooming in shows each of them. */
+function sideBySide(pins: readonly MapPin[]): MapPin[] {
+  const counts = new Map<string, number>();
+  return pins.map((pin) => {
+    const { lat, lng } = pin.position;
+    const before = counts.get(`${lat} ${lng}`) ?? 0;
+    counts.set(`${lat} ${lng}`, before + 1);
+    return before === 0 ? pin : { ...pin, position: { lat, lng: lng + before * SAME_PLACE_DEGREES } };
+  });
+}
+
 export function PinMap({
   routes = NO_ROUTES,
   frameKey,
@@ -35,6 +46,7 @@ export function PinMap({
   const key = outline && (frameKey ?? JSON.stringify(outline));
   const roads = useApiQuery('getRoadMap', outline ? null : {}).data?.bounds;
 
+  const pins = useMemo(() => sideBySide(props.pins), [props.pins]);
   const [tapped, setTapped] = useState<Position>();
   const wanted = { key: key ?? roads, frame: outline ?? roads ?? WORLD };
   const [framed, setFramed] = useState(wanted);
@@ -51,7 +63,7 @@ export function PinMap({
 
   return (
     <View className={clsx('overflow-hidden bg-map-land', className)}>
-      <MapCanvas {...props} routes={routes} frame={framed.frame} onPlace={onPlace && place} />
+      <MapCanvas {...props} pins={pins} routes={routes} frame={framed.frame} onPlace={onPlace && place} />
     </View>
   );
 }

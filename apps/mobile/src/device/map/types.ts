@@ -13,6 +13,8 @@ export interface MapPin {
   icon?: IconName;
   /** Adds a red mark. */
   flagged?: boolean;
+  /** Draws it smaller, on a map where others matter more. */
+  minor?: boolean;
 }
 
 /** What each platform's map is asked to draw. */

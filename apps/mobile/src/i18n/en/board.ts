@@ -97,7 +97,7 @@ export const board = {
     start: { base: 'Technician’s base', depot: 'Depot', none: 'No starting point' },
     leg: '{{duration}} · {{km}}',
     window: 'Window {{times}}',
-    arrival: 'Arrives {{time}}',
+    arrival: 'Arrival {{time}}',
     wait: 'waits {{duration}}',
     earlier: 'Move {{site}} earlier',
     later: 'Move {{site}} later',

@@ -22,7 +22,7 @@ function growing(width: number, outline = 0): ExpressionSpecification {
     ['exponential', 1.5],
     ['zoom'],
     8,
-    width * 0.2 + outline * 0.3,
+    width * 0.35 + outline * 0.8,
     13,
     width + outline,
     18,

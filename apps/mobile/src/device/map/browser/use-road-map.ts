@@ -38,7 +38,10 @@ export function useRoadMap(
     if (!container.current) return;
     addProtocol(TILE_PROTOCOL, async ({ url }, { signal }) => {
       const [z, x, y] = url.split('/').slice(-3).map(Number);
-      const { bytes } = await api.getRoadTile({ params: { z, x, y } }, { signal });
+      const { bytes } = await api.getRoadTile({ params: { z, x, y } }, { signal }).catch((error: Error) => {
+        // The failure is copied to the map's worker, which only a plain error survives.
+        throw new Error(error.message);
+      });
       return { data: bytes.slice().buffer };
     });
     const created = create(container.current);

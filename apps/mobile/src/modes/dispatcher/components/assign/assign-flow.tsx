@@ -1,3 +1,4 @@
+import type { ApiReply } from '@roundbook/contract';
 import type { LocalDate, TimeOfDay } from '@roundbook/domain';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,8 +10,8 @@ import type { Choice } from './candidate-card';
 import { CandidateList } from './candidate-list';
 import { OverrideSheet } from './override-sheet';
 import { WorkToAssign } from './work-to-assign';
-import { Banner, Button, ClockInput, Field, QueryView } from '@/components/kit';
-import { useIsOnline } from '@/hooks';
+import { Banner, Button, ClockInput, DateStepper, QueryView, Text } from '@/components/kit';
+import { useIsOnline, useToday } from '@/hooks';
 import { usePendingInterventionIds } from '@/offline';
 
 export interface AssignFrameProps {
@@ -29,6 +30,15 @@ interface AssignFlowProps {
   onClose(): void;
 }
 
+/** Whoever has the work already, unless they are away, and otherwise the best placed. */
+function suggestionOf({ intervention, candidates }: ApiReply<'listCandidates'>): string | undefined {
+  const holder = candidates.find(
+    ({ technician, warnings }) =>
+      technician.id === intervention.technicianId && !warnings.some(({ kind }) => kind === 'absenceApproved'),
+  );
+  return (holder ?? candidates[0])?.technician.id;
+}
+
 export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: AssignFlowProps): ReactNode {
   const { t } = useTranslation(['board', 'dispatch']);
   const [date, setDate] = useState(firstDate);
@@ -40,13 +50,15 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
   const ranking = query.data;
   const isUnranked = !useIsOnline() && !ranking && known !== undefined;
   const roster = useKnownTechnicians();
+  const today = useToday();
+  const day = date ?? ranking?.date ?? today;
 
   const work = ranking?.intervention ?? known;
   const choices: Choice[] | undefined = isUnranked
     ? roster.map((technician) => ({ technician, warnings: [] }))
     : ranking?.candidates;
   // Chosen once, so that a live change of ranking cannot swap the person under the button.
-  const suggestedId = ranking?.intervention.technicianId ?? ranking?.candidates[0]?.technician.id;
+  const suggestedId = ranking && suggestionOf(ranking);
   if (!chosenId && suggestedId) setChosenId(suggestedId);
   const chosen = choices?.find(({ technician }) => technician.id === chosenId);
 
@@ -56,7 +68,7 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
       work,
       technician: chosen.technician,
       mode,
-      date: date ?? ranking?.date,
+      date: day,
       notBefore: notBefore ?? undefined,
     };
     // The server lets any pencilling through, but Deploy will want an override for a missing skill.
@@ -104,23 +116,22 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
           message={t(isPending ? 'dispatch:detail.pendingAssignment' : 'assign.unranked')}
         />
       )}
-      <View className="flex-row items-end gap-3">
-        <View className="flex-1">
-          <Field label={t('board.day')}>
-            <ClockInput
-              mode="date"
-              label={t('board.day')}
-              value={date ?? ranking?.date ?? null}
-              onChange={(day) => day && setDate(day)}
-            />
-          </Field>
+      {choices && (
+        <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
+          <DateStepper className="grow" value={day} onChange={setDate} />
+          <View className="grow basis-48 flex-row items-center gap-2">
+            <Text variant="label">{t('assign.notBefore')}</Text>
+            <View className="flex-1">
+              <ClockInput
+                mode="time"
+                label={t('assign.notBefore')}
+                value={notBefore}
+                onChange={setNotBefore}
+              />
+            </View>
+          </View>
         </View>
-        <View className="flex-1">
-          <Field label={t('assign.notBefore')} optional>
-            <ClockInput mode="time" label={t('assign.notBefore')} value={notBefore} onChange={setNotBefore} />
-          </Field>
-        </View>
-      </View>
+      )}
       <QueryView query={{ data: choices, error: query.error, refetch: query.refetch }}>
         {(loaded) => (
           <CandidateList

@@ -31,6 +31,7 @@ function Reasons({
   const { t } = useTranslation('board');
   const format = useFormat();
   const { addedTravelMin, addedTravelKm, warnings } = candidate;
+  const warnsOfWindow = warnings.some(({ kind }) => kind === 'outsideWindow');
   const isSkilled = needsSkills && !warnings.some(({ kind }) => kind === 'missingSkills');
   return (
     <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1.5">
@@ -46,7 +47,7 @@ function Reasons({
           />
         )}
         {isSkilled && <Tag icon="check" tone="success" label={t('assign.skilled')} />}
-        <LateRiskTags risks={candidate.lateRisks} />
+        <LateRiskTags risks={candidate.lateRisks.filter((risk) => risk !== 'window' || !warnsOfWindow)} />
       </View>
       <View className="grow basis-36">
         <Workload {...candidate} />

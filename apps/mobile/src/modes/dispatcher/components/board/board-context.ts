@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { createBoardDrag, type Carried, type DragState, type DropTarget } from './drag/board-drag';
 
 export interface BoardActions {
-  openStop(stop: BoardStop): void;
+  openStop(stop: BoardStop, date: LocalDate): void;
   assign(work: InterventionSummary): void;
   openRound(technicianId: string, date: LocalDate): void;
   openDay(date: LocalDate): void;

@@ -30,7 +30,7 @@ export function BoardEditing({ date, pencilsIn, children }: BoardEditingProps): 
   const assigner = useAssign();
   const unassign = useUnassign();
   const [drag] = useState(createBoardDrag);
-  const [opened, setOpened] = useState<BoardStop>();
+  const [opened, setOpened] = useState<{ work: BoardStop; date: LocalDate }>();
   const [assigning, setAssigning] = useState<InterventionSummary>();
 
   const drop: BoardActions['drop'] = ({ work, from }, target) => {
@@ -53,7 +53,7 @@ export function BoardEditing({ date, pencilsIn, children }: BoardEditingProps): 
   });
   const actions = useMemo(
     (): BoardActions => ({
-      openStop: setOpened,
+      openStop: (work, day) => setOpened({ work, date: day }),
       assign: setAssigning,
       openRound: (technicianId, day) => navigation.navigate('Round', { technicianId, date: day }),
       openDay: (day) => navigation.setParams({ date: day, view: undefined }),
@@ -71,7 +71,13 @@ export function BoardEditing({ date, pencilsIn, children }: BoardEditingProps): 
         <PendingContext value={usePendingInterventionIds()}>{children}</PendingContext>
         <DragGhost />
       </DragContext>
-      {opened && <WorkSheet work={opened} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <WorkSheet
+          work={opened.work}
+          date={opened.date < today ? today : opened.date}
+          onClose={() => setOpened(undefined)}
+        />
+      )}
       {assigning && (
         <AssignSheet
           work={assigning}

@@ -32,7 +32,7 @@ export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactN
   const status = isPending ? t('work.pending') : t(`common:statuses.${stop.status}`);
 
   const site = (
-    <Text variant="caption" numberOfLines={1} className="shrink font-bold text-ink">
+    <Text variant="caption" numberOfLines={lines > 4 ? 2 : 1} className="shrink font-bold text-ink">
       {stop.siteLabel}
     </Text>
   );
@@ -48,11 +48,11 @@ export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactN
           status,
           ...stop.lateRisks.map((risk) => t(`work.risks.${risk}`)),
         ].join(', ')}
-        onPress={() => actions?.openStop(stop)}
+        onPress={() => actions?.openStop(stop, slot.day.date)}
         className={clsx(
           'overflow-hidden rounded-tag border-l-[3px] active:opacity-80',
           actions && 'web:hover:brightness-95',
-          lines > 1 ? 'px-1.5 py-[3px]' : 'justify-center px-1',
+          lines > 2 ? 'px-1.5 py-0.5' : 'justify-center px-1.5',
         )}
         style={{ height, backgroundColor: colors[tone].tint, borderLeftColor: colors[tone].edge }}
       >

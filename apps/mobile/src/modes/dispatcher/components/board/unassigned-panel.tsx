@@ -36,7 +36,7 @@ function UnassignCue({ isWorded }: { isWorded: boolean }): ReactNode {
     <View
       className={clsx(
         'absolute inset-1 flex-row items-center justify-center gap-2 rounded-card border-2 border-dashed',
-        isOver ? 'border-primary bg-primary-tint' : 'border-line-strong bg-page/95',
+        isOver ? 'border-primary bg-primary-tint' : 'border-line-strong bg-page',
       )}
     >
       <Icon name="move-to-inbox" />

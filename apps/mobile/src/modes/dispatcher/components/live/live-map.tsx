@@ -9,6 +9,9 @@ import type { LiveRow } from './live-rows';
 import { Button } from '@/components/kit';
 import { PinMap } from '@/device/map';
 
+// Among more pins than this, only work that is under way or at risk is drawn full size.
+const FEW_PINS = 20;
+
 interface LiveMapProps {
   rows: LiveRow[];
   /** The one technician whose round the rows are. */
@@ -31,7 +34,7 @@ export function LiveMap({ rows, followedId, frameKey, onUnfollow, onOpen }: Live
     () =>
       [...rows]
         .sort((a, b) => prominence(a) - prominence(b))
-        .flatMap(({ job, place }) => workPin(job, place) ?? []),
+        .flatMap((row) => workPin(row.job, row.place, rows.length > FEW_PINS && prominence(row) < 2) ?? []),
     [rows],
   );
   const routes = useRouteLines(followedId ? rows.flatMap(({ job }) => job.position ?? []) : []);

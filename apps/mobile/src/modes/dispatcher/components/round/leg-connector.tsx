@@ -1,5 +1,5 @@
 import type { RoundStop } from '@roundbook/contract';
-import { minutesBetween } from '@roundbook/domain';
+import { hasSetOut, minutesBetween } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -31,7 +31,9 @@ export function LegConnector({ stop }: { stop: RoundStop }): ReactNode {
       ) : (
         <Text variant="caption" tabular className="shrink font-normal">
           {t('round.arrival', { time: format.time(stop.expectedArrival) })}
-          {wait >= SHORTEST_WAIT_MIN && `, ${t('round.wait', { duration: format.duration(wait) })}`}
+          {wait >= SHORTEST_WAIT_MIN &&
+            !hasSetOut(stop.status) &&
+            `, ${t('round.wait', { duration: format.duration(wait) })}`}
         </Text>
       )}
       {(problem === 'noPosition' || problem === 'offRoad') && (

@@ -7,12 +7,14 @@ import { STATUS_TONES } from '@/theme';
 export function workPin(
   { id, position, siteLabel, status, lateRisks }: LiveJob,
   number?: number,
+  minor?: boolean,
 ): MapPin | null {
   return (
     position && {
       id,
       position,
       number,
+      minor,
       icon: 'person-add-alt',
       tone: STATUS_TONES[status],
       flagged: lateRisks.length > 0,

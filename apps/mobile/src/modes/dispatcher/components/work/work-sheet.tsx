@@ -1,5 +1,5 @@
-import type { Intervention } from '@roundbook/contract';
-import { isOver, type LateRisk } from '@roundbook/domain';
+import type { InterventionDetail } from '@roundbook/contract';
+import { isOver, type LocalDate } from '@roundbook/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,15 +13,12 @@ import { Button, Fact, Facts, QueryView, Sheet, SkeletonCards, StatusChip, Tag }
 import { useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 
-export type TappedWork = WorkBrief & { lateRisks: LateRisk[] };
-
 function WorkFacts({
   work,
-  risks,
   onClose,
 }: {
-  work: Intervention;
-  risks: LateRisk[];
+  work: InterventionDetail;
+
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation(['dispatch', 'board']);
@@ -38,15 +35,15 @@ function WorkFacts({
       <View className="flex-row flex-wrap items-center gap-1.5">
         <StatusChip status={work.status} />
         {!isOver(work.status) && <DueTag slaDueAt={work.slaDueAt} />}
-        <LateRiskTags risks={risks} />
+        <LateRiskTags risks={work.lateRisks} />
         {work.status === 'planned' && technicianId && (
           <Tag icon="edit" tone="warning" label={t('detail.pencilled')} />
         )}
       </View>
       <Facts>
         <Fact label={t('fields.technicianId')} value={work.technicianName ?? t('noTechnician')} />
-        {work.scheduledStart && (
-          <Fact label={t('detail.scheduledStart')} value={format.dateTime(work.scheduledStart)} />
+        {work.expectedStart && (
+          <Fact label={t('detail.scheduledStart')} value={format.dateTime(work.expectedStart)} />
         )}
         <Fact label={t('detail.window')} value={format.dateTimeRange(work.plannedStart, work.plannedEnd)} />
         <Fact label={t('fields.estimatedDurationMin')} value={format.duration(work.estimatedDurationMin)} />
@@ -81,13 +78,21 @@ function WorkFacts({
 }
 
 /** What a tap on a block or a pin opens. */
-export function WorkSheet({ work: tapped, onClose }: { work: TappedWork; onClose(): void }): ReactNode {
+export function WorkSheet({
+  work: tapped,
+  date,
+  onClose,
+}: {
+  work: WorkBrief;
+  date?: LocalDate;
+  onClose(): void;
+}): ReactNode {
   const { t } = useTranslation(['board', 'dispatch']);
   const query = useIntervention(tapped.id);
   const [isMoving, setIsMoving] = useState(false);
   const work = query.data ?? tapped;
 
-  if (isMoving) return <AssignSheet work={work} onClose={onClose} />;
+  if (isMoving) return <AssignSheet work={work} date={date} onClose={onClose} />;
   return (
     <Sheet
       title={work.siteLabel}
@@ -104,7 +109,7 @@ export function WorkSheet({ work: tapped, onClose }: { work: TappedWork; onClose
       }
     >
       <QueryView query={query} loading={<SkeletonCards count={2} />}>
-        {(details) => <WorkFacts work={details} risks={tapped.lateRisks} onClose={onClose} />}
+        {(details) => <WorkFacts work={details} onClose={onClose} />}
       </QueryView>
     </Sheet>
   );

@@ -14,7 +14,7 @@ import { useFormat } from '@/hooks';
 import { useIdentity } from '@/stores/session';
 
 const SHORTEST_LABELLED_DRIVE_MIN = 11;
-const BLOCK_PADDING = 4;
+const BLOCK_PADDING = 3;
 
 function Drive({
   minutes,
@@ -53,6 +53,14 @@ export const DayColumn = memo(function DayColumn({
   const away = unavailabilityOn(day, technician);
   const shiftStart = minuteOf(technician.shiftStart);
   const blocks = layOutBlocks(day.stops, day.date, timeZone, lastMinute);
+  // Solid behind the blocks and faint over them, where it would strike out their text.
+  const nowLine = (opacity: number): ReactNode =>
+    now !== undefined && (
+      <View
+        className="pointer-events-none absolute -right-px left-0 h-0.5 bg-danger-edge"
+        style={{ top: now * minuteHeight - 1, opacity }}
+      />
+    );
 
   return (
     <View className="flex-1 border-r border-line">
@@ -70,6 +78,7 @@ export const DayColumn = memo(function DayColumn({
             />
           </>
         )}
+        {nowLine(1)}
         {blocks.map(({ stop, start, end, track, tracks }, index) => {
           const height = (end - start) * minuteHeight - 1;
           const drive = Math.min(stop.travelMinEst, start - (blocks[index - 1]?.end ?? 0));
@@ -96,12 +105,7 @@ export const DayColumn = memo(function DayColumn({
             </Fragment>
           );
         })}
-        {now !== undefined && (
-          <View
-            className="pointer-events-none absolute -right-px left-0 h-px bg-danger-edge"
-            style={{ top: now * minuteHeight }}
-          />
-        )}
+        {nowLine(0.25)}
         <DropPreview day={day} minuteHeight={minuteHeight} />
       </View>
     </View>

@@ -20,3 +20,17 @@ export function unique<Item>(items: Iterable<Item>): Item[] {
 export function sumBy<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + amountOf(item), 0);
 }
+
+const MOST_REMEMBERED = 20_000;
+
+/** For a slow, pure function that keeps being asked the same things. */
+export function remembered<Keys extends (string | number)[], Value>(
+  compute: (...keys: Keys) => Value,
+): (...keys: Keys) => Value {
+  const known = new Map<string | number, Value>();
+  return (...keys) => {
+    const key = keys.length === 1 ? keys[0] : keys.join();
+    if (known.size === MOST_REMEMBERED) known.clear();
+    return known.get(key) ?? known.set(key, compute(...keys)).get(key)!;
+  };
+}

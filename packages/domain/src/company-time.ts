@@ -1,4 +1,5 @@
 import { Temporal } from 'temporal-polyfill';
+import { remembered } from './collections';
 
 /** A moment in UTC, as `Date#toISOString` writes it, so that two of them compare as text. */
 export type Instant = string;
@@ -23,10 +24,18 @@ export function minutesBetween(from: Instant, to: Instant): number {
   return Math.round((Date.parse(to) - Date.parse(from)) / MINUTE_MS);
 }
 
+// Clocks only ever change on a quarter of an hour.
+const QUARTER_MS = 15 * MINUTE_MS;
+
+const offsetMs = remembered(
+  (quarter: number, timeZone: string) =>
+    Temporal.Instant.fromEpochMilliseconds(quarter * QUARTER_MS).toZonedDateTimeISO(timeZone)
+      .offsetNanoseconds / 1e6,
+);
+
 function wallClock(instant: Instant, timeZone: string): string {
   const ms = Date.parse(instant);
-  const { offsetNanoseconds } = Temporal.Instant.fromEpochMilliseconds(ms).toZonedDateTimeISO(timeZone);
-  return toInstant(ms + offsetNanoseconds / 1e6);
+  return toInstant(ms + offsetMs(Math.floor(ms / QUARTER_MS), timeZone));
 }
 
 export function dateIn(instant: Instant, timeZone: string): LocalDate {
@@ -38,11 +47,9 @@ export function timeIn(instant: Instant, timeZone: string): TimeOfDay {
 }
 
 /** A time that the clocks skip moves forward; one that they repeat means its first passing. */
-export function atTime(date: LocalDate, time: TimeOfDay, timeZone: string): Instant {
-  return toInstant(
-    Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds,
-  );
-}
+export const atTime = remembered((date: LocalDate, time: TimeOfDay, timeZone: string): Instant =>
+  toInstant(Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds),
+);
 
 export function startOfDay(date: LocalDate, timeZone: string): Instant {
   return atTime(date, '00:00', timeZone);

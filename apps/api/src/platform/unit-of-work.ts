@@ -1,7 +1,7 @@
 import type { Logger } from 'pino';
 import { found } from './app-error';
 import type { Company, CompanyContext, Services } from './context';
-import { inCompanyTransaction } from './database/company-db';
+import { inCompanyTransaction, type TransactionOptions } from './database/company-db';
 import { isDeadlock } from './database/explain-failure';
 
 const DEADLOCK_TRIES = 3;
@@ -17,22 +17,26 @@ export type UnitOfWork = Omit<CompanyContext, 'company' | 'language'>;
 export async function inUnitOfWork<Result>(
   services: Services,
   companyId: string,
-  log: Logger,
+  { log, ...options }: TransactionOptions & { log: Logger },
   work: (unit: UnitOfWork) => Promise<Result>,
 ): Promise<Result> {
   for (let tries = 1; ; tries++) {
     const deferred: (() => unknown)[] = [];
     try {
-      const result = await inCompanyTransaction(services.pool, companyId, (db) =>
-        work({
-          db,
-          services,
-          log,
-          now: services.clock(),
-          afterCommit: (task) => deferred.push(task),
-          announce: (topics, technicianIds = []) =>
-            deferred.push(() => services.publish({ companyId, topics, technicianIds })),
-        }),
+      const result = await inCompanyTransaction(
+        services.pool,
+        companyId,
+        (db) =>
+          work({
+            db,
+            services,
+            log,
+            now: services.clock(),
+            afterCommit: (task) => deferred.push(task),
+            announce: (topics, technicianIds = []) =>
+              deferred.push(() => services.publish({ companyId, topics, technicianIds })),
+          }),
+        options,
       );
       for (const task of deferred) {
         await Promise.resolve()
@@ -52,7 +56,7 @@ export function inCompany<Result>(
   companyId: string,
   work: (context: CompanyContext) => Promise<Result>,
 ): Promise<Result> {
-  return inUnitOfWork(services, companyId, services.log, async (unit) => {
+  return inUnitOfWork(services, companyId, { log: services.log }, async (unit) => {
     const [row] = await unit.db.rows<{ company: Company }>(
       `select ${COMPANY_JSON} as company from companies c where c.id = :companyId`,
     );

@@ -44,3 +44,13 @@ it('guards every table that has a company, and every key between two of them', a
     select conname from pg_constraint join owned on attrelid = confrelid where attnum <> all (confkey)`);
   expect(rows).toEqual([]);
 });
+
+it.each(['2027-03-27T09:00:00.000Z', '2027-03-27T09:00:00.500Z', '2027-03-27T09:00:00.012Z'])(
+  'reads %s back as it was written',
+  async (at) => {
+    const rows = await server.inCompanyOf(await server.newCompany(), ({ db }) =>
+      db.rows('select cast(:at as timestamptz) as at', { at }),
+    );
+    expect(rows).toEqual([{ at }]);
+  },
+);

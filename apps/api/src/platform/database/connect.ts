@@ -1,20 +1,26 @@
 import knex, { type Knex } from 'knex';
-import { TypeOverrides, types } from 'pg';
+import { TypeOverrides, types, type Client } from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import { renameKeys, toCamelCase, toSnakeCase } from './naming';
 
 const OLDEST_POSTGRESQL = 15;
+// Compiling a query takes longer than running any of ours.
+const SETTINGS = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;
 export const CONNECT_TIMEOUT_MS = 5000;
+
+/** From `2027-03-27 09:00:00.5+00`. Going through a Date takes several times as long. */
+function readInstant(text: string): string {
+  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`;
+}
 
 /** Columns arrive as the API sends them: dates and instants as text, counts as numbers. */
 function columnParsers(): TypeOverrides {
   const { DATE, INT8, TIMESTAMPTZ } = types.builtins;
-  const parseTimestamp: (text: string) => Date = types.getTypeParser(TIMESTAMPTZ);
   const parsers = new TypeOverrides();
   parsers.setTypeParser(DATE, String);
   parsers.setTypeParser(INT8, Number);
-  parsers.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  parsers.setTypeParser(TIMESTAMPTZ, readInstant);
   return parsers;
 }
 
@@ -49,11 +55,13 @@ export async function connectDatabase(url: string, poolSize: number, log: Logger
       application_name: 'roundbook',
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
-      // Compiling a query takes longer than running any of ours.
-      options: '-c jit=off -c timezone=UTC',
       types: columnParsers() as Knex.PgCustomTypesConfig,
     },
-    pool: { min: 0, max: poolSize },
+    pool: {
+      min: 0,
+      max: poolSize,
+      afterCreate: (client: Client, done: (error: Error) => void) => client.query(SETTINGS, done),
+    },
     acquireConnectionTimeout: 15_000,
     // Otherwise a failed query's values, positions among them, would reach the log.
     compileSqlOnError: false,

@@ -1,13 +1,10 @@
-function remembered(convert: (name: string) => string): (name: string) => string {
-  const known = new Map<string, string>();
-  return (name) => known.get(name) ?? known.set(name, convert(name)).get(name)!;
-}
+import { remembered } from '@roundbook/domain';
 
-export const toSnakeCase = remembered((name) =>
+export const toSnakeCase = remembered((name: string) =>
   name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
 );
 
-export const toCamelCase = remembered((name) =>
+export const toCamelCase = remembered((name: string) =>
   name.replace(/_([a-z])/g, (_, letter: string) => letter.toUpperCase()),
 );
 

@@ -31,7 +31,9 @@ function asCaller<Result>(
 ): Promise<Result> {
   const token = tokenOf(request);
   const language = languageOf(request);
-  return inUnitOfWork(services, companyIdOf(token), request.log, async (unit) => {
+  // Phones make most of the requests, each about one person's few rows.
+  const reusePlans = endpoint.roles.includes('technician');
+  return inUnitOfWork(services, companyIdOf(token), { log: request.log, reusePlans }, async (unit) => {
     const session = await authenticate(unit.db, token, unit.now);
     const { user: actor, company } = session;
     if (!endpoint.roles.includes(actor.role)) throw new AppError('forbidden');

@@ -3,7 +3,7 @@ import type { Context } from '../context';
 
 /**
  * Does an operation once however often it is sent. Its reply is stored in the transaction that does the
- * work, and a copy that arrives meanwhile waits on the lock and then finds that reply.
+ * work, and a copy that arrives meanwhile waits for that transaction and then finds that reply.
  */
 export async function onceOnly(
   { db, actor, now }: Context,
@@ -11,21 +11,23 @@ export async function onceOnly(
   operationId: string,
   work: () => Promise<unknown>,
 ): Promise<unknown> {
-  const key = { userId: actor.id, operationId };
-  await db.lock(`operation ${operationId}`);
-  const [earlier] = await db.rows<{ endpoint: string; reply: unknown }>(
-    `select endpoint, reply from operation_results
-     where company_id = :companyId and user_id = :userId and operation_id = :operationId`,
-    key,
+  const operation = { userId: actor.id, operationId };
+  // The update changes nothing: it is there so that an earlier record comes back.
+  const [record] = await db.rows<{ endpoint: string; reply: unknown }>(
+    `insert into operation_results as earlier (user_id, operation_id, endpoint, reply, created_at)
+     values (:userId, :operationId, :endpoint, 'null', :now)
+     on conflict (company_id, user_id, operation_id) do update set endpoint = earlier.endpoint
+     returning endpoint, reply`,
+    { ...operation, endpoint, now },
   );
-  if (earlier && earlier.endpoint !== endpoint) throw new AppError('operationIdReused');
-  if (earlier) return earlier.reply;
+  if (record.endpoint !== endpoint) throw new AppError('operationIdReused');
+  if (record.reply) return record.reply;
 
   const reply = await work();
   await db.rows(
-    `insert into operation_results (user_id, operation_id, endpoint, reply, created_at)
-     values (:userId, :operationId, :endpoint, :reply, :now)`,
-    { ...key, endpoint, now, reply: JSON.stringify(reply) },
+    `update operation_results set reply = :reply
+     where company_id = :companyId and user_id = :userId and operation_id = :operationId`,
+    { ...operation, reply: JSON.stringify(reply) },
   );
   return reply;
 }

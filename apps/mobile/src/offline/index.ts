@@ -4,5 +4,5 @@ export { OfflineProvider, useOffline } from './react/offline-provider';
 export { usePhotoUri } from './react/use-photo-uri';
 export { usePendingInterventionIds, useQueue, useUnsentCount } from './react/use-queue';
 export { useJob, useJobs, useWork } from './react/use-work';
-export type { Job, OwnAbsence, Work } from './work/overlay';
+export type { Job, OwnAbsence } from './work/overlay';
 export { reportReceiptOf } from './work/receipt';

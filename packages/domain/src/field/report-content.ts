@@ -17,7 +17,7 @@ export interface ReportContent {
 
 export type ReportFault = 'required' | 'notANumber' | 'notAnAnswer' | 'signerMissing' | 'tooManyPhotos';
 
-export interface ReportProblem {
+interface ReportProblem {
   path: string[];
   fault: ReportFault;
 }

@@ -6,7 +6,7 @@ import { ApiError, UnexpectedReplyError } from '@roundbook/contract';
  * - `failed`: the fault may lie with this operation alone, so other interventions go ahead.
  * - `refused`: sending it again would get the same answer.
  */
-export type Setback = 'signedOut' | 'unreachable' | 'failed' | 'refused';
+type Setback = 'signedOut' | 'unreachable' | 'failed' | 'refused';
 
 const BUSY = [408, 429, 502, 503, 504];
 

@@ -1,7 +1,7 @@
 import { reportPhotoIds } from '@roundbook/domain';
 import type { Job } from './overlay';
 
-export interface ReportReceipt {
+interface ReportReceipt {
   reportReceived: boolean;
   photosReceived: number;
   photos: number;

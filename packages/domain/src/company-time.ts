@@ -95,9 +95,12 @@ export function endOfMonth(date: LocalDate): LocalDate {
   return addDays(addMonths(startOfMonth(date), 1), -1);
 }
 
-/** The zone's IANA spelling, or null. A bare offset is no zone: it knows nothing of summer time. */
+/**
+ * The zone's IANA spelling, or null. An offset is no zone, since it knows nothing of summer time, and
+ * neither is an abbreviation such as CET, which PostgreSQL reads as an offset.
+ */
 export function canonicalTimeZone(name: string): string | null {
-  if (!/^[a-z]/i.test(name)) return null;
+  if (!/^([a-z]+\/|utc$)/i.test(name)) return null;
   try {
     return Temporal.Now.zonedDateTimeISO(name).timeZoneId;
   } catch {

@@ -48,6 +48,12 @@ it('knows the calendar', () => {
   expect(startOfWeek('2027-01-10')).toBe('2027-01-04');
 });
 
-it('accepts zone names in any case, and no bare offset', () => {
-  expect(['europe/paris', '+01:00', 'Paris'].map(canonicalTimeZone)).toEqual([PARIS, null, null]);
+it('accepts zone names in any case, and no bare offset or abbreviation', () => {
+  expect(['europe/paris', '+01:00', 'Europe/Nowhere', 'CET', 'utc'].map(canonicalTimeZone)).toEqual([
+    PARIS,
+    null,
+    null,
+    null,
+    'UTC',
+  ]);
 });

@@ -3,7 +3,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { SignatureInk } from './signature-ink';
-import { extendStroke, strokePath, type Point } from './stroke';
+import { extendStroke, hasInkFor, strokePath, type Point } from './stroke';
 import { Text } from '@/components/kit';
 
 export const PAD_RATIO = SIGNATURE_BOX.width / SIGNATURE_BOX.height;
@@ -25,7 +25,9 @@ export function SignaturePad({ width, path, caption, onChange }: SignaturePadPro
   // Page coordinates, because Android measures `locationX` from whichever view the finger has slid over.
   function draw({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
     const touch = { x: pageX - corner.current.x, y: pageY - corner.current.y };
-    stroke.current = extendStroke(stroke.current, touch, width);
+    const longer = extendStroke(stroke.current, touch, width);
+    if (!hasInkFor(path, longer)) return;
+    stroke.current = longer;
     setWetInk(strokePath(stroke.current));
   }
 

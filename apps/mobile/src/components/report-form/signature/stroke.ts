@@ -1,4 +1,4 @@
-import { SIGNATURE_BOX } from '@roundbook/domain';
+import { LIMITS, SIGNATURE_BOX } from '@roundbook/domain';
 
 export interface Point {
   x: number;
@@ -33,4 +33,9 @@ export function strokePath(stroke: readonly Point[]): string {
     return `Q${written(point)} ${written({ x: (point.x + next.x) / 2, y: (point.y + next.y) / 2 })}`;
   });
   return `M${written(stroke[0])}${curves.join('')}L${written(stroke[stroke.length - 1])}`;
+}
+
+/** The ink runs out before the signature grows too long to submit. */
+export function hasInkFor(path: string, stroke: readonly Point[]): boolean {
+  return path.length + strokePath(stroke).length <= LIMITS.signaturePathLength;
 }

@@ -1,7 +1,7 @@
 import { reportContent } from '@roundbook/contract';
-import { isSigned } from '@roundbook/domain';
+import { isSigned, LIMITS } from '@roundbook/domain';
 import fc from 'fast-check';
-import { extendStroke, strokePath } from '../stroke';
+import { extendStroke, hasInkFor, strokePath } from '../stroke';
 
 const draw = (touches, padWidth = 600) =>
   strokePath(touches.reduce((stroke, [x, y]) => extendStroke(stroke, { x, y }, padWidth), []));
@@ -64,4 +64,11 @@ it('gives a signature that the server accepts, whatever the finger does', () => 
       return isSigned(client) && reportContent.safeParse(report).success;
     }),
   );
+});
+
+it('runs out of ink at the longest signature that the server takes', () => {
+  const dot = [{ x: 5, y: 5 }];
+  const nearlyFull = 'M'.repeat(LIMITS.signaturePathLength - 'M5 5L5 5'.length);
+  expect(hasInkFor(nearlyFull, dot)).toBe(true);
+  expect(hasInkFor(`${nearlyFull}0`, dot)).toBe(false);
 });

@@ -19,7 +19,7 @@ function explain(error: unknown, request: Request): AppError {
   );
 }
 
-export function errorBody({ code, details, fields }: AppError, language: Language): ErrorBody {
+function errorBody({ code, details, fields }: AppError, language: Language): ErrorBody {
   return {
     code,
     message: translate(language, errorCatalogue[code], details),

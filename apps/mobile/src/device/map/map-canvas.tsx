@@ -75,7 +75,7 @@ export function MapCanvas({ label, frame, pins, routes, onPinPress, onPlace }: M
       ))}
       {pins.map((pin) => (
         <PinMarker
-          key={[pin.id, pin.tone, pin.number, pin.flagged].join()}
+          key={[pin.id, pin.tone, pin.number, pin.flagged, pin.minor].join()}
           pin={pin}
           onPress={() => onPinPress?.(pin.id)}
         />

@@ -35,18 +35,19 @@ function sideBySide(pins: readonly MapPin[]): MapPin[] {
 }
 
 export function PinMap({
+  pins,
   routes = NO_ROUTES,
   frameKey,
   className,
   onPlace,
   ...props
 }: PinMapProps): ReactNode {
-  const positions = props.pins.map(({ position }) => position);
+  const positions = pins.map(({ position }) => position);
   const outline = positions.length > 0 ? frameAround([...positions, ...routes.flat()]) : undefined;
   const key = outline && (frameKey ?? JSON.stringify(outline));
   const roads = useApiQuery('getRoadMap', outline ? null : {}).data?.bounds;
 
-  const pins = useMemo(() => sideBySide(props.pins), [props.pins]);
+  const spaced = useMemo(() => sideBySide(pins), [pins]);
   const [tapped, setTapped] = useState<Position>();
   const wanted = { key: key ?? roads, frame: outline ?? roads ?? WORLD };
   const [framed, setFramed] = useState(wanted);
@@ -63,7 +64,7 @@ export function PinMap({
 
   return (
     <View className={clsx('overflow-hidden bg-map-land', className)}>
-      <MapCanvas {...props} pins={pins} routes={routes} frame={framed.frame} onPlace={onPlace && place} />
+      <MapCanvas {...props} pins={spaced} routes={routes} frame={framed.frame} onPlace={onPlace && place} />
     </View>
   );
 }

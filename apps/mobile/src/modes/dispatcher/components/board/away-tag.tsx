@@ -25,7 +25,7 @@ export function AwayTag({ reason, technician, day }: Slot & { reason: Unavailabi
     <View className="flex-row flex-wrap items-center justify-between gap-1">
       <View className="max-w-full flex-row items-center gap-1">
         <Icon name={icon} size={14} color={colors[tone].DEFAULT} />
-        <Text variant="caption" tone={tone} numberOfLines={1} className="shrink font-semibold">
+        <Text variant="caption" tone={tone} numberOfLines={2} className="shrink font-semibold">
           {t(`day.${reason}`)}
         </Text>
       </View>

@@ -1,7 +1,7 @@
 import type { BoardStop, InterventionSummary } from '@roundbook/contract';
 import type { LocalDate } from '@roundbook/domain';
 import { createContext, use } from 'react';
-import { useStore } from 'zustand';
+import { createStore, useStore, type StoreApi } from 'zustand';
 import { createBoardDrag, type Carried, type DragState, type DropTarget } from './drag/board-drag';
 
 export interface BoardActions {
@@ -18,8 +18,16 @@ export const ActionsContext = createContext<BoardActions | null>(null);
 
 export const DragContext = createContext(createBoardDrag());
 
-/** Work whose assignment waits in the queue. */
-export const PendingContext = createContext<ReadonlySet<string>>(new Set());
+export function createPendingStore(): StoreApi<ReadonlySet<string>> {
+  return createStore<ReadonlySet<string>>(() => new Set());
+}
+
+/** Work whose assignment waits in the queue. A store, so that one drop redraws one block. */
+export const PendingContext = createContext(createPendingStore());
+
+export function useIsPending(id: string): boolean {
+  return useStore(use(PendingContext), (ids) => ids.has(id));
+}
 
 /** When set, the other stops are greyed. */
 export const HighlightContext = createContext<ReadonlySet<string> | undefined>(undefined);

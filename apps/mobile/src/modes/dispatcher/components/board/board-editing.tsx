@@ -6,7 +6,13 @@ import { useUnassign } from '../../hooks/use-intervention-actions';
 import { AssignSheet } from '../assign/assign-sheet';
 import { OverrideSheet } from '../assign/override-sheet';
 import { WorkSheet } from '../work/work-sheet';
-import { ActionsContext, DragContext, PendingContext, type BoardActions } from './board-context';
+import {
+  ActionsContext,
+  createPendingStore,
+  DragContext,
+  PendingContext,
+  type BoardActions,
+} from './board-context';
 import { clockTime } from './day/day-layout';
 import { createBoardDrag } from './drag/board-drag';
 import { DragGhost } from './drag/drag-ghost';
@@ -32,6 +38,10 @@ export function BoardEditing({ date, pencilsIn, children }: BoardEditingProps): 
   const [drag] = useState(createBoardDrag);
   const [opened, setOpened] = useState<{ work: BoardStop; date: LocalDate }>();
   const [assigning, setAssigning] = useState<InterventionSummary>();
+
+  const pendingIds = usePendingInterventionIds();
+  const [pending] = useState(createPendingStore);
+  useLayoutEffect(() => pending.setState(pendingIds, true), [pending, pendingIds]);
 
   const drop: BoardActions['drop'] = ({ work, from }, target) => {
     if (target === 'unassigned')
@@ -68,7 +78,7 @@ export function BoardEditing({ date, pencilsIn, children }: BoardEditingProps): 
   return (
     <ActionsContext value={actions}>
       <DragContext value={drag}>
-        <PendingContext value={usePendingInterventionIds()}>{children}</PendingContext>
+        <PendingContext value={pending}>{children}</PendingContext>
         <DragGhost />
       </DragContext>
       {opened && (

@@ -3,7 +3,7 @@ import clsx from 'clsx';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ActionsContext, HighlightContext, PendingContext } from './board-context';
+import { ActionsContext, HighlightContext, useIsPending } from './board-context';
 import type { Slot } from './drag/board-drag';
 import { Movable } from './drag/movable';
 import { STATUS_ICONS } from './status-icons';
@@ -23,7 +23,7 @@ export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactN
   const { t } = useTranslation(['board', 'dispatch', 'common']);
   const format = useFormat();
   const actions = use(ActionsContext);
-  const isPending = use(PendingContext).has(stop.id);
+  const isPending = useIsPending(stop.id);
   const isGreyed = use(HighlightContext)?.has(stop.id) === false;
   const tone = isGreyed || isPending ? 'neutral' : STATUS_TONES[stop.status];
   const isLate = stop.lateRisks.length > 0;

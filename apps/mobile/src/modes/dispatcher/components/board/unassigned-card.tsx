@@ -3,7 +3,7 @@ import { memo, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DueTag } from '../work/due-tag';
-import { ActionsContext, PendingContext } from './board-context';
+import { ActionsContext, useIsPending } from './board-context';
 import { Movable } from './drag/movable';
 import { Card, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
@@ -16,7 +16,7 @@ export const UnassignedCard = memo(function UnassignedCard({
   const { t } = useTranslation(['board', 'dispatch', 'common']);
   const format = useFormat();
   const actions = use(ActionsContext);
-  const isPending = use(PendingContext).has(work.id);
+  const isPending = useIsPending(work.id);
   return (
     <Movable work={work}>
       <Card

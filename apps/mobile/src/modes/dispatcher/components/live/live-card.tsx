@@ -1,5 +1,5 @@
-import type { LiveJob, LiveTechnician } from '@roundbook/contract';
-import type { ReactNode } from 'react';
+import type { LiveJob, LiveStop, LiveTechnician } from '@roundbook/contract';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DueTag } from '../work/due-tag';
@@ -17,20 +17,26 @@ interface LiveCardProps {
   onOpen(job: LiveJob): void;
 }
 
-function JobRow({ row, onPress }: { row: LiveRow; onPress(): void }): ReactNode {
+const JobRow = memo(function JobRow({
+  job,
+  onOpen,
+}: {
+  job: LiveJob | LiveStop;
+  onOpen(job: LiveJob): void;
+}): ReactNode {
   const { t } = useTranslation('board');
   const format = useFormat();
-  const { job } = row;
-  const isUnopened = row.technician && row.job.unopened;
+  const stop = 'expectedStart' in job ? job : undefined;
+  const isUnopened = stop?.unopened;
   return (
     <Touchable
-      onPress={onPress}
+      onPress={() => onOpen(job)}
       className="gap-1.5 border-t border-muted px-3.5 py-2 -outline-offset-2 hover:bg-page active:bg-muted"
     >
       <View className="flex-row items-center gap-2.5">
-        {row.technician && (
+        {stop && (
           <Text variant="caption" tabular className="font-semibold">
-            {format.time(row.job.expectedStart)}
+            {format.time(stop.expectedStart)}
           </Text>
         )}
         <View className="flex-1">
@@ -43,16 +49,16 @@ function JobRow({ row, onPress }: { row: LiveRow; onPress(): void }): ReactNode 
         </View>
         <StatusChip status={job.status} />
       </View>
-      {(isUnopened || !row.technician || job.lateRisks.length > 0) && (
-        <View className={row.technician ? 'flex-row flex-wrap gap-1 pl-11' : 'flex-row flex-wrap gap-1'}>
-          {!row.technician && <DueTag slaDueAt={job.slaDueAt} />}
+      {(isUnopened || !stop || job.lateRisks.length > 0) && (
+        <View className={stop ? 'flex-row flex-wrap gap-1 pl-11' : 'flex-row flex-wrap gap-1'}>
+          {!stop && <DueTag slaDueAt={job.slaDueAt} />}
           <LateRiskTags risks={job.lateRisks} />
           {isUnopened && <Tag icon="visibility-off" label={t('live.unopened')} />}
         </View>
       )}
     </Touchable>
   );
-}
+});
 
 function LastEvent({ event, today }: { event: LiveTechnician['lastEvent']; today: string }): ReactNode {
   const { t } = useTranslation('board');
@@ -91,7 +97,7 @@ export function LiveCard({ rows, today, isFollowed, onFollow, onOpen }: LiveCard
           )}
         </View>
         {rows.map((row) => (
-          <JobRow key={row.job.id} row={row} onPress={() => onOpen(row.job)} />
+          <JobRow key={row.job.id} job={row.job} onOpen={onOpen} />
         ))}
       </Card>
     </View>

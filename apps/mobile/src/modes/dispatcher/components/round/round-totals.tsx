@@ -6,11 +6,10 @@ import { Workload } from '../work/workload';
 import { Card, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
 
-export function RoundTotals({ round: { totals, stops } }: { round: Round }): ReactNode {
+export function RoundTotals({ round: { totals } }: { round: Round }): ReactNode {
   const { t } = useTranslation('board');
   const format = useFormat();
   const figures = [
-    [t('round.stops'), format.number(stops.length)],
     [t('round.travel'), format.duration(totals.travelMin)],
     [t('round.distance'), format.km(totals.travelKm)],
     [t('round.work'), format.duration(totals.workMin)],

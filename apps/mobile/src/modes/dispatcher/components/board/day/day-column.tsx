@@ -97,7 +97,7 @@ export const DayColumn = memo(function DayColumn({
               >
                 <StopBlock
                   stop={stop}
-                  slot={{ technician, day }}
+                  slot={{ technician, day, minute: start }}
                   height={height}
                   lines={Math.floor((height - BLOCK_PADDING) / lineHeight)}
                 />

@@ -47,11 +47,9 @@ export function DayGrid({ technicians, date, viewport }: DayGridProps): ReactNod
     const technician = technicians[Math.floor((onPlane.x - gutterWidth) / columnWidth)];
     if (!technician || inView.x < gutterWidth) return undefined;
     const top = onPlane.y - headerHeight - (from ? grip.y : 0);
-    return {
-      technician,
-      day: technician.days[0],
-      minute: inView.y < headerHeight ? undefined : snapToQuarter(top / minuteHeight),
-    };
+    const minute = inView.y < headerHeight ? undefined : snapToQuarter(top / minuteHeight);
+    const hasStayed = from?.technician.id === technician.id && minute === snapToQuarter(from.minute ?? 0);
+    return hasStayed ? undefined : { technician, day: technician.days[0], minute };
   }
 
   const timeline = { textScale, lastMinute, now };

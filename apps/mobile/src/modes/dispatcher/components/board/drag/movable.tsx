@@ -1,7 +1,7 @@
 import { isOver } from '@roundbook/domain';
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActionsContext, DragContext, PendingContext, useDragState } from '../board-context';
+import { ActionsContext, DragContext, useIsPending, useDragState } from '../board-context';
 import type { Carried } from './board-drag';
 import { toast } from '@/components/kit';
 import { Draggable } from '@/device/draggable';
@@ -13,7 +13,7 @@ export function Movable({
 }: Omit<Carried, 'grip'> & { children: ReactNode }): ReactNode {
   const drag = use(DragContext);
   const actions = use(ActionsContext);
-  const isPending = use(PendingContext).has(work.id);
+  const isPending = useIsPending(work.id);
   const isCarried = useDragState(({ carried }) => carried?.work === work);
   if (!actions) return children;
   return (

@@ -1,7 +1,7 @@
 import type { BoardTechnician } from '@roundbook/contract';
 import type { LocalDate } from '@roundbook/domain';
 import type { ReactNode } from 'react';
-import type { Slot } from '../drag/board-drag';
+import type { Carried, Slot } from '../drag/board-drag';
 import { TechnicianLanes, type Viewport } from '../technician-lanes';
 import { WeekHeader } from './week-header';
 import { WeekRow } from './week-row';
@@ -31,10 +31,12 @@ export function WeekGrid({ technicians, dates, viewport }: WeekGridProps): React
   const dayWidth = Math.max(narrowest * textScale, Math.floor((viewport.width - nameWidth) / dates.length));
   const rowHeight = (SIZES.aboveStops + places * (height + STOP_GAP)) * textScale + 2 * STOP_GAP;
 
-  function slotAt(onPlane: Point, inView: Point): Slot | undefined {
+  function slotAt(onPlane: Point, inView: Point, { from }: Carried): Slot | undefined {
     const technician = technicians[Math.floor((onPlane.y - headerHeight) / rowHeight)];
     const day = technician?.days[Math.floor((onPlane.x - nameWidth) / dayWidth)];
-    return day && inView.x > nameWidth && inView.y > headerHeight ? { technician, day } : undefined;
+    return day && day !== from?.day && inView.x > nameWidth && inView.y > headerHeight
+      ? { technician, day }
+      : undefined;
   }
 
   return (

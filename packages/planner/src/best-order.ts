@@ -11,7 +11,7 @@ export interface Tour {
   stops: readonly Pick<Job, 'place' | 'duration' | 'earliest' | 'latest' | 'due'>[];
 }
 
-export interface TourOrder {
+interface TourOrder {
   /** Indexes into the tour's stops. */
   order: number[];
   /** Whether no better order exists, rather than none was found. */

@@ -40,6 +40,8 @@ export class Model {
   readonly hasPreferences: boolean;
   private readonly moveCost: Int32Array;
   private readonly stopCost: Int32Array;
+  private readonly mostBusy: Int32Array;
+  private readonly toleratedBusy: Int32Array;
   private readonly until: Int32Array;
   private readonly eligible: Uint8Array;
 
@@ -77,6 +79,8 @@ export class Model {
     this.end = Int32Array.from(vehicles, (vehicle) => vehicle.end ?? travel.places - 1);
     this.until = Int32Array.from(vehicles, (vehicle) => clampTime(vehicle.until));
     this.endBy = this.until.slice();
+    this.mostBusy = Int32Array.from(vehicles, (vehicle) => vehicle.mostBusy ?? UNREACHABLE);
+    this.toleratedBusy = this.mostBusy.slice();
     this.capacity = Int32Array.from(vehicles, (vehicle) => vehicle.capacity ?? UNREACHABLE);
 
     this.eligible = new Uint8Array(jobs.length * vehicles.length);
@@ -97,6 +101,15 @@ export class Model {
     return this.home[job] === vehicle ? Math.max(latest, this.toleratedStart[job]) : latest;
   }
 
+  isHeldBy(job: number, vehicle: number): boolean {
+    return this.held[job] === 1 && this.home[job] === vehicle;
+  }
+
+  /** A round that is too long may stay so, but takes on nothing else until it is short enough. */
+  busyLimit(vehicle: number, onlyHeldJobs: boolean): number {
+    return onlyHeldJobs ? this.toleratedBusy[vehicle] : this.mostBusy[vehicle];
+  }
+
   extraCostOf(job: number, vehicle: number): number {
     return this.stopCost[vehicle] + (this.home[job] === vehicle ? 0 : this.moveCost[job]);
   }
@@ -110,19 +123,23 @@ export class Model {
     let at = start;
     let time = from;
     let load = 0;
+    let busy = 0;
     for (const job of round) {
       this.home[job] = vehicle;
       if (!this.held[job]) continue;
       this.allow(job, vehicle);
-      time = Math.max(time + this.times[at * this.places + this.place[job]], this.earliest[job]);
+      const travelTime = this.times[at * this.places + this.place[job]];
+      time = Math.max(time + travelTime, this.earliest[job]);
       this.toleratedStart[job] = time;
       time += this.duration[job];
+      busy += travelTime + this.duration[job];
       load += this.load[job];
       at = this.place[job];
     }
     if (!round.some((job) => this.held[job])) return;
-    const back = time + this.times[at * this.places + this.end[vehicle]];
-    this.endBy[vehicle] = Math.max(this.endBy[vehicle], back);
+    const wayHome = this.times[at * this.places + this.end[vehicle]];
+    this.endBy[vehicle] = Math.max(this.endBy[vehicle], time + wayHome);
+    this.toleratedBusy[vehicle] = Math.max(this.mostBusy[vehicle], busy + wayHome);
     this.capacity[vehicle] = Math.max(this.capacity[vehicle], load);
   }
 }

@@ -16,6 +16,8 @@ export interface Vehicle {
   end: number | null;
   from: number;
   until: number;
+  /** The most time that it may spend travelling and working. Waiting does not count. */
+  mostBusy?: number;
   capacity?: number;
   /** Added to the cost for each of its jobs. */
   stopCost?: number;

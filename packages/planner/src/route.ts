@@ -42,12 +42,14 @@ export class Route {
   misses = 0;
   extraCost = 0;
   /**
-   * How far the clock would have to be wound back, in all, to keep every window and the shift.
+   * How far the clock would have to be wound back, in all, to keep every window, the shift and its hours.
    * Even a removal can add to it, as road times break the triangle inequality.
    */
   lateness = 0;
   /** Changes whenever the jobs do. */
   revision = 0;
+  private busy = 0;
+  private onlyHeldJobs = true;
   private stops = new Int32Array(8 * STOP);
 
   constructor(
@@ -101,6 +103,7 @@ export class Route {
     this.resize(this.length + 1);
     this.stops.copyWithin(stop + STOP, stop, (this.length + 1) * STOP);
     this.travelCost -= this.stops[stop - STOP + COST_TO_NEXT];
+    this.busy -= this.stops[stop - STOP + TIME_TO_NEXT];
     this.putJob(stop, job);
     this.addLegInto(stop + STOP);
     this.refresh(stop, stop);
@@ -110,7 +113,8 @@ export class Route {
     this.resize(length);
     const { model, stops, vehicle } = this;
     const end = (length + 1) * STOP;
-    this.load = this.travelCost = stops[COST_TO_NEXT] = 0;
+    this.onlyHeldJobs = true;
+    this.load = this.busy = this.travelCost = stops[COST_TO_NEXT] = stops[TIME_TO_NEXT] = 0;
     for (let position = 0; position < length; position++) this.putJob((position + 1) * STOP, jobs[position]);
     stops[end + PLACE] = model.end[vehicle];
     stops[end + LATEST_ARRIVAL] = model.endBy[vehicle];
@@ -127,6 +131,8 @@ export class Route {
     if (source.length <= stops.length) stops.set(source);
     else this.stops = source.slice();
     this.load = other.load;
+    this.busy = other.busy;
+    this.onlyHeldJobs = other.onlyHeldJobs;
     this.travelCost = other.travelCost;
     this.misses = other.misses;
     this.extraCost = other.extraCost;
@@ -141,6 +147,8 @@ export class Route {
     const earliest = model.earliest[job];
     const duration = model.duration[job];
     const latest = model.latestStart(job, this.vehicle);
+    const onlyHeldJobs = this.onlyHeldJobs && model.isHeldBy(job, this.vehicle);
+    const spare = model.busyLimit(this.vehicle, onlyHeldJobs) - this.busy - duration;
     let longestDetour = Math.min(LONGEST_DETOUR, best.cost - surcharge) | 0;
     for (let position = 0; position <= length; position++) {
       const before = position * STOP;
@@ -154,7 +162,8 @@ export class Route {
       const lateHere = excess(start - latest);
       const nextArrival = start - lateHere + duration + times[legOut];
       const lateAfter = excess(nextArrival - stops[after + LATEST_ARRIVAL]) + stops[after + LATENESS_TO_COME];
-      const lateness = stops[before + LATENESS_SO_FAR] + lateHere + lateAfter;
+      const overtime = excess(timesInto[legIn] + times[legOut] - stops[before + TIME_TO_NEXT] - spare);
+      const lateness = stops[before + LATENESS_SO_FAR] + lateHere + lateAfter + overtime;
       let cost = surcharge + detour + (lateness - this.lateness) * latenessPrice;
       if (cost >= best.cost) continue;
       if (model.hasPreferences) {
@@ -175,13 +184,15 @@ export class Route {
     this.stops[stop + PLACE] = this.model.place[job];
     this.stops[stop + LATEST_START] = this.model.latestStart(job, this.vehicle);
     this.load += this.model.load[job];
+    this.busy += this.model.duration[job];
+    this.onlyHeldJobs &&= this.model.isHeldBy(job, this.vehicle);
     this.addLegInto(stop);
   }
 
   private addLegInto(stop: number): void {
     const { model, stops } = this;
     const leg = stops[stop - STOP + PLACE] * model.places + stops[stop + PLACE];
-    stops[stop - STOP + TIME_TO_NEXT] = model.times[leg];
+    this.busy += stops[stop - STOP + TIME_TO_NEXT] = model.times[leg];
     this.travelCost += stops[stop - STOP + COST_TO_NEXT] = model.costs[leg];
   }
 
@@ -215,7 +226,8 @@ export class Route {
       stops[stop + LATENESS_SO_FAR] = lateness += late;
     }
     const lateHome = excess(time + stops[end - STOP + TIME_TO_NEXT] - stops[end + LATEST_ARRIVAL]);
-    this.lateness = this.length === 0 ? 0 : lateness + lateHome;
+    const overtime = excess(this.busy - model.busyLimit(this.vehicle, this.onlyHeldJobs));
+    this.lateness = this.length === 0 ? 0 : lateness + lateHome + overtime;
   }
 
   private allowBackFrom(last: number): void {
@@ -247,7 +259,7 @@ export class Route {
       this.extraCost += model.extraCostOf(job, vehicle);
       if (start > model.lastOnTime[job]) this.misses++;
       else onTime = Math.min(onTime, model.lastOnTime[job]);
-      if (model.held[job] && model.home[job] === vehicle) {
+      if (model.isHeldBy(job, vehicle)) {
         if (start > model.toleratedStart[job]) this.extraCost += model.delayCost;
         else undelayed = Math.min(undelayed, model.toleratedStart[job]);
       }

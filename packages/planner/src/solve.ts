@@ -15,7 +15,7 @@ const MENDING_ITERATIONS = 5000;
 /** When a first plan leaves more than this share over, there is no hope of placing everything. */
 const HOPELESS_SHARE = 0.25;
 
-export interface SolveOptions {
+interface SolveOptions {
   seed: number;
   /**
    * Called about every millisecond. Returns how much of the caller's budget, of time or of

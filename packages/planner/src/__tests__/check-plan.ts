@@ -5,13 +5,15 @@ interface Drive {
   back: number;
   cost: number;
   load: number;
+  busy: number;
 }
 
 function drive({ travel, jobs }: Problem, vehicle: Vehicle, round: readonly number[]): Drive {
-  const result: Drive = { starts: [], back: vehicle.from, cost: 0, load: 0 };
+  const result: Drive = { starts: [], back: vehicle.from, cost: 0, load: 0, busy: 0 };
   let at = vehicle.start;
   function goTo(place: number): void {
     result.back += travel.times[at * travel.places + place];
+    result.busy += travel.times[at * travel.places + place];
     result.cost += travel.costs[at * travel.places + place];
     at = place;
   }
@@ -20,6 +22,7 @@ function drive({ travel, jobs }: Problem, vehicle: Vehicle, round: readonly numb
     const start = Math.max(result.back, earliest);
     result.starts.push(start);
     result.back = start + duration;
+    result.busy += duration;
     result.load += load;
   }
   if (vehicle.end !== null && round.length > 0) goTo(vehicle.end);
@@ -42,6 +45,8 @@ function roundFaults(problem: Problem, index: number, round: number[]): string[]
   });
   if (after.back > Math.max(vehicle.until, before.back)) faults.push('ends after its shift');
   if (after.load > Math.max(vehicle.capacity ?? Infinity, before.load)) faults.push('is overloaded');
+  const toleratedBusy = round.every((job) => held.includes(job)) ? before.busy : 0;
+  if (after.busy > Math.max(vehicle.mostBusy ?? Infinity, toleratedBusy)) faults.push('works too long');
   if (after.cost >= UNREACHABLE) faults.push('takes a leg that no road makes');
   if (locked(round) !== locked(held)) faults.push('changes its locked jobs');
   return faults.map((fault) => `vehicle ${index} ${fault}`);
@@ -59,7 +64,9 @@ export function checkPlan(problem: Problem, plan: Plan): string[] {
   plan.rounds.forEach((round, vehicle) => {
     const driven = drive(problem, vehicles[vehicle], round);
     cost += driven.cost;
-    misses += round.filter((job, at) => driven.starts[at] + jobs[job].duration >= (jobs[job].due ?? Infinity)).length;
+    misses += round.filter(
+      (job, at) => driven.starts[at] + jobs[job].duration >= (jobs[job].due ?? Infinity),
+    ).length;
   });
   if (cost !== plan.travelCost) faults.push(`the cost is ${cost}, not ${plan.travelCost}`);
   if (misses !== plan.misses) faults.push(`${misses} deadlines are missed, not ${plan.misses}`);

@@ -83,7 +83,7 @@ export const planning: typeof en = {
     due: 'Échéance {{time}}',
     takenOff: 'Quitte la tournée de {{name}} pour la liste à affecter',
     discard: 'Abandonner',
-    apply: 'Appliquer le plan',
+    apply: 'Appliquer',
   },
   outcome: {
     title: 'Plan appliqué',

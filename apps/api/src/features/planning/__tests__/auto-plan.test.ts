@@ -113,6 +113,14 @@ describe('work that already has a technician', () => {
     expect(leftOverOf(run, clashing).reason).toBe('full');
   });
 
+  test('leaves the rest of this morning free when it is booked for the afternoon', async () => {
+    await desk.recordAbsence(desk.admin, desk.una);
+    await assign(desk.dispatcher, await desk.add(between('14:00', '15:00')), desk.tom);
+    await server.setClock(at('09:00'));
+    const work = await desk.add(between('09:00', '11:00'));
+    expect(moveOf(await desk.plan(), work).to.start).toBe(at('09:04'));
+  });
+
   test('stays where the dispatcher put it if the rules would give it to nobody', async () => {
     const works = [between('06:00', '06:30'), await desk.siteAt(PLACES.offRoad), between('20:00', '21:00')];
     for (const details of works) await assign(desk.dispatcher, await desk.add(details), desk.tom, PENCIL);

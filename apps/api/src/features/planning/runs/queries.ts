@@ -6,7 +6,7 @@ import type { CompanyDb } from '../../../platform/database/company-db';
 import type { PlanChanges, StoredProposal } from '../proposals/stored-proposal';
 import type { ProposalColumns } from '../proposals/write-proposal';
 
-export interface StoredRun extends Omit<PlanRun, 'proposal'> {
+interface StoredRun extends Omit<PlanRun, 'proposal'> {
   proposal: StoredProposal | null;
 }
 

@@ -32,7 +32,7 @@ const HOLDS: Record<Freedom, Job['hold']> = {
   free: undefined,
 };
 
-export interface PosedProblem {
+interface PosedProblem {
   /** Less its travel, which is large and not always needed. */
   problem: Omit<Problem, 'travel'>;
   /** The work that is planned afresh. */
@@ -94,11 +94,12 @@ export function poseProblem(situation: Situation, roads: RoadTable): PosedProble
   const openStops = openRounds.flatMap(({ open }) => open);
   const ids = [...openStops.map(({ work }) => work), ...waiting].map(({ id }) => id);
   const jobOf = new Map(ids.map((id, job) => [id, job]));
-  const vehicles = openRounds.map(({ settled, open, origin, from, until }, index) => ({
+  const vehicles = openRounds.map(({ settled, open, origin, from, spareMin }, index) => ({
     start: roads.placeOf(origin),
     end: roads.placeOf(null),
     from: Math.ceil(clock(from)),
-    until: Math.floor(clock(until)),
+    until: Math.floor(clock(shifts[index].end)),
+    mostBusy: spareMin * 60,
     capacity: LIMITS.stopsPerRound - settled.length,
     stopCost: COST_OF_A_DAY_LATER * daysBetween(request.from, rounds[index].date),
     round: open.map(({ work }) => jobOf.get(work.id)!),

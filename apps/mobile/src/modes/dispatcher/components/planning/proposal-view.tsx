@@ -125,7 +125,7 @@ export function ProposalView({ run, proposal, onDiscard }: ProposalProps & { onD
   const changesNothing = moves.length === 0 && leftOver.every(({ from }) => !from);
   const footer = (
     <View className="flex-row flex-wrap gap-2">
-      <Button variant="neutral" label={t('proposal.discard')} onPress={onDiscard} />
+      <Button variant="neutral" className="grow" label={t('proposal.discard')} onPress={onDiscard} />
       <Button
         icon="check"
         className="grow"

@@ -46,4 +46,9 @@ export const dispatchErrors = {
     en: 'Intervention #{{number}} is already done or cancelled',
     fr: 'L’intervention n° {{number}} est déjà terminée ou annulée',
   },
+  siteSetByPlan: {
+    status: 409,
+    en: 'Intervention #{{number}} is a recurring visit, so it keeps its site. Duplicate it for another site',
+    fr: 'L’intervention n° {{number}} est une visite récurrente et garde son site. Dupliquez-la pour un autre site',
+  },
 } satisfies ErrorEntries;

@@ -8,7 +8,8 @@ import { recordEndpoints, recordQuery, storedRecord } from './record-endpoints';
 export const siteDetailsInput = z.object({
   clientId: id,
   label: requiredText(),
-  address: requiredText(LIMITS.addressLength),
+  /** A mast or a bus stop may have none. */
+  address: text(LIMITS.addressLength).default(''),
   /** The client's own code for the site. */
   reference: text(LIMITS.nameLength).default(''),
   contactName: text(LIMITS.nameLength).default(''),

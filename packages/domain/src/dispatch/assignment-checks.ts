@@ -1,6 +1,7 @@
-import { dateIn, toInstant, weekdayOf, type Instant, type LocalDate } from '../company-time';
+import { addDays, dateIn, toInstant, weekdayOf, type Instant, type LocalDate } from '../company-time';
 import type { AbsenceStatus, Employment } from '../vocabulary';
 import { scheduleRound, type RoundDay, type SchedulableStop, type StopTiming } from './round-schedule';
+import { isDeployed } from './stages';
 import { capacityMin, workloadMin } from './workload';
 
 export const ASSIGNMENT_WARNING_KINDS = [
@@ -50,13 +51,16 @@ export interface CheckableStop extends SchedulableStop, SkillNeeds {
   subcontracted: boolean;
 }
 
-interface ProposedAssignment {
-  interventionId: string;
+interface RoundChange {
   technician: Assignee;
   day: RoundDay;
   /** The technician's round as it is, and as it would be. */
   before: readonly CheckableStop[];
   after: readonly CheckableStop[];
+}
+
+interface ProposedAssignment extends RoundChange {
+  interventionId: string;
   /** Another technician has already set out for it. */
   interruptsVisit: boolean;
 }
@@ -67,6 +71,10 @@ export interface CheckSetting {
   skillNames: ReadonlyMap<string, string>;
 }
 
+function firmest(statuses: readonly (AbsenceStatus | null)[]): 'approved' | 'requested' | null {
+  return (['approved', 'requested'] as const).find((status) => statuses.includes(status)) ?? null;
+}
+
 /** The firmest absence that touches these days. Both ends count. */
 export function absenceOver(
   absences: readonly AbsenceSpan[],
@@ -74,15 +82,30 @@ export function absenceOver(
   to: LocalDate = from,
 ): 'approved' | 'requested' | null {
   const touching = absences.filter(({ startDate, endDate }) => startDate <= to && endDate >= from);
-  return (
-    (['approved', 'requested'] as const).find((status) => touching.some((each) => each.status === status)) ??
-    null
-  );
+  return firmest(touching.map(({ status }) => status));
 }
 
 /** Work that ends at midnight sharp does not touch the next day. */
 export function lastDayOfWork(end: Instant, timeZone: string): LocalDate {
   return dateIn(toInstant(Date.parse(end) - 1), timeZone);
+}
+
+/** The firmest absence that a change delays deployed work into, by making it end on a later day. */
+export function absenceDelayedInto(
+  { technician: { absences }, day, before, after }: RoundChange,
+  { now, timeZone }: Omit<CheckSetting, 'skillNames'>,
+): 'approved' | 'requested' | null {
+  if (absences.length === 0) return null;
+  const lastDays = (stops: readonly CheckableStop[]): LocalDate[] =>
+    scheduleRound(stops, day, now).map(({ expectedEnd }) => lastDayOfWork(expectedEnd, timeZone));
+  const lastDayBefore = new Map(lastDays(before).map((date, index) => [before[index].id, date]));
+  const met = lastDays(after).map((date, index) => {
+    const was = lastDayBefore.get(after[index].id) ?? date;
+    return isDeployed(after[index].status) && date > was
+      ? absenceOver(absences, addDays(was, 1), date)
+      : null;
+  });
+  return firmest(met);
 }
 
 /** Required skills that the technician lacks and that nobody has waived. */
@@ -124,11 +147,10 @@ export function checkAssignment(
   const index = after.findIndex((stop) => stop.id === proposal.interventionId);
   const work = after[index];
   const timings = scheduleRound(after, day, now);
-  const absence = absenceOver(
-    technician.absences,
-    day.date,
-    lastDayOfWork(timings[index].expectedEnd, timeZone),
-  );
+  const absence = firmest([
+    absenceOver(technician.absences, day.date, lastDayOfWork(timings[index].expectedEnd, timeZone)),
+    absenceDelayedInto(proposal, { now, timeZone }),
+  ]);
   const missing = missingSkillIds(work, technician).map((id) => skillNames.get(id) ?? id);
   const load = { loadMin: workloadMin(after), capacityMin: capacityMin(technician) };
 

@@ -13,7 +13,7 @@ function SitePicker(props: PickerProps<'listSites'> & { clientId?: string | null
       toOption={({ id, label, address, clientName }) => ({
         value: id,
         label,
-        detail: props.clientId ? address : `${clientName} · ${address}`,
+        detail: props.clientId ? address : [clientName, address].filter(Boolean).join(' · '),
       })}
       adding={{ label: t('collections.sites.add'), Editor: SiteFormSheet }}
     />

@@ -36,7 +36,7 @@ export function SiteFormSheet(props: EditorProps<Site>): ReactNode {
         <TextField form={form} name="label" label={t('site.label')} />
         <TextField form={form} name="reference" label={t('site.reference')} optional />
       </Columns>
-      <TextField form={form} name="address" label={t('site.address')} />
+      <TextField form={form} name="address" label={t('site.address')} optional />
       <PositionField
         form={form}
         name="position"

@@ -28,6 +28,8 @@ export interface InterventionImportTarget {
   services: ImportService[];
   sites: ImportedSite[];
   work: StoredImportWork[];
+  /** By intervention, why dispatch would refuse the change that its row asks for. */
+  obstacles?: ReadonlyMap<string, string>;
   timeZone: string;
   now: Instant;
 }
@@ -69,6 +71,8 @@ function whyRefused(
     : !read.work.reference && work.claimedBy(slotOf(read, resolved));
   if (otherRow) return { code: 'repeatedRow', otherRow };
 
+  const obstacle = stored && target.obstacles?.get(stored.id);
+  if (obstacle) return { code: 'cannotChange', value: obstacle };
   const before = stored && clock.toLocal(stored);
   const takesNewDays = !whyUntouchable(stored) && (before?.from !== window.from || before.to !== window.to);
   if (takesNewDays && !fitsContractTerm(window, target.contract)) return { code: 'outsideContract' };

@@ -23,6 +23,7 @@ const REFUSALS = [
   'windowTooLong',
   'outsideContract',
   'otherContract',
+  'cannotChange',
 ] as const;
 
 /** Worth a look, but no reason to refuse the row. */

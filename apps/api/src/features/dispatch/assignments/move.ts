@@ -31,6 +31,7 @@ export type PlacementRefusal =
   | 'interventionIsDraft'
   | 'interventionUnderWay'
   | 'interventionOver'
+  | 'siteSetByPlan'
   | 'dayInPast'
   | 'roundFull'
   | 'technicianInactive'

@@ -1,5 +1,5 @@
 import type { deployEndpoints, DeployFailure } from '@roundbook/contract';
-import { endOfDay, isDeployed, LIMITS, startOfDay } from '@roundbook/domain';
+import { endOfDay, indexById, isDeployed, LIMITS, startOfDay } from '@roundbook/domain';
 import { invalidField } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
 import type { Handlers } from '../../../platform/http/handlers';
@@ -32,7 +32,6 @@ async function deploy(context: Context, works: readonly Work[]): Promise<void> {
     })),
   );
   await releaseWork(context, works);
-  await refreshRounds(context, roundsOf(works));
 }
 
 export const deployHandlers: Handlers<typeof deployEndpoints> = {
@@ -75,6 +74,9 @@ export const deployHandlers: Handlers<typeof deployEndpoints> = {
       else ready.push(work);
     }
     await deploy(context, ready);
+    const deployed = indexById(ready);
+    // Work brought out of a past day leaves one round and joins another.
+    await refreshRounds(context, roundsOf([...works.filter(({ id }) => deployed.has(id)), ...ready]));
     return {
       assignedIds: ready.map(({ id }) => id),
       alreadyDeployedIds: works.filter(wasDeployed).map(({ id }) => id),

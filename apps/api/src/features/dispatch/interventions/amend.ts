@@ -11,13 +11,13 @@ import type { CompanyContext, Context } from '../../../platform/context';
 import { recordStatusEvents } from '../../field/visits/status-events';
 import { applyMoves } from '../assignments/apply-moves';
 import type { Move, PlacementRefusal, PlacementResult } from '../assignments/move';
-import { planMoves } from '../assignments/plan-moves';
+import { planMoves, type MovePlan } from '../assignments/plan-moves';
 import { roundsOf } from '../rounds/read-rounds';
 import { refreshRounds } from '../rounds/refresh-rounds';
 import { editedColumns, editOf, movesWindow, notesOnEdit, type Amendment, type Edit } from './amendment';
 import { noteHistory } from './history';
 import { lockInterventions } from './lock';
-import { readPlaces } from './queries';
+import { readInterventions, readPlaces, type FullWork } from './queries';
 import { readTerms } from './terms';
 
 /** No assignment check reads these. */
@@ -26,6 +26,8 @@ const EDITABLE_UNDER_WAY: Edit['changed'] = [...PAPERWORK, 'estimatedDurationMin
 
 function refusalOf({ before, changed }: Edit): PlacementRefusal | null {
   if (isOver(before.status)) return 'interventionOver';
+  // Its plan would take it for a stray, cancel it, and visit the first site after all.
+  if (before.occurrenceDate && changed.includes('siteId')) return 'siteSetByPlan';
   const disturbsVisit = changed.some((field) => !EDITABLE_UNDER_WAY.includes(field));
   return isUnderWay(before.status) && disturbsVisit ? 'interventionUnderWay' : null;
 }
@@ -44,13 +46,12 @@ function moveFor(edit: Edit, { now, company }: CompanyContext): Move | null {
   return { ...move, index: work.roundOrder - 1, notBefore: work.notBefore };
 }
 
-async function readEdits({ db }: CompanyContext, amendments: readonly Amendment[]): Promise<Edit[]> {
+async function readEdits(
+  { db }: CompanyContext,
+  works: readonly FullWork[],
+  amendments: readonly Amendment[],
+): Promise<Edit[]> {
   const amendmentsById = indexById(amendments);
-  const works = await lockInterventions(
-    db,
-    [...amendmentsById.keys()],
-    amendments.flatMap(({ technicianId }) => technicianId ?? []),
-  );
   const wanted = works.map((work) => {
     const amendment = amendmentsById.get(work.id)!;
     const { contractId = work.contractId, serviceId = work.serviceId } = amendment;
@@ -77,16 +78,13 @@ async function saveEdits(context: Context, edits: readonly Edit[]): Promise<void
   );
 }
 
-/**
- * Edits or reschedules each intervention, or says why not and leaves it as it is. Work with a technician
- * follows its window. Unless `overrides` is narrowed, only an approved absence stops deployed work doing so.
- */
-export async function amendInterventions(
-  context: Context,
+async function planAmendments(
+  context: CompanyContext,
+  works: readonly FullWork[],
   amendments: readonly Amendment[],
-  overrides: readonly AssignmentWarningKind[] = ASSIGNMENT_WARNING_KINDS,
-): Promise<PlacementResult[]> {
-  const edits = await readEdits(context, amendments);
+  overrides: readonly AssignmentWarningKind[],
+): Promise<{ accepted: Edit[]; plan: MovePlan; results: PlacementResult[] }> {
+  const edits = await readEdits(context, works, amendments);
   const moves = edits.filter((edit) => !refusalOf(edit)).flatMap((edit) => moveFor(edit, context) ?? []);
   // Pencilled work needs no override, and one recorded unseen would let Deploy pass a missing skill.
   const plan = await planMoves(
@@ -98,14 +96,48 @@ export async function amendInterventions(
   for (const edit of edits) results.set(edit.after.id, { refusal: refusalOf(edit), warnings: [] });
   for (const { work, refusal, warnings } of plan.moves) results.set(work.id, { refusal, warnings });
   const accepted = edits.filter(({ after }) => !results.get(after.id)?.refusal);
+  return {
+    accepted,
+    plan,
+    results: amendments.map(({ id }) => ({
+      interventionId: id,
+      ...(results.get(id) ?? { refusal: 'notFound', warnings: [] }),
+    })),
+  };
+}
+
+/** What `amendInterventions` would answer, with nothing locked or changed. */
+export async function checkAmendments(
+  context: CompanyContext,
+  amendments: readonly Amendment[],
+): Promise<PlacementResult[]> {
+  const works = await readInterventions(
+    context.db,
+    amendments.map(({ id }) => id),
+  );
+  return (await planAmendments(context, works, amendments, ASSIGNMENT_WARNING_KINDS)).results;
+}
+
+/**
+ * Edits or reschedules each intervention, or says why not and leaves it as it is. Work with a technician
+ * follows its window. Unless `overrides` is narrowed, only an approved absence stops deployed work doing so.
+ */
+export async function amendInterventions(
+  context: Context,
+  amendments: readonly Amendment[],
+  overrides: readonly AssignmentWarningKind[] = ASSIGNMENT_WARNING_KINDS,
+): Promise<PlacementResult[]> {
+  const works = await lockInterventions(
+    context.db,
+    amendments.map(({ id }) => id),
+    amendments.flatMap(({ technicianId }) => technicianId ?? []),
+  );
+  const { accepted, plan, results } = await planAmendments(context, works, amendments, overrides);
   await saveEdits(context, accepted);
   await applyMoves(context, plan);
   await refreshRounds(
     context,
     roundsOf(accepted.filter((edit) => !moveFor(edit, context)).map(({ after }) => after)),
   );
-  return amendments.map(({ id }) => ({
-    interventionId: id,
-    ...(results.get(id) ?? { refusal: 'notFound', warnings: [] }),
-  }));
+  return results;
 }

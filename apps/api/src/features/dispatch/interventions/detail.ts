@@ -1,9 +1,15 @@
-import type { InterventionDetail } from '@roundbook/contract';
+import type { InterventionDetail, Wording } from '@roundbook/contract';
 import { isOver, timetableOf, type StopTiming } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
+import { translate } from '../../../platform/translate';
 import { readRounds, roundsOf } from '../rounds/read-rounds';
 import { readIntervention, readSkillNames, type Work } from './queries';
 import { readTimeline } from './timeline';
+
+const WITHDRAWN: Wording = {
+  en: 'No longer part of the recurring plan “{{name}}”',
+  fr: 'Ne fait plus partie du plan récurrent « {{name}} »',
+};
 
 async function readTiming(context: CompanyContext, work: Work): Promise<StopTiming | undefined> {
   const [round] = await readRounds(context, isOver(work.status) ? [] : roundsOf([work]));
@@ -17,8 +23,10 @@ export async function readDetail(context: CompanyContext, id: string): Promise<I
   const work = await readIntervention(context.db, id);
   const skillNames = await readSkillNames(context.db);
   const timing = await readTiming(context, work);
+  const withdrawnFrom = work.occurrenceDate ? null : work.recurringPlanName;
   return {
     ...work,
+    ...(withdrawnFrom && { cancelReason: translate(context.language, WITHDRAWN, { name: withdrawnFrom }) }),
     ...(await readTimeline(context.db, id)),
     requiredSkills: work.requiredSkillIds.map((skillId) => ({
       id: skillId,

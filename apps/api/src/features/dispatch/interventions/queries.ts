@@ -1,5 +1,5 @@
 import type { Intervention, InterventionSummary, TravelProblem } from '@roundbook/contract';
-import type { CheckableStop, Instant, Position } from '@roundbook/domain';
+import type { CheckableStop, Instant, LocalDate, Position } from '@roundbook/domain';
 import { found } from '../../../platform/app-error';
 import type { CompanyDb } from '../../../platform/database/company-db';
 
@@ -16,7 +16,12 @@ export type Work = InterventionSummary &
     openedAt: Instant | null;
   };
 
-export type FullWork = Work & Intervention;
+export type FullWork = Work &
+  Intervention & {
+    recurringPlanName: string | null;
+    /** Null once its plan has withdrawn it. */
+    occurrenceDate: LocalDate | null;
+  };
 
 export type Place = Pick<Work, 'siteId' | 'clientName' | 'siteLabel' | 'address' | 'position'>;
 
@@ -63,10 +68,12 @@ export async function readInterventions(db: CompanyDb, ids: readonly string[]): 
   const rows = await db.rows<Omit<FullWork, 'firstWindow'> & { firstStart: Instant; firstEnd: Instant }>(
     `select ${WORK_COLUMNS}, i.contract_id, i.service_id, i.instructions, i.booked_ahead, i.created_at,
        i.cancel_reason, k.name as contract_name, s.contact_name, s.contact_phone, s.access_notes,
+       i.occurrence_date, p.name as recurring_plan_name,
        coalesce(i.first_planned_start, i.planned_start) as first_start,
        coalesce(i.first_planned_end, i.planned_end) as first_end
      from ${WORK_TABLES}
      join contracts k on (k.company_id, k.id) = (i.company_id, i.contract_id)
+     left join recurring_plans p on (p.company_id, p.id) = (i.company_id, i.recurring_plan_id)
      where i.company_id = :companyId and i.id = any(:ids)
      order by i.number`,
     { ids },

@@ -12,6 +12,7 @@ import {
 import { AppError, invalidField } from '../../../platform/app-error';
 import { lockTechnicians } from '../../../platform/database/technician-locks';
 import type { Handlers } from '../../../platform/http/handlers';
+import { delaysIntoAbsence } from './delays';
 import { readRounds, type Round } from './read-rounds';
 import { refreshRounds, saveRounds } from './refresh-rounds';
 import { routeRounds } from './travel';
@@ -60,6 +61,8 @@ export const roundHandlers: Handlers<typeof roundEndpoints> = {
       order[index] === stop.id ? stop : { ...stop, notBefore: null },
     );
     const [reordered] = await routeRounds(context, [{ ...round, stops: inChosenOrder(freed, order) }]);
+    if (delaysIntoAbsence(context, round.stops, reordered))
+      throw new AppError('technicianAbsent', { technicianName: round.technician.displayName });
     await saveRounds(context, [reordered]);
     return describeRound(reordered, context.now);
   },

@@ -9,6 +9,7 @@ import { unassignInterventions } from '../../dispatch/assignments/unassign';
 import { briefOf } from '../../dispatch/board/brief';
 import { lockInterventions } from '../../dispatch/interventions/lock';
 import type { Work } from '../../dispatch/interventions/queries';
+import { delaysIntoAbsence } from '../../dispatch/rounds/delays';
 import { readRounds, roundId } from '../../dispatch/rounds/read-rounds';
 import { ordersThatStand } from './orders-that-stand';
 import type { PlanChanges, StoredProposal } from './stored-proposal';
@@ -37,15 +38,25 @@ async function makeCleanMoves(
   changes: PlanChanges,
 ): Promise<{ made: Move[]; ordered: Set<string>; skipped: SkippedWork[] }> {
   const current = await readRounds(context, changes.rounds);
+  const stopsOf = new Map(current.map((round) => [roundId(round), round.stops]));
+  const keptInOrder = new Set<string>();
   const skipped: SkippedWork[] = [];
   for (let moves = wanted; ;) {
-    const orders = ordersThatStand(changes, current, moves);
+    const orders = ordersThatStand(changes, current, moves).filter(
+      (order) => !keptInOrder.has(roundId(order)),
+    );
+    const ordered = new Set(orders.map(roundId));
     const plan = await planMoves(context, moves, orders);
     const troubled = plan.moves.filter(({ refusal, warnings }) => refusal || warnings.length > 0);
-    if (troubled.length === 0) {
+    const delayed = plan.rounds.filter(
+      (round) =>
+        ordered.has(roundId(round)) && delaysIntoAbsence(context, stopsOf.get(roundId(round))!, round),
+    );
+    if (troubled.length === 0 && delayed.length === 0) {
       await applyMoves(context, plan);
-      return { made: moves, ordered: new Set(orders.map(roundId)), skipped };
+      return { made: moves, ordered, skipped };
     }
+    for (const round of delayed) keptInOrder.add(roundId(round));
     skipped.push(...troubled.map(asSkipped));
     moves = plan.moves.filter((move) => !troubled.includes(move));
   }
@@ -88,7 +99,11 @@ export async function applyProposal(
   const staying = standing.filter((move) => !changesRound(move) && !skipped.some(({ id }) => id === move.id));
   const retimed = staying.filter(({ to }) => ordered.has(roundId(to))).map(({ id }) => works.get(id)!);
   const notRetimed = staying.filter(({ to }) => !ordered.has(roundId(to)));
-  await tellTechnicians(context, 'moved', retimed.filter(({ status }) => isDeployed(status)));
+  await tellTechnicians(
+    context,
+    'moved',
+    retimed.filter(({ status }) => isDeployed(status)),
+  );
   return {
     pencilled: made.filter((move) => !releases(move)).length,
     reassigned: made.filter(releases).length,

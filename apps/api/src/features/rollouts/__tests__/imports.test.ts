@@ -53,6 +53,15 @@ describe('sites', () => {
     expect(await siteCount()).toBe(5);
   });
 
+  test('a site imported with no address can be given a position', async () => {
+    const { api, client } = await openOffice(server);
+    await api.importSites({ file: csvOf('Name;Address', 'Mast 12;'), query: { clientId: client.id } });
+    const [mast] = (await api.listSites({ query: { search: 'Mast' } })).items;
+    expect(
+      await api.updateSite({ params: { id: mast.id }, body: { ...mast, ...PLACES.school } }),
+    ).toMatchObject({ address: '', ...PLACES.school });
+  });
+
   test('a confirmation is refused when it would no longer do what was previewed', async () => {
     const { api, admin, client } = await openOffice(server);
     const query = { clientId: client.id };
@@ -175,17 +184,20 @@ describe('interventions', () => {
     expect(preview.rows.map(({ outcome }) => outcome)).toEqual([
       'unchanged',
       'changed',
-      'changed',
+      'refused',
       'unchanged',
       'created',
+    ]);
+    expect(preview.rows[2].notes).toMatchObject([
+      { message: 'This change cannot be made. Tom Leroy has an approved absence at that time' },
     ]);
 
     expect(
       await api.importInterventions({ file, query: { ...query, fingerprint: preview.fingerprint } }),
     ).toMatchObject({
       rolloutId,
-      counts: { created: 1, changed: 1, unchanged: 3, newSites: 0 },
-      unmoved: [{ id: blocked.id, reason: 'Tom Leroy has an approved absence at that time' }],
+      counts: { created: 1, changed: 1, unchanged: 2, refused: 1, newSites: 0 },
+      unmoved: [],
     });
     expect((await interventions()).map(({ plannedStart }) => plannedStart.slice(5, 10))).toEqual([
       '03-19',

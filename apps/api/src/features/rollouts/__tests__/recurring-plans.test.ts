@@ -1,4 +1,5 @@
 import { assign, cancel } from '@roundbook/test/support/dispatch';
+import { apiAt } from '@roundbook/test/support/people';
 import { startTestServer } from '@roundbook/test/support/server';
 import { addSite, addTechnician, changeContract } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
@@ -94,6 +95,42 @@ test('a plan for all sites takes in new ones, and follows a contract that is cut
   await changeContract(admin, contract.id, { endDate: '2027-03-28' });
   await server.runScheduledJobs();
   expect(await starts()).toEqual(Array(4).fill('03-22T14:00'));
+});
+
+test('a withdrawn visit says why in its reader’s language', async () => {
+  const { admin, sites, interventions } = await startPlan();
+  await admin.api.archiveSite({ params: { id: sites[0].id } });
+  const [{ id }] = await interventions();
+  const reasonIn = async (language) =>
+    (
+      await apiAt(server.url, admin.token, { 'accept-language': language }).getIntervention({
+        params: { id },
+      })
+    ).cancelReason;
+  expect(await reasonIn('en')).toBe('No longer part of the recurring plan “Filters”');
+  expect(await reasonIn('fr')).toMatch(/^Ne fait plus partie du plan récurrent «\sFilters\s»$/);
+});
+
+test.each([
+  [
+    'a shortened contract',
+    1,
+    ({ admin, contract }) => changeContract(admin, contract.id, { endDate: '2027-03-28' }),
+  ],
+  ['an archived contract', 0, ({ admin, contract: { id } }) => admin.api.archiveContract({ params: { id } })],
+  ['an archived client', 0, ({ admin, client: { id } }) => admin.api.archiveClient({ params: { id } })],
+  ['an archived service', 0, ({ admin, service: { id } }) => admin.api.archiveService({ params: { id } })],
+])('%s withdraws its visits before anyone can deploy them', async (_, left, act) => {
+  const office = await startPlan();
+  await act(office);
+  expect(await office.starts()).toHaveLength(left);
+});
+
+test('a visit keeps its site, since its plan would cancel it at another', async () => {
+  const { api, sites, interventions } = await startPlan();
+  const params = { id: (await interventions())[0].id };
+  const body = { ...(await api.getIntervention({ params })), siteId: sites[1].id };
+  await expect(api.updateIntervention({ params, body })).rejects.toMatchObject({ code: 'siteSetByPlan' });
 });
 
 test('the later of two saves is refused with the current plan', async () => {

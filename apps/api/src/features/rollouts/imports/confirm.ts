@@ -6,7 +6,7 @@ import { amendInBulk } from '../bulk-work/amend-in-bulk';
 import { chosenContract } from '../bulk-work/choices';
 import { insertInBulk } from '../bulk-work/insert-in-bulk';
 import { insertRollout, rolloutNamed } from '../rollouts/queries';
-import { prepareInterventionImport, prepareSiteImport, type PreparedImport } from './preview';
+import { amendmentsOf, prepareInterventionImport, prepareSiteImport, type PreparedImport } from './preview';
 import { rememberColumns, type ColumnMemory } from './queries';
 import { writeSites } from './write-sites';
 
@@ -55,11 +55,7 @@ export async function importInterventions(
   );
 
   const newSiteIds = await writeSites(context, contract.clientId, writes);
-  const realSiteId = (id: string): string => newSiteIds.get(id) ?? id;
-  const unmoved = await amendInBulk(
-    context,
-    writes.changedWork.map(({ status: _, ...work }) => ({ ...work, siteId: realSiteId(work.siteId) })),
-  );
+  const unmoved = await amendInBulk(context, amendmentsOf(writes, newSiteIds));
 
   const rolloutId =
     (await rolloutNamed(context.db, contractId, rolloutName)) ??
@@ -68,7 +64,7 @@ export async function importInterventions(
     context,
     writes.newWork.map((work) => ({
       ...work,
-      siteId: realSiteId(work.siteId),
+      siteId: newSiteIds.get(work.siteId) ?? work.siteId,
       contractId,
       rolloutId,
       bookedAhead,

@@ -74,6 +74,10 @@ export const NOTE_WORDINGS: Record<ImportNoteCode, Wording> = {
     en: 'The reference {{value}} belongs to another contract of this client',
     fr: 'La référence {{value}} appartient à un autre contrat de ce client',
   },
+  cannotChange: {
+    en: 'This change cannot be made. {{value}}',
+    fr: 'Cette modification est impossible. {{value}}',
+  },
   halfPosition: {
     en: '{{column}} is filled in without the other coordinate, so it is left out',
     fr: '{{column}} : l’autre coordonnée manque, celle-ci est donc ignorée',

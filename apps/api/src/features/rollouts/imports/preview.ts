@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import type { ImportPreview, InterventionImportQuery, SiteImportQuery } from '@roundbook/contract';
-import { unique, type ImportKind } from '@roundbook/domain';
+import { unique, type ImportKind, type InterventionImportTarget } from '@roundbook/domain';
 import { AppError } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
+import type { Amendment } from '../../dispatch/interventions/amendment';
+import { unmovableWork } from '../bulk-work/amend-in-bulk';
 import { checkChosen, type ChosenContract } from '../bulk-work/choices';
 import type { Sheet, SheetRequest } from '../sheets/read-sheet';
 import type { readSheetOrRefuse } from '../worker-tasks';
@@ -38,6 +41,31 @@ async function prepare(
   return { sheet, writes, preview: { ...sheet.layout, ...planned, rolloutName: null } };
 }
 
+/** `newSiteIds` gives the real id of each new site, by its id in the plan. */
+export function amendmentsOf(
+  { changedWork }: ImportWrites,
+  newSiteIds: ReadonlyMap<string, string>,
+): Amendment[] {
+  return changedWork.map(({ status: _, ...work }) => ({
+    ...work,
+    siteId: newSiteIds.get(work.siteId) ?? work.siteId,
+  }));
+}
+
+/** Also refuses the rows whose changes dispatch would, such as moving deployed work into an absence. */
+async function prepareWork(
+  context: Context,
+  sheet: Sheet,
+  target: InterventionImportTarget,
+): Promise<PreparedImport> {
+  const prepared = await prepare(context, sheet, target);
+  const standInIds = new Map(prepared.writes.newSites.map(({ id }) => [id, randomUUID()]));
+  const unmovable = await unmovableWork(context, amendmentsOf(prepared.writes, standInIds));
+  if (unmovable.length === 0) return prepared;
+  const obstacles = new Map(unmovable.map(({ id, reason }) => [id, reason]));
+  return prepare(context, sheet, { ...target, obstacles });
+}
+
 export async function prepareSiteImport(
   context: Context,
   file: Uint8Array,
@@ -62,7 +90,7 @@ export async function prepareInterventionImport(
 
   const references = sheet.rows.flatMap(({ work }) => work.reference ?? []);
   const dates = unique(sheet.rows.flatMap(({ work }) => work.window.from ?? work.window.to ?? from ?? []));
-  const prepared = await prepare(context, sheet, {
+  const prepared = await prepareWork(context, sheet, {
     contract,
     defaults: { serviceId, from, to },
     services: await db.table('services').select('id', 'name', 'defaultDurationMin', 'archived'),

@@ -1,4 +1,3 @@
-import type { Wording } from '@roundbook/contract';
 import {
   currentRecurrencePeriod,
   dateIn,
@@ -9,16 +8,10 @@ import {
   type RecurringVisit,
 } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
-import { translate } from '../../../platform/translate';
 import { cancelInterventions } from '../../dispatch/interventions/cancel';
 import { lockInterventions } from '../../dispatch/interventions/lock';
 import { insertInBulk } from '../bulk-work/insert-in-bulk';
 import { currentSiteIds, type StoredPlan } from './queries';
-
-const WITHDRAWN: Wording = {
-  en: 'No longer part of the recurring plan “{{name}}”',
-  fr: 'Ne fait plus partie du plan récurrent « {{name}} »',
-};
 
 interface OpenVisit extends RecurringVisit {
   id: string;
@@ -66,7 +59,8 @@ export async function withdrawStrayVisits(context: CompanyContext, plan: StoredP
   if (strays.length === 0) return 0;
 
   const ids = strays.map(({ id }) => id);
-  await cancelInterventions(context, ids, translate(context.language, WITHDRAWN, { name: plan.name }));
+  // No reason is stored: the intervention's page gives it in each reader's language.
+  await cancelInterventions(context, ids, '');
   await context.db.table('interventions').whereRaw('id = any(?)', [ids]).update({ occurrenceDate: null });
   return ids.length;
 }

@@ -1,3 +1,4 @@
+import { withdrawRecurringVisitsOf } from '../../rollouts/recurring-plans/follow-records';
 import { BY_NAME } from '../records/listing';
 import { recordHandlers } from '../records/record-handlers';
 
@@ -19,4 +20,5 @@ export const clientHandlers = recordHandlers('Client', {
     return counts;
   },
   toRow: (_, client) => client,
+  afterArchive: withdrawRecurringVisitsOf('client'),
 });

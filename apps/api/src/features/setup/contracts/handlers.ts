@@ -1,6 +1,7 @@
 import type { contractEndpoints } from '@roundbook/contract';
 import type { BillingRates } from '@roundbook/domain';
 import type { Handlers } from '../../../platform/http/handlers';
+import { withdrawRecurringVisitsOf } from '../../rollouts/recurring-plans/follow-records';
 import {
   ARCHIVED_WITH_CLIENT,
   checkClient,
@@ -34,8 +35,11 @@ export const contractHandlers: Handlers<typeof contractEndpoints> = {
       return { clientId, name, slaHours, startDate, endDate, ...ratesOf(contract) };
     },
     afterCreate: ({ db }, id, contract) => contractRates.open(db, id, ratesOf(contract)),
-    afterUpdate: (context, { id }, change) =>
-      contractRates.change(context, id, ratesOf(change), change.effectiveFrom),
+    async afterUpdate(context, { id }, change) {
+      await contractRates.change(context, id, ratesOf(change), change.effectiveFrom);
+      await withdrawRecurringVisitsOf('contract')(context, id);
+    },
+    afterArchive: withdrawRecurringVisitsOf('contract'),
     beforeRestore: requireCurrentClient,
   }),
 

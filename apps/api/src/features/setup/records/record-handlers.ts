@@ -34,6 +34,7 @@ interface RecordDefinition<Kind extends RecordKind> {
   toRow(context: Context, input: Input<Kind>, before?: Stored<Kind>): object | Promise<object>;
   afterCreate?(context: Context, id: string, input: Input<Kind>): Promise<unknown>;
   afterUpdate?(context: Context, before: Stored<Kind>, change: Change<Kind>): Promise<unknown>;
+  afterArchive?(context: Context, id: string): Promise<void>;
   beforeRestore?(db: CompanyDb, record: Stored<Kind>): Promise<void>;
   /** Follows every write, archiving and deleting included. */
   afterWrite?(context: Context): Promise<void>;
@@ -85,6 +86,7 @@ export function recordHandlers<Kind extends RecordKind>(
       await write(context, id, async (before) => {
         if (!archived) await definition.beforeRestore?.(context.db, before);
         await context.db.table(table).where({ id }).update({ archived });
+        if (archived) await definition.afterArchive?.(context, id);
       });
       return load(context.db, id);
     };

@@ -1,3 +1,4 @@
+import { withdrawRecurringVisitsOf } from '../../rollouts/recurring-plans/follow-records';
 import { BY_NAME } from '../records/listing';
 import { recordHandlers } from '../records/record-handlers';
 import { requireNameFree } from '../records/restoring';
@@ -13,5 +14,6 @@ export const serviceHandlers = recordHandlers('Service', {
         .select('r.*', db.raw(`${skillNames('required_skill_ids')} as required_skill_names`)),
   },
   toRow: (_, service) => service,
+  afterArchive: withdrawRecurringVisitsOf('service'),
   beforeRestore: (db, service) => requireNameFree(db.table('services'), service),
 });

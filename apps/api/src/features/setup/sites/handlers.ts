@@ -1,5 +1,6 @@
 import type { Site } from '@roundbook/contract';
 import type { CompanyDb } from '../../../platform/database/company-db';
+import { withdrawRecurringVisitsOf } from '../../rollouts/recurring-plans/follow-records';
 import {
   ARCHIVED_WITH_CLIENT,
   checkClient,
@@ -49,5 +50,6 @@ export const siteHandlers = recordHandlers('Site', {
       rounds.map(({ technicianId }) => technicianId),
     );
   },
+  afterArchive: withdrawRecurringVisitsOf('site'),
   beforeRestore: requireCurrentClient,
 });

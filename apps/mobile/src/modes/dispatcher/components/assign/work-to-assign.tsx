@@ -26,7 +26,9 @@ export function WorkToAssign({ work, onLeave }: { work: Intervention; onLeave?()
             {work.siteLabel} · {work.clientName}
           </Text>
           <Text variant="secondary">
-            {work.serviceName} · {format.duration(work.estimatedDurationMin)} · {work.address}
+            {[work.serviceName, format.duration(work.estimatedDurationMin), work.address]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </View>
         {onLeave && <IconButton icon="open-in-new" label={t('work.details')} onPress={open} />}

@@ -31,7 +31,7 @@ export function InterventionCard({ work, now, selected, onPress }: InterventionC
         {work.clientName}
       </Text>
       <Text variant="secondary" numberOfLines={2}>
-        {work.siteLabel} · {work.address}
+        {[work.siteLabel, work.address].filter(Boolean).join(' · ')}
       </Text>
       <View className="flex-row flex-wrap gap-1.5 pt-1.5">
         <Tag icon="build" label={work.serviceName} />

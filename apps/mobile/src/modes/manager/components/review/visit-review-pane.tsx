@@ -23,9 +23,7 @@ function VisitHeading({ visit }: { visit: VisitReview }): ReactNode {
           #{visit.number} {visit.clientName}
         </Text>
         <Text>{[visit.serviceName, visit.contractName, visit.technicianName].join(' · ')}</Text>
-        <Text variant="secondary">
-          {visit.siteLabel}, {visit.siteAddress}
-        </Text>
+        <Text variant="secondary">{[visit.siteLabel, visit.siteAddress].filter(Boolean).join(', ')}</Text>
       </View>
       <IconButton
         icon="open-in-new"

@@ -27,7 +27,7 @@ export const SiteCard = memo(function SiteCard({ site }: Pick<Job, 'site'>): Rea
           icon="navigation"
           label={t('job.navigate')}
           className="grow"
-          onPress={() => openMapsApp(site)}
+          onPress={() => openMapsApp({ ...site, address: address || label })}
         />
         {contactPhone !== '' && (
           <Button

@@ -65,9 +65,9 @@ export function addDays(date: LocalDate, days: number): LocalDate {
 }
 
 /** The 31st becomes a shorter month's last day. */
-export function addMonths(date: LocalDate, months: number): LocalDate {
-  return Temporal.PlainDate.from(date).add({ months }).toString();
-}
+export const addMonths = remembered((date: LocalDate, months: number): LocalDate =>
+  Temporal.PlainDate.from(date).add({ months }).toString(),
+);
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;

@@ -1,8 +1,9 @@
 import type { Logger } from 'pino';
 import { found } from './app-error';
 import type { Company, CompanyContext, Services } from './context';
-import { inCompanyTransaction, type TransactionOptions } from './database/company-db';
+import { inCompanyTransaction } from './database/company-db';
 import { isDeadlock } from './database/explain-failure';
+import type { TransactionOptions } from './database/transaction';
 
 const DEADLOCK_TRIES = 3;
 

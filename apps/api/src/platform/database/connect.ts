@@ -1,12 +1,20 @@
 import knex, { type Knex } from 'knex';
-import { TypeOverrides, types, type Client } from 'pg';
+import { TypeOverrides, types, type Client, type ClientConfig } from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../operator-error';
 import { renameKeys, toCamelCase, toSnakeCase } from './naming';
 
 const OLDEST_POSTGRESQL = 15;
-// Compiling a query takes longer than running any of ours.
-const SETTINGS = `set jit = off; set timezone = 'UTC'; set datestyle = 'ISO'`;
+const SETTINGS = [
+  `set timezone = 'UTC'`,
+  `set datestyle = 'ISO'`,
+  // Compiling a query takes longer than running any of ours.
+  'set jit = off',
+  // The default suits spinning disks: it would read every visit rather than look up a day's.
+  'set random_page_cost = 1.1',
+  // Every cursor is read to its end.
+  'set cursor_tuple_fraction = 1',
+].join(';');
 export const CONNECT_TIMEOUT_MS = 5000;
 
 /** From `2027-03-27 09:00:00.5+00`. Going through a Date takes several times as long. */
@@ -48,15 +56,17 @@ async function checkServer(pool: Knex): Promise<void> {
 }
 
 export async function connectDatabase(url: string, poolSize: number, log: Logger): Promise<Knex> {
+  const connection: ClientConfig = {
+    connectionString: url,
+    application_name: 'roundbook',
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    pipeline: true,
+    types: columnParsers(),
+  };
   const pool = knex({
     client: 'pg',
-    connection: {
-      connectionString: url,
-      application_name: 'roundbook',
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      types: columnParsers() as Knex.PgCustomTypesConfig,
-    },
+    connection: connection as Knex.PgConnectionConfig,
     pool: {
       min: 0,
       max: poolSize,

@@ -6,6 +6,7 @@ import { toCamelCase } from './naming';
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
+const IN_FAILED_TRANSACTION = '25P02';
 
 // PostgreSQL's classes for a lost connection, a lack of resources and a shutdown, then Node's codes.
 const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
@@ -17,6 +18,11 @@ const TAKEN: Wording = { en: 'This is already in use', fr: 'Cette valeur est dé
 
 export function isDeadlock(error: unknown): boolean {
   return error instanceof DatabaseError && error.code === DEADLOCK;
+}
+
+/** The statement was refused only because an earlier one had failed. */
+export function followsAFailure(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === IN_FAILED_TRANSACTION;
 }
 
 export function isOutage(error: unknown): boolean {

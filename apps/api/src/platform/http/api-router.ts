@@ -6,7 +6,9 @@ import {
   type EndpointName,
   type Endpoints,
 } from '@roundbook/contract';
+import { remembered } from '@roundbook/domain';
 import { Router, type Request, type RequestHandler, type Response } from 'express';
+import { z } from 'zod';
 import { AppError } from '../app-error';
 import type { Context, Services } from '../context';
 import { authenticate, companyIdOf, noteRequest } from '../sessions';
@@ -44,13 +46,17 @@ function asCaller<Result>(
   });
 }
 
+const replySchema = remembered((name: string) =>
+  z.compile((endpoints[name as EndpointName] as Endpoint).response!),
+);
+
 function answer({ name, endpoint, handler }: Route, context: Context, input: AnyRequest): Promise<unknown> {
   const operationId = endpoint.replayable && (input.body as { operationId?: string }).operationId;
   const work = async (): Promise<unknown> => {
     const result = await handler(context, input);
     if (endpoint.changes) context.announce(endpoint.changes);
     return endpoint.response
-      ? endpoint.response.parse(operationId ? { ...result, operationId } : result)
+      ? replySchema(name).parse(operationId ? { ...result, operationId } : result)
       : result;
   };
   return operationId ? onceOnly(context, name, operationId, work) : work();

@@ -24,7 +24,7 @@ export async function onceOnly(
   if (record.reply) return record.reply;
 
   const reply = await work();
-  await db.rows(
+  db.write(
     `update operation_results set reply = :reply
      where company_id = :companyId and user_id = :userId and operation_id = :operationId`,
     { ...operation, reply: JSON.stringify(reply) },

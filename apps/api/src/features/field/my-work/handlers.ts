@@ -9,8 +9,11 @@ import { jobRows } from './job-query';
 import { tagOf, toFieldJob } from './jobs';
 
 async function workOf(context: Context, today: LocalDate): Promise<MyWork> {
-  const rows = await jobRows(context, today);
-  const active = await activeTemplates(context);
+  const [rows, active, absences] = await Promise.all([
+    jobRows(context, today),
+    activeTemplates(context),
+    absencesOf(context, context.actor.id, { from: addMonths(today, -12) }),
+  ]);
   const templates = new Map<string, PinnedTemplate>();
   const jobs = rows.map((row) => {
     const template = row.report ? row.report.template : resolveTemplate(active, row);
@@ -22,7 +25,7 @@ async function workOf(context: Context, today: LocalDate): Promise<MyWork> {
     jobs,
     templates: [...templates.values()],
     findings: await findingsAt(context, sitesAhead),
-    absences: await absencesOf(context, context.actor.id, { from: addMonths(today, -12) }),
+    absences,
   };
 }
 

@@ -18,8 +18,8 @@ export async function finishVisit(context: Context, visitId: string, times: Visi
 
   const finished = afterStep({ ...visit, travellingAt, onsiteAt, workingAt }, 'done', endedAt);
   const timeOf = { travelling: travellingAt, onsite: onsiteAt, working: workingAt, done: endedAt };
-  await saveVisit(context, finished);
-  await followVisit(context, finished);
+  saveVisit(context, finished);
+  followVisit(context, finished);
   await recordStatusEvents(
     context,
     FIELD_STEPS.slice(VISIT_STATUSES.indexOf(visit.status)).map((status) => ({

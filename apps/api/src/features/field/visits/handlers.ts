@@ -28,7 +28,7 @@ async function recordTap(
 ): Promise<{ after: Visit; at: Instant }> {
   const { at, suspect } = correctTapTime(tap, { previous: lastStepAt(before), now: context.now });
   const after = { ...apply(at), clockSuspect: before.clockSuspect || suspect };
-  await saveVisit(context, after);
+  saveVisit(context, after);
   await recordStatusEvents(context, [
     { interventionId: after.interventionId, visitId: after.id, status: tap.status, at },
   ]);
@@ -61,7 +61,7 @@ export const visitHandlers: Handlers<typeof visitEndpoints> = {
       return { at: await recordLateTap(context, visit, body), withdrawn: null };
     const { after, at } = await recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
     const withdrawn = withdrawalOf(visit);
-    if (!withdrawn) await followVisit(context, after);
+    if (!withdrawn) followVisit(context, after);
     return { at, withdrawn };
   },
 

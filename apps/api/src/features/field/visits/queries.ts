@@ -1,4 +1,4 @@
-import { dateIn, type InterventionStatus, type VisitProgress } from '@roundbook/domain';
+import { dateIn, type VisitProgress } from '@roundbook/domain';
 import { found } from '../../../platform/app-error';
 import type { CompanyContext, Context } from '../../../platform/context';
 import { lockTechnicians } from '../../../platform/database/technician-locks';
@@ -23,14 +23,16 @@ export async function lockVisit(
   visitId: string,
   technicianId: string,
 ): Promise<Visit> {
-  await lockTechnicians(db, [technicianId]);
-  const [visit] = await db.rows<Visit>(
-    `select ${VISIT_COLUMNS}
-     from interventions i join visits v on (v.company_id, v.intervention_id) = (i.company_id, i.id)
-     where v.company_id = :companyId and v.id = :visitId
-     for no key update of i, v`,
-    { visitId },
-  );
+  const [, [visit]] = await Promise.all([
+    lockTechnicians(db, [technicianId]),
+    db.rows<Visit>(
+      `select ${VISIT_COLUMNS}
+       from interventions i join visits v on (v.company_id, v.intervention_id) = (i.company_id, i.id)
+       where v.company_id = :companyId and v.id = :visitId
+       for no key update of i, v`,
+      { visitId },
+    ),
+  ]);
   return found(visit?.technicianId === technicianId ? visit : null);
 }
 
@@ -38,20 +40,21 @@ export function lockOwnVisit(context: Context, visitId: string): Promise<Visit> 
   return lockVisit(context, visitId, context.actor.id);
 }
 
-export async function saveVisit({ db, company }: CompanyContext, visit: Visit): Promise<void> {
-  const { id, interventionId, technicianId, ...progress } = visit;
-  const workDate = visit.travellingAt && dateIn(visit.travellingAt, company.timeZone);
-  await db
-    .table('visits')
-    .where({ id })
-    .update({ ...progress, workDate });
+export function saveVisit({ db, company }: CompanyContext, visit: Visit): void {
+  db.write(
+    `update visits set status = :status, outcome = :outcome, failure_reason = :failureReason,
+       failure_note = :failureNote, travelling_at = :travellingAt, onsite_at = :onsiteAt, working_at = :workingAt,
+       ended_at = :endedAt, work_date = :workDate, clock_suspect = :clockSuspect
+     where company_id = :companyId and id = :id`,
+    { ...visit, workDate: visit.travellingAt && dateIn(visit.travellingAt, company.timeZone) },
+  );
 }
 
 /** An intervention's status is that of its open visit. */
-export async function followVisit({ db }: CompanyContext, visit: Visit): Promise<void> {
-  const status: InterventionStatus = visit.status;
-  await db
-    .table('interventions')
-    .where({ id: visit.interventionId })
-    .update({ status, doneAt: visit.endedAt, version: db.raw('version + 1') });
+export function followVisit({ db }: CompanyContext, { interventionId, status, endedAt }: Visit): void {
+  db.write(
+    `update interventions set status = :status, done_at = :endedAt, version = version + 1
+     where company_id = :companyId and id = :interventionId`,
+    { interventionId, status, endedAt },
+  );
 }

@@ -2,8 +2,7 @@ import { dateIn, monthPeriod, type LocalDate } from '@roundbook/domain';
 import { AppError } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
-import { lockTechnicians } from '../../../platform/database/technician-locks';
-import { techniciansOfVisits } from '../entries/queries';
+import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { settleVisits } from '../entries/settle-visits';
 import { LIVE_OPEN_WORK, periodBindings } from '../figures/period-sql';
 import { holdClosedMonths } from './closed-months';
@@ -25,7 +24,7 @@ export async function closeMonth(context: Context, month: LocalDate): Promise<vo
 export async function reopenMonth(context: Context, month: LocalDate): Promise<void> {
   const { db, company } = context;
   const lateVisitIds = (): Promise<string[]> => db.table('late_arrivals').where({ month }).pluck('visit_id');
-  await lockTechnicians(db, await techniciansOfVisits(db, await lateVisitIds()));
+  await lockTechniciansOfVisits(db, await lateVisitIds());
   if (!(await holdClosedMonths(db, 'exclusive')).has(month)) return;
 
   // Read again: more may have arrived while waiting for the locks.

@@ -15,8 +15,8 @@ export async function closedMonths(db: CompanyDb): Promise<Set<LocalDate>> {
 
 /** The closed months, which stay so until the transaction ends. Take it after the technicians' locks. */
 export async function holdClosedMonths(db: CompanyDb, mode: 'shared' | 'exclusive'): Promise<Set<LocalDate>> {
-  await db.lock('time entries', mode);
-  return closedMonths(db);
+  const [, months] = await Promise.all([db.lock('time entries', mode), closedMonths(db)]);
+  return months;
 }
 
 export function recordLateArrivals({ db, now }: CompanyContext, visits: LateVisit[]): Promise<void> {

@@ -32,12 +32,11 @@ export async function computeEntries(
   const billedTo = (visit: EndedVisit): Pick<StoredEntry, 'clientId' | 'contractId'> =>
     stored.get(visit.id) ?? visit;
 
-  const legs = await billedLegs(context, days, stored);
-  const contractRates = await contractHistories(
-    db,
-    unique(affected.map((visit) => billedTo(visit).contractId)),
-  );
-  const technicianTerms = await technicianHistories(db, unique(affected.map((visit) => visit.technicianId)));
+  const [legs, contractRates, technicianTerms] = await Promise.all([
+    billedLegs(context, days, stored),
+    contractHistories(db, unique(affected.map((visit) => billedTo(visit).contractId))),
+    technicianHistories(db, unique(affected.map((visit) => visit.technicianId))),
+  ]);
 
   function unpriced(visit: EndedVisit): UnpricedEntry {
     const { id, interventionId, technicianId, outcome, travellingAt, endedAt, workDate } = visit;

@@ -75,14 +75,6 @@ export function visitsAround(
   );
 }
 
-export function techniciansOfVisits(db: CompanyDb, visitIds: readonly string[]): Promise<string[]> {
-  return db
-    .table('visits')
-    .whereRaw('id = any(?)', [[...visitIds]])
-    .distinct()
-    .pluck('technician_id');
-}
-
 /** `condition` is SQL on `time_entries e`. */
 export function entriesWhere(
   db: CompanyDb,

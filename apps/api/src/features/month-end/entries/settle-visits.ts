@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { indexById, startOfMonth, unique, type LocalDate } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
-import { lockTechnicians } from '../../../platform/database/technician-locks';
+import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { holdClosedMonths, recordLateArrivals, type LateVisit } from '../closing/closed-months';
 import { computeEntries } from './compute-entries';
-import { entriesOf, techniciansOfVisits, visitsAround } from './queries';
+import { entriesOf, visitsAround } from './queries';
 import { haveSameFigures, type StoredEntry } from './stored-entry';
 
 function monthsChangedBy(entry: StoredEntry, known: StoredEntry | undefined): LocalDate[] {
@@ -24,17 +24,15 @@ export async function settleVisits(
 ): Promise<void> {
   if (visitIds.length === 0) return;
   const { db } = context;
-  await lockTechnicians(db, await techniciansOfVisits(db, visitIds));
-  const visits = await visitsAround(context, visitIds);
+  const [, visits] = await Promise.all([
+    lockTechniciansOfVisits(db, visitIds),
+    visitsAround(context, visitIds),
+  ]);
   if (visits.length === 0) return;
 
-  const closed = await holdClosedMonths(db, 'shared');
-  const stored = indexById(
-    await entriesOf(
-      db,
-      visits.map(({ id }) => id),
-    ),
-  );
+  const ids = visits.map(({ id }) => id);
+  const [closed, entries] = await Promise.all([holdClosedMonths(db, 'shared'), entriesOf(db, ids)]);
+  const stored = indexById(entries);
   const late: LateVisit[] = [];
   const kept: StoredEntry[] = [];
   for (const entry of await computeEntries(context, visits, stored, correctedId)) {

@@ -21,10 +21,9 @@ import {
 } from '@roundbook/domain';
 import { AppError, checkVersion, invalidField } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
-import { lockTechnicians } from '../../../platform/database/technician-locks';
+import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { finishVisit } from '../../field/visits/finish-visit';
 import { closedMonths, holdClosedMonths } from '../closing/closed-months';
-import { techniciansOfVisits } from '../entries/queries';
 import { settleVisits } from '../entries/settle-visits';
 import { recordDecisions, visitReview } from './visit-review';
 
@@ -39,8 +38,7 @@ const NOTHING_CHANGED: Wording = {
 };
 
 async function holdVisit(context: Context, visitId: string, seenVersion: number): Promise<VisitReview> {
-  const technicianIds = await techniciansOfVisits(context.db, [visitId]);
-  await lockTechnicians(context.db, technicianIds);
+  const technicianIds = await lockTechniciansOfVisits(context.db, [visitId]);
   await holdClosedMonths(context.db, 'shared');
   const visit = await visitReview(context, visitId);
   checkVersion(visit, seenVersion);

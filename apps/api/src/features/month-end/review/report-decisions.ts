@@ -1,11 +1,10 @@
 import type { ValidationResult, VisitReport, Wording } from '@roundbook/contract';
 import { AppError, found } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
-import { lockTechnicians } from '../../../platform/database/technician-locks';
+import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { notifyUsers } from '../../../platform/notify-users';
 import { translate } from '../../../platform/translate';
 import { reportsOfVisits } from '../../field/reports/queries';
-import { techniciansOfVisits } from '../entries/queries';
 import { recordDecisions } from './visit-review';
 
 interface RevisionRead {
@@ -23,8 +22,7 @@ async function holdReports(
   context: Context,
   visitIds: string[],
 ): Promise<{ reports: Map<string, VisitReport>; technicianIds: string[] }> {
-  const technicianIds = await techniciansOfVisits(context.db, visitIds);
-  await lockTechnicians(context.db, technicianIds);
+  const technicianIds = await lockTechniciansOfVisits(context.db, visitIds);
   context.announce(['reports'], technicianIds);
   const reports = await reportsOfVisits(context, visitIds);
   return { technicianIds, reports: new Map(reports.map((report) => [report.visitId, report])) };

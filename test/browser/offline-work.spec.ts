@@ -61,6 +61,9 @@ test('taps that wait 13 hours and meet a 401 arrive after sign-in, with their ow
 
   server.idleFor(13 * 60);
   await page.context().setOffline(false);
+  await expect(shown(page, 'the work saved on this device is kept')).toBeVisible();
+  await restartApp(page);
+  await expect(page.getByLabel('Company code')).toHaveValue(day.tom.login.companyCode);
   await submitSignIn(page, day.tom.login);
 
   const visit = () =>
@@ -82,6 +85,7 @@ test('sign-out warns of unsent work and wipes the jobs, and the next person neit
 
   await askToSignOut(page);
   await expect(page.getByRole('dialog')).toContainText('1 change has not reached the server');
+  await expect(page.getByRole('dialog')).toContainText('You will need a signal to sign in again');
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('under the mat');
 

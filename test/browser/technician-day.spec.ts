@@ -157,3 +157,19 @@ test('an absence is requested with no signal, then withdrawn', async ({ day }) =
   await expect(shown(phone, 'No absences')).toBeVisible();
   expect(await absences()).toEqual([]);
 });
+
+test('a request whose reply was lost is withdrawn from the office too', async ({ day }) => {
+  const absences = async () => (await day.tom.api.listMyAbsences({ query: {} })).items;
+  const phone = await day.openPhone();
+  await phone.getByRole('tab', { name: 'Absences' }).click();
+  await button(phone, 'Request an absence').click();
+  await phone.route('**/field/work*', (route) => route.abort());
+  await phone.route('**/me/absences', (route) => route.fetch().then(() => route.abort()));
+  await button(phone, 'Send request').click();
+  await expect.poll(absences).toHaveLength(1);
+  await expect(shown(phone, 'Not sent yet')).toBeVisible();
+
+  await button(phone, 'Withdraw').click();
+  await button(phone.getByRole('dialog'), 'Withdraw').click();
+  await expect.poll(absences).toEqual([]);
+});

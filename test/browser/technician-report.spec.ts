@@ -72,7 +72,9 @@ test('every kind of answer survives a reload and reaches the office', async ({ d
   expect(await sharp(bytes).metadata()).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
 });
 
-test('an untouched pad blocks submission, and two signatures outlast a rotation', async ({ day }) => {
+test('an untouched pad blocks submission, and two signatures outlast a rotation and a slip', async ({
+  day,
+}) => {
   const { work, phone } = await openForm(day, [
     field('client', 'signature', required),
     field('engineer', 'signature', required),
@@ -92,6 +94,9 @@ test('an untouched pad blocks submission, and two signatures outlast a rotation'
   await button(phone, 'Done').click();
   await phone.setViewportSize(PHONE.viewport);
   await sign(phone, 'Engineer', 'Tom Leroy');
+  await phone.getByTestId('signatures.client').getByRole('button').click();
+  await button(phone, 'Clear').click();
+  await button(phone, 'Close').click();
   await submitReportForm(phone);
   await returnHomeSynced(phone);
 
@@ -115,6 +120,41 @@ test('a report takes ten photos across its fields, and skips a file that is no p
   await expect(button(phone, 'After, Camera')).toBeVisible();
   await submitReportForm(phone);
   await expect(shown(phone, 'Report and 9 of 9 photos received')).toBeVisible();
+});
+
+test('a report is neither submitted nor left while a photo is still being added', async ({ day }) => {
+  const { work, phone } = await openForm(day, [field('plate', 'photo')]);
+  await phone.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.toBlob = function (...options) {
+      addEventListener('shrunk', () => toBlob.apply(this, options));
+    };
+  });
+  const adding = addPhotos(phone, 'Plate');
+  await expect(button(phone, 'Submit')).toHaveAttribute('aria-busy', 'true');
+  await button(phone, 'Submit').click();
+  await button(phone, 'Back').click();
+  await button(phone, 'Keep editing').click();
+
+  await phone.evaluate(() => dispatchEvent(new Event('shrunk')));
+  await adding;
+  await submitReportForm(phone);
+  await expect.poll(() => day.reportOf(work)).toMatchObject({ attachments: [{ fieldKey: 'plate' }] });
+});
+
+test('a report that is open twice keeps the answers of both', async ({ day }) => {
+  const { work, phone } = await openForm(day, [field('removed'), field('fitted')]);
+  await phone.getByLabel('Removed').waitFor();
+  const otherTab = await phone.context().newPage();
+  await otherTab.goto(phone.url());
+  await otherTab.getByLabel('Removed').fill('OLD-1');
+  await expect(phone.getByLabel('Removed')).toHaveValue('OLD-1');
+
+  await phone.getByLabel('Fitted').fill('NEW-2');
+  await submitReportForm(phone);
+  await expect
+    .poll(() => day.reportOf(work))
+    .toMatchObject({ values: { removed: 'OLD-1', fitted: 'NEW-2' } });
 });
 
 test('a report outlasts a server error and a restart, and both sides count its missing photo', async ({
@@ -189,6 +229,13 @@ test('a full device says so and keeps the form', async ({ day }) => {
       } catch {}
   });
   const summary = 'A long story. '.repeat(200).trim();
+  await phone.getByLabel('Summary').fill(summary);
+  await expect(shown(phone, 'Your draft could not be saved')).toBeVisible();
+
+  await button(phone, 'Back').click();
+  await button(phone, 'Discard').click();
+  await expect(shown(phone, 'Your last changes to the report could not be saved')).toBeVisible();
+  await openReport(phone);
   await phone.getByLabel('Summary').fill(summary);
   await expect(shown(phone, 'Your draft could not be saved')).toBeVisible();
 

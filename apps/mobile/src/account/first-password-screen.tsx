@@ -6,12 +6,13 @@ import { useSignOut } from './use-sign-out';
 import { Button } from '@/components/kit';
 import { updateIdentity, useIdentity } from '@/stores/session';
 
-export function FirstPasswordScreen(): ReactNode {
+export function FirstPasswordScreen({ issuedPassword }: { issuedPassword: string }): ReactNode {
   const { t } = useTranslation(['shell', 'common']);
   const { user, company } = useIdentity();
   const signOut = useSignOut();
-  const form = usePasswordForm(() =>
-    updateIdentity({ company, user: { ...user, mustChangePassword: false } }),
+  const form = usePasswordForm(
+    () => updateIdentity({ company, user: { ...user, mustChangePassword: false } }),
+    issuedPassword,
   );
   return (
     <Entrance title={t('password.firstTitle')} hint={t('password.firstHint', { name: user.displayName })}>

@@ -8,12 +8,12 @@ import { PasswordField, toast, useAppForm, type AppForm } from '@/components/kit
 type Passwords = ApiRequest<'changePassword'>['body'];
 type PasswordForm = AppForm<Passwords, Passwords>;
 
-export function usePasswordForm(onChanged: () => unknown): PasswordForm {
+export function usePasswordForm(onChanged: () => unknown, currentPassword = ''): PasswordForm {
   const { t } = useTranslation('shell');
   const api = useApi();
   return useAppForm({
     schema: passwordChange,
-    defaultValues: { currentPassword: '', newPassword: '' },
+    defaultValues: { currentPassword, newPassword: '' },
     async onSubmit(body) {
       await api.changePassword({ body });
       toast.success(t('password.changed'));

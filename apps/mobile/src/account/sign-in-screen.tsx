@@ -12,11 +12,11 @@ export interface SignInExtraProps {
   signIn(typed: ApiRequest<'signIn'>['body']): Promise<void>;
 }
 
-const WHY_SIGNED_OUT = {
-  signedOut: null,
-  expired: errorCatalogue.unauthenticated,
-  deactivated: errorCatalogue.userDeactivated,
-};
+interface SignInScreenProps {
+  Extra?: ComponentType<SignInExtraProps>;
+  /** Given the password when it must now be replaced, so that nobody types it twice. */
+  onIssuedPassword(password: string): void;
+}
 
 const NAME_INPUT = {
   dark: true,
@@ -26,24 +26,32 @@ const NAME_INPUT = {
   submitBehavior: 'submit',
 } as const;
 
-export function SignInScreen({ Extra }: { Extra?: ComponentType<SignInExtraProps> }): ReactNode {
+export function SignInScreen({ Extra, onIssuedPassword }: SignInScreenProps): ReactNode {
   const { t } = useTranslation('shell');
   const api = useApi();
-  const ended = useSession((state) => state.ended);
-  const signIn: SignInExtraProps['signIn'] = async (body) => startSession(await api.signIn({ body }));
+  const { ended, lastCompanyCode } = useSession();
+  const signIn: SignInExtraProps['signIn'] = async (body) => {
+    const session = await api.signIn({ body });
+    onIssuedPassword(session.user.mustChangePassword ? body.password : '');
+    await startSession(session);
+  };
   const form = useAppForm({
     schema: credentials,
     defaultValues: {
-      companyCode: ended?.company.code ?? '',
+      companyCode: ended?.company.code ?? lastCompanyCode ?? '',
       username: ended?.reason === 'expired' ? ended.user.username : '',
       password: '',
     },
     onSubmit: signIn,
   });
-  const whySignedOut = ended && WHY_SIGNED_OUT[ended.reason]?.[currentLanguage()];
+  const hints = {
+    signedOut: t('signIn.hint'),
+    expired: t('signIn.expired'),
+    deactivated: errorCatalogue.userDeactivated[currentLanguage()],
+  };
 
   return (
-    <Entrance title={t('signIn.title')} hint={whySignedOut ?? t('signIn.hint')}>
+    <Entrance title={t('signIn.title')} hint={hints[ended?.reason ?? 'signedOut']}>
       <TextField
         {...NAME_INPUT}
         form={form}

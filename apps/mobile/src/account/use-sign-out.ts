@@ -1,4 +1,4 @@
-import { noop } from '@tanstack/react-query';
+import { noop, onlineManager } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApi } from '@/api';
 import { confirm } from '@/components/kit';
@@ -10,13 +10,17 @@ export function useSignOut(): (pendingWork?: number) => Promise<void> {
   const api = useApi();
 
   return async (count = 0) => {
+    const risks = [
+      count > 0 && t('signOut.pending', { count }),
+      !onlineManager.isOnline() && t('signOut.offline'),
+    ].filter(Boolean);
     const warning = {
-      title: t('signOut.pendingTitle'),
-      message: t('signOut.pending', { count }),
+      title: t(count > 0 ? 'signOut.pendingTitle' : 'signOut.offlineTitle'),
+      message: risks.join(' '),
       confirmLabel: t('signOut.action'),
       destructive: true,
     };
-    if (count > 0 && !(await confirm(warning))) return;
+    if (risks.length > 0 && !(await confirm(warning))) return;
     // With no connection the device still forgets the token, which then lapses by itself.
     void api.signOut().catch(noop);
     await endSession('signedOut');

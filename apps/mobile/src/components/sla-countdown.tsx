@@ -1,5 +1,5 @@
 import { minutesBetween, type Instant } from '@roundbook/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ProgressBar, Text } from '@/components/kit';
@@ -22,7 +22,11 @@ const TONES = { left: 'info', overdue: 'danger', met: 'success', missed: 'danger
   Tone
 >;
 
-export function SlaCountdown({ createdAt, slaDueAt, doneAt }: SlaCountdownProps): ReactNode {
+export const SlaCountdown = memo(function SlaCountdown({
+  createdAt,
+  slaDueAt,
+  doneAt,
+}: SlaCountdownProps): ReactNode {
   const { t } = useTranslation('dispatch');
   const format = useFormat();
   const now = useServerNow(TICK_MS);
@@ -56,4 +60,4 @@ export function SlaCountdown({ createdAt, slaDueAt, doneAt }: SlaCountdownProps)
       <ProgressBar value={standing === late ? 1 : used} label={t('sla.used')} tone={tone} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { Navigator } from './navigator';
 import { slots } from './slots';
 import { FirstPasswordScreen } from '@/account/first-password-screen';
@@ -23,8 +23,9 @@ function IdentityRefresher(): null {
 
 export function Gate({ SignInExtra, SignedInExtra }: HandIns): ReactNode {
   const user = useSession(({ session }) => session?.user);
-  if (!user) return <SignInScreen Extra={SignInExtra} />;
-  if (user.mustChangePassword) return <FirstPasswordScreen />;
+  const [issuedPassword, setIssuedPassword] = useState('');
+  if (!user) return <SignInScreen Extra={SignInExtra} onIssuedPassword={setIssuedPassword} />;
+  if (user.mustChangePassword) return <FirstPasswordScreen issuedPassword={issuedPassword} />;
   return (
     <slots.Provider key={`${user.id} ${user.role}`}>
       <IdentityRefresher />

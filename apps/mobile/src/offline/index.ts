@@ -3,6 +3,6 @@ export type { PendingOp } from './queue/pending-op';
 export { OfflineProvider, useOffline } from './react/offline-provider';
 export { usePhotoUri } from './react/use-photo-uri';
 export { usePendingInterventionIds, useQueue, useUnsentCount } from './react/use-queue';
-export { useJob, useJobs, useWork } from './react/use-work';
+export { useFindings, useJob, useJobs, useWork } from './react/use-work';
 export type { Job, OwnAbsence } from './work/overlay';
 export { reportReceiptOf } from './work/receipt';

@@ -61,15 +61,14 @@ export async function openOffline(
 
   const refresh = singleFlight(async () => {
     if (closed || user.role !== 'technician') return;
-    store.mirror.setState({ refreshing: true });
     try {
       await fetchSnapshot(store, ports, isClosed);
       if (closed) return;
       await photos.tidy();
       await reports.sendStrandedDrafts();
-      store.mirror.setState({ refreshing: false, refreshError: null });
+      store.mirror.setState({ refreshError: null });
     } catch (error) {
-      store.mirror.setState({ refreshing: false, refreshError: error as Error });
+      store.mirror.setState({ refreshError: error as Error });
     }
   });
 

@@ -5,6 +5,7 @@ import { onStoredElsewhere } from '@/device/other-tabs';
 import { tokenStorage } from '@/device/token-storage';
 
 const IDENTITY_KEY = 'roundbook.identity';
+const COMPANY_CODE_KEY = 'roundbook.companyCode';
 
 export interface Identity {
   user: SessionUser;
@@ -23,9 +24,17 @@ type SessionEndListener = (end: SessionEnd) => void | Promise<void>;
 
 const endListeners = new Set<SessionEndListener>();
 
-export const useSession = create<{ session: Session | null; ended: SessionEnd | null }>(() => ({
+interface SessionState {
+  session: Session | null;
+  ended: SessionEnd | null;
+  /** From the last sign-in before the app was started. */
+  lastCompanyCode: string | null;
+}
+
+export const useSession = create<SessionState>(() => ({
   session: null,
   ended: null,
+  lastCompanyCode: null,
 }));
 
 /** Who is signed in. A screen that is closing after sign-out still sees who it was. */
@@ -37,12 +46,18 @@ export function useIdentity(): Identity {
 
 /** Needs no network, so that the app opens wherever the phone is. */
 export async function restoreSession(): Promise<void> {
-  const [token, identity] = await Promise.all([tokenStorage.read(), AsyncStorage.getItem(IDENTITY_KEY)]);
+  const [token, identity, lastCompanyCode] = await Promise.all([
+    tokenStorage.read(),
+    AsyncStorage.getItem(IDENTITY_KEY),
+    AsyncStorage.getItem(COMPANY_CODE_KEY),
+  ]);
+  useSession.setState({ lastCompanyCode });
   if (token && identity) useSession.setState({ session: { ...(JSON.parse(identity) as Identity), token } });
 }
 
 export async function startSession({ token, ...identity }: Session): Promise<void> {
   await AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity));
+  await AsyncStorage.setItem(COMPANY_CODE_KEY, identity.company.code);
   await tokenStorage.write(token);
   useSession.setState({ session: { ...identity, token }, ended: null });
 }

@@ -60,6 +60,10 @@ export function tidyReport(fields: readonly TemplateField[], content: ReportCont
   return tidy;
 }
 
+export function sameAnswers(fields: readonly TemplateField[], a: ReportContent, b: ReportContent): boolean {
+  return JSON.stringify(tidyReport(fields, a)) === JSON.stringify(tidyReport(fields, b));
+}
+
 /** An entry for every field, blank where `content` has none, as a form needs. */
 export function withBlankAnswers(fields: readonly TemplateField[], content?: ReportContent): ReportContent {
   const full: ReportContent = { values: {}, photos: {}, signatures: {}, notes: content?.notes ?? '' };

@@ -7,6 +7,7 @@ export interface ReportHost extends Pick<UseFormReturn<ReportContent>, 'control'
   /** Brings into view the first field that blocks submission. */
   reveal?(field: View): void;
   beforePicking?(): Promise<void>;
+  whileAdding?(photos: Promise<void>): Promise<void>;
   photoPurpose?(field: TemplateField): string;
 }
 

@@ -1,7 +1,7 @@
 import { reportPartOf, type FieldType, type ReportContent, type TemplateField } from '@roundbook/domain';
 import { clsx } from 'clsx';
-import { memo, type ReactNode } from 'react';
-import { useController, type Path } from 'react-hook-form';
+import { memo, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
+import { get, useController, useFormState, type FieldError, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { AnswerProps, ReportHost } from './answer-props';
@@ -26,38 +26,54 @@ interface ReportFieldProps {
   disabled?: boolean;
 }
 
-/** Each field listens to its own answer alone, so typing costs the same in a form of any length. */
-const ReportField = memo(function ReportField({ name, ...props }: ReportFieldProps) {
-  const { host, field, disabled } = props;
-  const { field: answer, fieldState } = useController({ control: host.control, name });
-  const { invalid, error } = fieldState;
+/** It listens to its own answer alone, so a key redraws one input in a form of any length. */
+function BoundAnswer({
+  name,
+  frame,
+  ...props
+}: ReportFieldProps & { frame: RefObject<View | null>; invalid: boolean }): ReactNode {
+  const { host, field } = props;
+  const { ref, value, onChange } = useController({ control: host.control, name }).field;
+  useImperativeHandle(ref, () => ({ focus: () => frame.current && host.reveal?.(frame.current) }));
   const Answer = ANSWERS[field.type];
+  return <Answer {...props} value={value as never} onChange={onChange} />;
+}
+
+function ReportField(props: ReportFieldProps): ReactNode {
+  const { host, name, field, disabled } = props;
+  const frame = useRef<View>(null);
+  const error: FieldError | undefined = get(
+    useFormState({ control: host.control, name, exact: true }).errors,
+    name,
+  );
+  const invalid = error !== undefined;
   return (
     <View
-      ref={(view) => answer.ref(view && { focus: () => host.reveal?.(view) })}
+      ref={frame}
       testID={name}
       className={clsx(
-        '-mx-2.5 rounded-card border px-[9px] py-2',
+        '-mx-2.5 mb-1.5 rounded-card border px-[9px] py-2',
         invalid ? 'border-danger-edge bg-danger-faint' : 'border-transparent',
       )}
     >
       <Field label={field.label} optional={!field.required && !disabled} error={error?.message}>
-        <Answer {...props} value={answer.value as never} onChange={answer.onChange} invalid={invalid} />
+        <BoundAnswer {...props} frame={frame} invalid={invalid} />
       </Field>
     </View>
   );
-});
+}
 
 interface ReportFieldsProps extends Pick<ReportFieldProps, 'host' | 'disabled'> {
   fields: readonly TemplateField[];
 }
 
 /** A template's fields, then the notes that every report has. */
-export function ReportFields({ fields, ...shared }: ReportFieldsProps): ReactNode {
+export const ReportFields = memo(function ReportFields({ fields, ...shared }: ReportFieldsProps): ReactNode {
   const { t } = useTranslation('technician');
   const notes = { key: 'notes', label: t('form.notes'), required: fields.length === 0, options: [] };
   return (
-    <View className="gap-1.5">
+    // A browser measures every child of a flex column again on each key.
+    <View className="web:block">
       {fields.map((field) => {
         const name = `${reportPartOf(field)}.${field.key}` as const;
         return <ReportField key={name} name={name} field={field} {...shared} />;
@@ -65,4 +81,4 @@ export function ReportFields({ fields, ...shared }: ReportFieldsProps): ReactNod
       <ReportField name="notes" field={{ ...notes, type: 'text' }} {...shared} />
     </View>
   );
-}
+});

@@ -2,6 +2,7 @@ export const shell = {
   signIn: {
     title: 'Sign in',
     hint: 'Use the details that your company gave you.',
+    expired: 'Your session has ended. Sign in again: the work saved on this device is kept.',
     companyCode: 'Company code',
     username: 'Username',
     password: 'Password',
@@ -22,6 +23,8 @@ export const shell = {
   },
   signOut: {
     action: 'Sign out',
+    offlineTitle: 'Sign out with no signal?',
+    offline: 'You will need a signal to sign in again and see your work.',
     pendingTitle: 'Sign out with unsent work?',
     pending_one:
       '{{count}} change has not reached the server. It stays on this device, and is sent when you next sign in here.',

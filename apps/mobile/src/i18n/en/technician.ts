@@ -16,6 +16,10 @@ export const technician = {
     seeUpcoming: 'See what’s coming',
     outstanding: 'Still to finish',
     round: 'Today’s round',
+    now: 'Now',
+    next: 'Next',
+    showEarlier: 'Show {{total}} earlier stops',
+    hideEarlier: 'Hide {{total}} earlier stops',
     overdue: 'SLA overdue',
     choose: 'Choose an intervention',
     marks: { new: 'New', changed: 'Changed' },
@@ -95,6 +99,7 @@ export const technician = {
     draftSaved: 'Draft saved',
     draftFailed:
       'Your draft could not be saved. Keep this form open, free some space on the device, then submit.',
+    lastChangesLost: 'Your last changes to the report could not be saved. Free some space on the device.',
     sendDraft: 'Send as a draft',
   },
   receipt: {
@@ -114,6 +119,8 @@ export const technician = {
     empty: 'No absences',
     emptyHint: 'Ask for leave or report a sick day. Your manager’s answer shows here.',
     withdraw: 'Withdraw',
+    removedHere: 'Request removed from this device',
+    mayReturn: 'If the office already had it, it shows again once you have a signal.',
     withdrawTitle: 'Withdraw this request?',
   },
   sync: {

@@ -4,6 +4,8 @@ export const shell: typeof en = {
   signIn: {
     title: 'Se connecter',
     hint: 'Utilisez les identifiants fournis par votre entreprise.',
+    expired:
+      'Votre session a pris fin. Reconnectez-vous\u00a0: le travail enregistré sur cet appareil est conservé.',
     companyCode: 'Code entreprise',
     username: 'Identifiant',
     password: 'Mot de passe',
@@ -25,6 +27,8 @@ export const shell: typeof en = {
   },
   signOut: {
     action: 'Se déconnecter',
+    offlineTitle: 'Se déconnecter sans réseau\u00a0?',
+    offline: 'Il vous faudra du réseau pour vous reconnecter et retrouver votre travail.',
     pendingTitle: 'Se déconnecter malgré les envois en attente\u00a0?',
     pending_one:
       '{{count}} modification n’a pas atteint le serveur. Elle reste sur cet appareil et partira à votre prochaine connexion ici.',

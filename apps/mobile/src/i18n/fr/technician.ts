@@ -17,6 +17,10 @@ export const technician: typeof en = {
     seeUpcoming: 'Voir les jours suivants',
     outstanding: 'Reste à terminer',
     round: 'Tournée du jour',
+    now: 'Maintenant',
+    next: 'À suivre',
+    showEarlier: 'Afficher {{total}} arrêts passés',
+    hideEarlier: 'Masquer {{total}} arrêts passés',
     overdue: 'SLA dépassé',
     choose: 'Choisissez une intervention',
     marks: { new: 'Nouvelle', changed: 'Modifiée' },
@@ -102,6 +106,8 @@ export const technician: typeof en = {
     draftSaved: 'Brouillon enregistré',
     draftFailed:
       'Votre brouillon n’a pas pu être enregistré. Gardez ce formulaire ouvert, libérez de l’espace sur l’appareil, puis soumettez-le.',
+    lastChangesLost:
+      'Vos dernières modifications du rapport n’ont pas pu être enregistrées. Libérez de l’espace sur l’appareil.',
     sendDraft: 'Envoyer comme brouillon',
   },
   receipt: {
@@ -122,6 +128,8 @@ export const technician: typeof en = {
     emptyHint:
       'Demandez un congé ou signalez un arrêt maladie. La réponse de votre responsable s’affiche ici.',
     withdraw: 'Retirer',
+    removedHere: 'Demande retirée de cet appareil',
+    mayReturn: 'Si le bureau l’avait déjà reçue, elle réapparaîtra au retour du réseau.',
     withdrawTitle: 'Retirer cette demande\u00a0?',
   },
   sync: {

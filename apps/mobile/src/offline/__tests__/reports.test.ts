@@ -87,6 +87,14 @@ describe('when dispatch cancels meanwhile', () => {
     expect(phone.ops).toEqual([]);
   });
 
+  test('a draft sent with no signal counts as waiting, and goes once however often it is sent', async () => {
+    await phone.app.reports.sendDraft(visit.visitId, template, content());
+    await phone.app.reports.sendDraft(visit.visitId, template, content());
+    expect(phone.job(visit)).toMatchObject({ pendingCount: 1, reportPending: true });
+    await phone.reconnect();
+    expect(visit.report).toMatchObject({ status: 'draft', content: content() });
+  });
+
   test('a draft that was never submitted reaches the server with its photo', async () => {
     const photos = { after: await takePhotos(1) };
     await saveDraft({ photos });
@@ -133,6 +141,15 @@ describe('photos', () => {
     expect(reportReceiptOf(phone.job(visit))).toEqual({ reportReceived: true, photosReceived: 3, photos: 3 });
     expect(fake.calls.filter((name) => name === 'uploadPhoto')).toHaveLength(3);
     expect(phone.ops).toEqual([]);
+  });
+
+  test('those of a draft that this release cannot read are kept', async () => {
+    await saveDraft({ photos: { after: await takePhotos(2) } });
+    const [key, text] = [...phone.device.values].find(([each]) => each.includes('/drafts/'));
+    phone.device.values.set(key, text.replace('"format":1', '"format":2'));
+    twoDaysPass();
+    await phone.launch();
+    expect(phone.device.documents.size).toBe(2);
   });
 
   test('a slow upload does not delay a status', async () => {

@@ -21,7 +21,6 @@ export class Queue {
   private readonly ports: OfflinePorts;
   private readonly calls: SendLoop;
   private readonly uploads: SendLoop;
-  private sendings = 0;
 
   constructor(
     store: LocalStore,
@@ -56,8 +55,7 @@ export class Queue {
 
   /** Resolves once everything that was waiting has had its try. */
   async send(): Promise<void> {
-    this.countSending(1);
-    await Promise.all([this.calls.run(), this.uploads.run()]).finally(() => this.countSending(-1));
+    await Promise.all([this.calls.run(), this.uploads.run()]);
   }
 
   /** Gives a refused operation another try, or all of them, and sends whatever waits. */
@@ -80,10 +78,5 @@ export class Queue {
   stop(): void {
     this.calls.stop();
     this.uploads.stop();
-  }
-
-  private countSending(change: number): void {
-    this.sendings += change;
-    this.store.mirror.setState({ sending: this.sendings > 0 });
   }
 }

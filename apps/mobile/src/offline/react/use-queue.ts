@@ -1,8 +1,7 @@
 import type { Instant } from '@roundbook/domain';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import { inQueueOrder, isDispatchOp, isPendingWork, sendable, type PendingOp } from '../queue/pending-op';
-import { useOffline } from './offline-provider';
+import { useMirror } from './use-mirror';
 
 interface QueueView {
   waiting: PendingOp[];
@@ -14,17 +13,15 @@ interface QueueView {
   results: PendingOp<'assignIntervention' | 'deployInterventions'>[];
   pendingCount: number;
   unreadableCount: number;
-  sending: boolean;
   lastSyncAt: Instant | null;
 }
 
 function useOps(): PendingOp[] {
-  const ops = useStore(useOffline().mirror, (state) => state.ops);
+  const ops = useMirror((state) => state.ops);
   return useMemo(() => inQueueOrder(ops), [ops]);
 }
 
 export function useQueue(): QueueView {
-  const { mirror } = useOffline();
   const ops = useOps();
   const waiting = ops.filter(isPendingWork);
   const free = new Set(sendable(ops));
@@ -34,9 +31,8 @@ export function useQueue(): QueueView {
     refused: ops.filter(({ state }) => state === 'refused'),
     results: ops.filter(isDispatchOp).filter(({ state }) => state === 'delivered'),
     pendingCount: waiting.length,
-    unreadableCount: useStore(mirror, (state) => state.unreadableCount),
-    sending: useStore(mirror, (state) => state.sending),
-    lastSyncAt: useStore(mirror, ({ clock }) => clock.latest?.measuredAt ?? null),
+    unreadableCount: useMirror((state) => state.unreadableCount),
+    lastSyncAt: useMirror(({ clock }) => clock.latest?.measuredAt ?? null),
   };
 }
 
@@ -49,10 +45,10 @@ export function usePendingInterventionIds(): ReadonlySet<string> {
   );
 }
 
-/** All that only this device holds: waiting and refused operations, and drafts. */
+/** All that only this device holds: waiting, refused and unreadable operations, and drafts. */
 export function useUnsentCount(): number {
-  const { pendingCount, refused } = useQueue();
+  const { pendingCount, refused, unreadableCount } = useQueue();
   return (
-    pendingCount + refused.length + useStore(useOffline().mirror, ({ drafts }) => Object.keys(drafts).length)
+    pendingCount + refused.length + unreadableCount + useMirror(({ drafts }) => Object.keys(drafts).length)
   );
 }

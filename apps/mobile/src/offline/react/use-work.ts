@@ -1,10 +1,10 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { Offline } from '../open-offline';
 import type { OfflineState } from '../storage/local-store';
 import { workOf, type Job, type Work } from '../work/overlay';
 import { useOffline } from './offline-provider';
+import { useMirror } from './use-mirror';
 
 const latest = new WeakMap<Offline, { sources: object; work: Work | null }>();
 
@@ -22,29 +22,29 @@ interface WorkView {
   /** Null until it has been fetched once on this device. */
   work: Work | null;
   error: Error | null;
-  refreshing: boolean;
   refresh(): Promise<void>;
 }
 
 export function useWork(): WorkView {
   const offline = useOffline();
   return {
-    work: useStore(offline.mirror, (state) => currentWork(offline, state)),
-    error: useStore(offline.mirror, ({ refreshError }) => refreshError),
-    refreshing: useStore(offline.mirror, ({ refreshing }) => refreshing),
+    work: useMirror((state) => currentWork(offline, state)),
+    error: useMirror(({ refreshError }) => refreshError),
     refresh: offline.sync,
   };
 }
 
 export function useJob(visitId: string): Job | undefined {
   const offline = useOffline();
-  return useStore(offline.mirror, (state) =>
-    currentWork(offline, state)?.jobs.find((job) => job.visitId === visitId),
-  );
+  return useMirror((state) => currentWork(offline, state)?.jobs.find((job) => job.visitId === visitId));
 }
 
-/** Unlike `useWork`, it stays still while a refresh comes and goes. */
+export function useFindings(): Work['findings'] | undefined {
+  const offline = useOffline();
+  return useMirror((state) => currentWork(offline, state)?.findings);
+}
+
 export function useJobs(): Job[] | undefined {
   const offline = useOffline();
-  return useStore(offline.mirror, (state) => currentWork(offline, state)?.jobs);
+  return useMirror((state) => currentWork(offline, state)?.jobs);
 }

@@ -14,8 +14,6 @@ interface Records {
 export interface OfflineState extends Records {
   /** Operations and drafts that are stored but cannot be read. They are left as they are. */
   unreadableCount: number;
-  sending: boolean;
-  refreshing: boolean;
   refreshError: Error | null;
 }
 
@@ -28,8 +26,6 @@ export class LocalStore {
     snapshot: {},
     clock: {},
     unreadableCount: 0,
-    sending: false,
-    refreshing: false,
     refreshError: null,
   }));
 

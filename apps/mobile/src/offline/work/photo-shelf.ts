@@ -61,6 +61,8 @@ export function createPhotoShelf(
 
     tidy: () =>
       store.inTurn(async () => {
+        // There is no telling which photos an unreadable draft or operation names.
+        if (store.state.unreadableCount > 0) return;
         const inUse = photosInUse(store.state);
         const unused = Object.entries(store.state.photos)
           .filter(([id, { keptAtMs }]) => !inUse.has(id) && clock.now() - keptAtMs > GRACE_MS)

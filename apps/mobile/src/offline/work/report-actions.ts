@@ -1,5 +1,5 @@
 import type { PinnedTemplate } from '@roundbook/contract';
-import { reportPhotoIds, tidyReport, type ReportContent } from '@roundbook/domain';
+import { reportPhotoIds, sameAnswers, tidyReport, type ReportContent } from '@roundbook/domain';
 import { isReport, isUpload } from '../queue/pending-op';
 import type { StoredRecord } from '../storage/stored-formats';
 import { jobOf, type Job } from './overlay';
@@ -8,6 +8,7 @@ import type { WorkParts } from './parts';
 export interface ReportActions {
   saveDraft(visitId: string, template: PinnedTemplate | null, content: ReportContent): Promise<void>;
   submit(visitId: string, template: PinnedTemplate | null, content: ReportContent): Promise<void>;
+  sendDraft(visitId: string, template: PinnedTemplate | null, content: ReportContent): Promise<void>;
   /** Queues the drafts that nobody will submit, so that they reach the office all the same. */
   sendStrandedDrafts(): Promise<void>;
 }
@@ -23,9 +24,8 @@ type Draft = StoredRecord<'drafts'>;
 
 /** As after an autosave that follows Submit, or a kill between queueing a report and deleting its draft. */
 function addsNothing({ template, content }: Draft, job: Job | undefined): boolean {
-  const answers = (each: ReportContent): string => JSON.stringify(tidyReport(template?.fields ?? [], each));
   const awaitsInk = Object.values(content.signatures).some(({ signerName, path }) => signerName && !path);
-  return !awaitsInk && answers(content) === answers(job?.report?.content ?? NOTHING_ENTERED);
+  return !awaitsInk && sameAnswers(template?.fields ?? [], content, job?.report?.content ?? NOTHING_ENTERED);
 }
 
 export function createReportActions({ store, queue, about, queueUploads }: WorkParts): ReportActions {
@@ -68,6 +68,12 @@ export function createReportActions({ store, queue, about, queueUploads }: WorkP
 
     submit: (visitId, template, content) =>
       store.inTurn(() => send('submitReport', visitId, { template, content, ...about(visitId) })),
+
+    sendDraft: (visitId, template, content) =>
+      store.inTurn(async () => {
+        const draft = { template, content, ...about(visitId) };
+        if (!addsNothing(draft, jobOf(store.state, visitId))) await send('saveReportDraft', visitId, draft);
+      }),
 
     sendStrandedDrafts: () =>
       store.inTurn(async () => {

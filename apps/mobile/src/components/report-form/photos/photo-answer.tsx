@@ -32,6 +32,7 @@ export function PhotoAnswer({ host, field, value, onChange, disabled }: AnswerPr
         disabled={disabled}
         purpose={host.photoPurpose?.(field)}
         beforePicking={host.beforePicking}
+        whileAdding={host.whileAdding}
         onAdd={add}
         onRemove={(id) => onChange(host.getValues('photos')[field.key].filter((other) => other !== id))}
       />

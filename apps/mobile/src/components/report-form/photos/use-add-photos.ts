@@ -11,6 +11,7 @@ export interface PhotoDestination {
   /** Lets a photo find its way here if the app is closed while the camera is open. */
   purpose?: string;
   beforePicking?(): Promise<void>;
+  whileAdding?(adding: Promise<void>): Promise<void>;
   onAdd(photoId: string): void;
 }
 
@@ -18,6 +19,7 @@ export function useAddPhotos({
   room,
   purpose = '',
   beforePicking,
+  whileAdding = (adding) => adding,
   onAdd,
 }: PhotoDestination): (source: PhotoSource) => Promise<void> {
   const { t } = useTranslation('technician');
@@ -27,15 +29,19 @@ export function useAddPhotos({
     if (await confirm(t('photos.refused', { returnObjects: true }))) await openSettings();
   }
 
+  async function add(uris: string[]): Promise<void> {
+    for (const uri of uris)
+      await shrinkPhoto(uri)
+        .then(photos.keep)
+        .then(onAdd, () => toast.error(t('photos.notAdded')));
+  }
+
   return async (source) => {
     await beforePicking?.();
     const uris = await pickPhotos(source, { limit: room, purpose });
     if (uris === 'refused') return offerSettings();
     // Browsers and older Android pickers ignore the limit.
     if (uris.length > room) toast.info(t('photos.leftOut', { count: uris.length - room }));
-    for (const uri of uris.slice(0, room))
-      await shrinkPhoto(uri)
-        .then(photos.keep)
-        .then(onAdd, () => toast.error(t('photos.notAdded')));
+    await whileAdding(add(uris.slice(0, room)));
   };
 }

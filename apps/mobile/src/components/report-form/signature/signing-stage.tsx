@@ -1,5 +1,5 @@
-import type { Signature } from '@roundbook/domain';
-import type { ReactNode } from 'react';
+import { isSigned, type Signature } from '@roundbook/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,8 +29,16 @@ export function SigningStage({ label, value, onDraw, onClose }: SigningStageProp
     (height - top - bottom - TITLE_AND_BUTTONS) * PAD_RATIO,
   );
 
+  const [earlierPath] = useState(value.path);
+
+  // The signer may have left by now, so only Done removes a signature.
+  function leave(): void {
+    if (!isSigned(value)) onDraw(earlierPath);
+    onClose();
+  }
+
   return (
-    <FullScreen label={label} onClose={onClose}>
+    <FullScreen label={label} onClose={leave}>
       <View className="flex-1 items-center justify-center gap-5">
         <SignaturePad
           width={padWidth}

@@ -32,3 +32,11 @@ export function nextJobIn({ outstanding, today }: Agenda): Job | undefined {
   const open = [...outstanding, ...today].filter(({ outcome }) => outcome === null);
   return open.find(isUnderWay) ?? open[0];
 }
+
+const FEWEST_FOLDED = 3;
+
+/** The stops at the head of a list that ask nothing more, when they would push the work left out of sight. */
+export function foldableCount(jobs: readonly Job[]): number {
+  const count = jobs.findIndex((job) => job.outcome === null || owesReport(job) || job.needsAttention);
+  return count >= FEWEST_FOLDED ? count : 0;
+}

@@ -2,11 +2,14 @@ import type { ReportContent } from '@roundbook/domain';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { AppState } from 'react-native';
+import { toast } from '@/components/kit';
+import { i18n } from '@/i18n';
 
 const TYPING_SAVED_EVERY_MS = 500;
 
 interface Draft {
   hasFailed: boolean;
+  isAllSaved(): boolean;
   /** Saves what is not saved yet. */
   flush(): Promise<void>;
 }
@@ -19,11 +22,13 @@ export function useDraft(
   const [hasFailed, setFailed] = useState(false);
   const isUnsaved = useRef(false);
   const isDue = useRef(false);
+  const savesUnderWay = useRef(0);
 
   const flush = useCallback(async () => {
     isDue.current = false;
     if (!isUnsaved.current) return;
     isUnsaved.current = false;
+    savesUnderWay.current += 1;
     try {
       await save();
       setFailed(false);
@@ -31,9 +36,15 @@ export function useDraft(
       isUnsaved.current = true;
       setFailed(true);
     }
+    savesUnderWay.current -= 1;
   }, [save]);
 
   useEffect(() => {
+    async function flushOnLeaving(): Promise<void> {
+      await flush();
+      if (isUnsaved.current) toast.error(i18n.t('technician:report.lastChangesLost'));
+    }
+
     const stopWatching = subscribe({
       formState: { values: true },
       callback({ name, type }) {
@@ -48,9 +59,9 @@ export function useDraft(
     return () => {
       stopWatching();
       appState.remove();
-      void flush();
+      void flushOnLeaving();
     };
   }, [flush, subscribe]);
 
-  return { hasFailed, flush };
+  return { hasFailed, flush, isAllSaved: () => !isUnsaved.current && savesUnderWay.current === 0 };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
+import { useCallback, useEffect, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgendaList } from '../components/home/agenda-list';
 import { JobDetail } from '../components/job/job-detail';
@@ -17,8 +17,7 @@ export function HomeScreen(): ReactNode {
   const { visitId } = useParams<'Home'>();
   const refresh = useRefresh();
   const isDesk = useIsDesk();
-  // Home lies under the intervention's screen, and must not hold up a tap made there.
-  const agenda = useDeferredValue(useAgenda());
+  const agenda = useAgenda();
   const selected = useJob(visitId ?? '');
   useInterruptedPhotos();
 
@@ -46,7 +45,7 @@ export function HomeScreen(): ReactNode {
         list={<AgendaList agenda={agenda} selectedId={visitId} onOpen={open} />}
         detail={
           selected ? (
-            <JobDetail key={visitId} job={selected} onOpen={open} />
+            <JobDetail key={visitId} visitId={selected.visitId} onOpen={open} />
           ) : (
             <EmptyState icon="assignment" title={t('home.choose')} />
           )

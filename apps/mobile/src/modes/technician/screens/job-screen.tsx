@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { JobDetail } from '../components/job/job-detail';
 import { WorkPlaceholder } from '../components/work-placeholder';
@@ -9,11 +9,12 @@ export function JobScreen(): ReactNode {
   const { t } = useTranslation('technician');
   const navigation = useAppNavigation<'Job'>();
   const job = useJob(useParams<'Job'>().visitId);
+  const open = useCallback((visitId: string) => navigation.setParams({ visitId }), [navigation]);
   if (!job) return <WorkPlaceholder />;
   return (
     <>
       <ScreenHeader title={t('job.numbered', { number: job.number })} />
-      <JobDetail key={job.visitId} job={job} onOpen={(visitId) => navigation.setParams({ visitId })} />
+      <JobDetail key={job.visitId} visitId={job.visitId} onOpen={open} />
     </>
   );
 }

@@ -1,14 +1,16 @@
 import { addDays, groupBy, type LocalDate } from '@roundbook/domain';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Agenda } from '../../day/agenda';
+import { nextJobIn, type Agenda } from '../../day/agenda';
 import { useRefresh } from '../../hooks/use-refresh';
 import { DaySummary } from './day-summary';
+import { EndedJobRow } from './ended-job-row';
 import { JobCard } from './job-card';
-import { EmptyState, Screen, Segmented, Text } from '@/components/kit';
+import { JobGroup } from './job-group';
+import { EmptyState, Screen, Segmented } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useServerNow } from '@/hooks/use-server-now';
+import type { Job } from '@/offline';
 
 interface AgendaListProps {
   agenda: Agenda;
@@ -27,6 +29,7 @@ export const AgendaList = memo(function AgendaList({
   const refresh = useRefresh();
   const [span, setSpan] = useState<'today' | 'upcoming'>('today');
   const { date, outstanding, today, upcoming } = agenda;
+  const next = nextJobIn(agenda);
   const unseenCount = upcoming.filter(({ mark }) => mark).length;
 
   const nameOf = (day: LocalDate): string =>
@@ -47,6 +50,13 @@ export const AgendaList = memo(function AgendaList({
     onPress: () => setSpan('upcoming'),
   } as const;
 
+  function renderJob(job: Job): ReactNode {
+    const showsDate = span === 'today' && job.scheduledDate !== date;
+    const props = { job, showsDate, selected: job.visitId === selectedId, onOpen };
+    if (job.outcome !== null) return <EndedJobRow key={job.visitId} {...props} />;
+    return <JobCard key={job.visitId} {...props} isNext={job === next} isOverdue={now >= job.slaDueAt} />;
+  }
+
   return (
     <Screen onRefresh={refresh}>
       <DaySummary agenda={agenda} />
@@ -62,25 +72,9 @@ export const AgendaList = memo(function AgendaList({
           },
         ]}
       />
-      {sections
-        .filter(({ jobs }) => jobs.length > 0)
-        .map(({ title, jobs }) => (
-          <View key={title} role="group" aria-label={title} className="gap-2.5">
-            <Text variant="overline" role="heading" className="px-1">
-              {title}
-            </Text>
-            {jobs.map((job) => (
-              <JobCard
-                key={job.visitId}
-                job={job}
-                showsDate={span === 'today' && job.scheduledDate !== date}
-                isOverdue={job.outcome === null && now >= job.slaDueAt}
-                selected={job.visitId === selectedId}
-                onOpen={onOpen}
-              />
-            ))}
-          </View>
-        ))}
+      {sections.map((section) => (
+        <JobGroup key={section.title} {...section} renderJob={renderJob} />
+      ))}
       {agenda[span].length === 0 && (
         <EmptyState
           icon="event-available"

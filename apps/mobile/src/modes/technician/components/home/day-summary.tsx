@@ -11,8 +11,8 @@ import { colors } from '@/theme';
 
 function PendingTag(): ReactNode {
   const { t } = useTranslation('technician');
-  const { pendingCount, refused } = useQueue();
-  const count = pendingCount + refused.length;
+  const { pendingCount, refused, unreadableCount } = useQueue();
+  const count = pendingCount + refused.length + unreadableCount;
   if (count === 0) return <Tag tone="success" icon="cloud-done" label={t('home.allSent')} />;
   return <Tag tone="amber" icon="cloud-upload" label={t('home.toSend', { total: count })} />;
 }

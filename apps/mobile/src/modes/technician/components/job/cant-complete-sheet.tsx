@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useVisitActions } from '../../hooks/use-visit-actions';
 import { Field, FormSheet, RadioTiles, TextField, useAppForm, useField } from '@/components/kit';
 import { PhotoInput } from '@/components/report-form/photos/photo-input';
+import { usePhotoWait } from '@/components/report-form/photos/use-photo-wait';
 
 export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClose(): void }): ReactNode {
   const { t } = useTranslation(['technician', 'common']);
@@ -17,13 +18,14 @@ export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClo
       onClose();
     },
   });
+  const { isWaiting, waitFor } = usePhotoWait();
   const reason = useField({ form, name: 'reason', label: t('failure.reason') });
   const photo = useField({ form, name: 'photoId', label: t('common:fieldTypes.photo'), optional: true });
   const photoIds = photo.control.value ? [photo.control.value] : [];
 
   return (
     <FormSheet
-      form={form}
+      form={{ ...form, isSaving: form.isSaving || isWaiting }}
       title={t('failure.title')}
       subtitle={t('failure.hint')}
       submitLabel={t('failure.submit')}
@@ -48,6 +50,7 @@ export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClo
           label={photo.control.label}
           ids={photoIds}
           room={1 - photoIds.length}
+          whileAdding={waitFor}
           onAdd={photo.control.onChange}
           onRemove={() => photo.control.onChange(null)}
         />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button, Fact, Facts, SectionCard, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useAnswerText } from '@/hooks/use-answer-text';
-import { useWork } from '@/offline';
+import { useFindings } from '@/offline';
 
 const ANSWERS_AT_FIRST = 4;
 const FITS_HALF_A_ROW = 24;
@@ -60,9 +60,7 @@ export const EarlierVisits = memo(function EarlierVisits({
   visitId: string;
 }): ReactNode {
   const { t } = useTranslation('technician');
-  const findings = useWork().work?.findings.filter(
-    (each) => each.siteId === siteId && each.visitId !== visitId,
-  );
+  const findings = useFindings()?.filter((each) => each.siteId === siteId && each.visitId !== visitId);
   if (!findings?.length) return null;
   return (
     <SectionCard icon="history" tone="neutral" title={t('job.earlierVisits')}>

@@ -9,10 +9,28 @@ import { Button, SectionCard, Text } from '@/components/kit';
 import { SlaCountdown } from '@/components/sla-countdown';
 import type { Job } from '@/offline';
 
+const CantComplete = memo(function CantComplete({
+  visitId,
+  isOffered,
+}: {
+  visitId: string;
+  isOffered: boolean;
+}) {
+  const { t } = useTranslation('technician');
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      {isOffered && (
+        <Button variant="danger" icon="block" label={t('failure.title')} onPress={() => setOpen(true)} />
+      )}
+      {isOpen && <CantCompleteSheet visitId={visitId} onClose={() => setOpen(false)} />}
+    </>
+  );
+});
+
 /** The report moves up once the technician is on site. */
 export const JobBriefing = memo(function JobBriefing({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('technician');
-  const [isGivingUp, setGivingUp] = useState(false);
   const { visitId, outcome } = job;
 
   return (
@@ -32,10 +50,7 @@ export const JobBriefing = memo(function JobBriefing({ job }: { job: Job }): Rea
       <JobFacts job={job} />
       <EarlierVisits siteId={job.site.id} visitId={visitId} />
       {!job.onsiteAt && <ReportLink job={job} />}
-      {outcome === null && (
-        <Button variant="danger" icon="block" label={t('failure.title')} onPress={() => setGivingUp(true)} />
-      )}
-      {isGivingUp && <CantCompleteSheet visitId={visitId} onClose={() => setGivingUp(false)} />}
+      <CantComplete visitId={visitId} isOffered={outcome === null} />
     </>
   );
 });

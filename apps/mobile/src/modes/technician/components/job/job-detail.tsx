@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useRefresh } from '../../hooks/use-refresh';
 import { ChangeNotice } from './change-notice';
 import { JobBriefing } from './job-briefing';
@@ -7,25 +7,46 @@ import { JobNotices } from './job-notices';
 import { MainAction } from './main-action';
 import { TapGuard } from './tap-guard';
 import { Screen } from '@/components/kit';
-import type { Job } from '@/offline';
+import { useJob } from '@/offline';
 
-/** After a tap the status and the button are drawn first, and the briefing follows. */
-export function JobDetail({ job, onOpen }: { job: Job; onOpen(visitId: string): void }): ReactNode {
-  const refresh = useRefresh();
+interface JobDetailProps {
+  visitId: string;
+  onOpen(visitId: string): void;
+}
+
+/** After a tap the status is drawn first, and the briefing follows. */
+function Cards({ visitId }: Pick<JobDetailProps, 'visitId'>): ReactNode {
+  const job = useJob(visitId);
   const briefedJob = useDeferredValue(job);
+  if (!job) return null;
+  return (
+    <>
+      <ChangeNotice job={job} />
+      <JobNotices job={job} />
+      <JobHeading job={job} />
+      <JobBriefing job={briefedJob ?? job} />
+    </>
+  );
+}
+
+function Footer({ visitId, onOpen }: JobDetailProps): ReactNode {
+  const job = useJob(visitId);
+  return job && <MainAction job={job} onOpen={onOpen} />;
+}
+
+/** The frame does not follow the job, so a tap redraws only what it changes. */
+export const JobDetail = memo(function JobDetail({ visitId, onOpen }: JobDetailProps): ReactNode {
+  const refresh = useRefresh();
   return (
     <Screen
       onRefresh={refresh}
       footer={
         <TapGuard>
-          <MainAction job={job} onOpen={onOpen} />
+          <Footer visitId={visitId} onOpen={onOpen} />
         </TapGuard>
       }
     >
-      <ChangeNotice job={job} />
-      <JobNotices job={job} />
-      <JobHeading job={job} />
-      <JobBriefing job={briefedJob} />
+      <Cards visitId={visitId} />
     </Screen>
   );
-}
+});

@@ -1,10 +1,21 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact, Facts, SectionCard } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import type { Job } from '@/offline';
 
-export function JobFacts({ job }: { job: Job }): ReactNode {
+const SHOWN = [
+  'plannedStart',
+  'plannedEnd',
+  'estimatedDurationMin',
+  'travelMinEst',
+  'travelKmEst',
+  'contractName',
+  'skillNames',
+  'reference',
+] as const;
+
+function FactsCard({ job }: { job: Pick<Job, (typeof SHOWN)[number]> }): ReactNode {
   const { t } = useTranslation('technician');
   const format = useFormat();
   return (
@@ -25,3 +36,5 @@ export function JobFacts({ job }: { job: Job }): ReactNode {
     </SectionCard>
   );
 }
+
+export const JobFacts = memo(FactsCard, (a, b) => SHOWN.every((key) => a.job[key] === b.job[key]));

@@ -14,7 +14,7 @@ import type { Job } from '@/offline';
 
 export function ReportEditor({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation(['technician', 'common']);
-  const { form, template, fields, flushDraft } = useReportForm(job);
+  const { form, template, fields, flushDraft, waitForPhotos } = useReportForm(job);
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const { control, getValues } = form;
@@ -26,13 +26,14 @@ export function ReportEditor({ job }: { job: Job }): ReactNode {
       control,
       getValues,
       beforePicking: flushDraft,
+      whileAdding: waitForPhotos,
       photoPurpose: (field) => photoPurpose(visitId, field),
       reveal(field) {
         focusWithin(field);
         if (page.current) field.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y }));
       },
     }),
-    [control, flushDraft, getValues, visitId],
+    [control, flushDraft, getValues, visitId, waitForPhotos],
   );
 
   const content = (

@@ -1,4 +1,4 @@
-import { agendaOf, nextJobIn } from '../agenda';
+import { agendaOf, foldableCount, nextJobIn } from '../agenda';
 
 const TODAY = '2027-01-12';
 const UNSTARTED = {
@@ -59,4 +59,12 @@ it('leads to the work under way, or else to the first stop left', () => {
   expect(nextJobIn(agenda(first, second))).toBe(second);
   expect(nextJobIn(agenda(finished(HALF_PAST_MIDNIGHT), first, job()))).toBe(first);
   expect(nextJobIn(agenda(job({ scheduledDate: '2027-01-13' })))).toBeUndefined();
+});
+
+it('folds three or more settled stops, and only ahead of something left to do', () => {
+  const done = finished(HALF_PAST_MIDNIGHT);
+  expect(foldableCount([done, done, done, job(), done])).toBe(3);
+  expect(foldableCount([done, done, job()])).toBe(0);
+  expect(foldableCount([done, done, done])).toBe(0);
+  expect(foldableCount([done, done, { ...done, report: null }, job()])).toBe(0);
 });

@@ -10,9 +10,11 @@ module.exports = {
   presets: [require('nativewind/preset')],
   darkMode: 'class',
   // Each weight is a font file of its own, so `font-bold` names a family.
-  corePlugins: { fontWeight: false, boxShadowColor: false },
+  corePlugins: { fontWeight: false },
   theme: {
     colors,
+    // Or `shadow-card` would also mean a shadow of the card's colour, white.
+    boxShadowColor: {},
     fontSize: {
       '2xs': type(11, 14),
       xs: type(12, 16),
@@ -26,7 +28,9 @@ module.exports = {
       '4xl': type(36, 42),
     },
     extend: {
-      fontFamily: fonts,
+      fontFamily: Object.fromEntries(
+        Object.entries(fonts).map(([weight, name]) => [weight, [name, 'sans-serif']]),
+      ),
       screens: { tablet: `${widths.tablet}px`, desk: `${widths.desk}px` },
       borderRadius: { tag: '6px', input: '10px', card: '12px', panel: '16px' },
       maxWidth: { form: '45rem', wide: '75rem' },

@@ -1,8 +1,9 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { colors, type Tone } from '@/theme';
+import { MaterialIcons } from '@/theme/font-files';
 
+/** To add one, use its Material name, then run `npm run fonts`. */
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
 interface IconProps {

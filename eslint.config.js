@@ -20,6 +20,23 @@ const layers = [
   })),
 ];
 
+const BROWSER_ONLY = ['document', 'navigator', 'location', 'localStorage', 'sessionStorage', 'crypto'];
+const NOT_IN_HERMES = [
+  { property: 'toSorted' },
+  { property: 'formatRange' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+];
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/dist-native', '**/.expo', '**/.cache', 'test/results'] },
   expo,
@@ -62,6 +79,20 @@ module.exports = defineConfig([
         },
       ],
       'max-lines': ['error', 300],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages/domain,packages/contract}/src/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**', '**/*.web.*', '**/browser/**'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_ONLY.map((name) => ({ name, message: 'A phone has none: use it in a .web file.' })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map((use) => ({ ...use, message: 'Hermes, which runs this on a phone, lacks it.' })),
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

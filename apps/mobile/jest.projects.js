@@ -25,6 +25,7 @@ module.exports = ['ios', 'android'].map((platform) => ({
       'babel-jest',
       {
         configFile: path.join(__dirname, 'babel.config.js'),
+        plugins: ['dynamic-import-node'],
         caller: { name: 'metro', bundler: 'metro', platform },
       },
     ],

@@ -1,9 +1,10 @@
 import { NoConnectionError } from '@/api/http-transport';
-import { FormSheet, MoneyField, TextField, useAppForm } from '@/components/kit';
+import { FormSheet, MoneyField, TextField, toast, ToastHost, useAppForm } from '@/components/kit';
 import { i18n } from '@/i18n';
 import { useSession } from '@/stores/session';
 import { ApiError, moneyInput, requiredText } from '@roundbook/contract';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Modal, Platform, View } from 'react-native';
 import { z } from 'zod';
 import { sessionOf } from './sessions';
 
@@ -26,10 +27,12 @@ function ContractSheet({ save = jest.fn(), onClose = jest.fn(), version = 3, nam
 
 const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const refusal = (status, body) =>
   new ApiError(status, { message: 'Refused', fields: [], details: {}, ...body });
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   useSession.setState({ session: sessionOf('manager') });
   await i18n.changeLanguage('en');
 });
@@ -98,8 +101,28 @@ it('asks before discarding what was typed', async () => {
   await type('Name', 'Fridges');
   await press('Close');
   await press('Keep editing');
+  await wait(100);
   expect(onClose).not.toHaveBeenCalled();
   await press('Close');
   await press('Discard');
+  // iOS freezes if a modal closes together with the one over it.
+  expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
+  await wait(100);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+it('shows a toast over an open sheet, and keeps it when the sheet closes', async () => {
+  const wrapper = ({ children }) => (
+    <View>
+      <ToastHost />
+      {children}
+    </View>
+  );
+  render(<ContractSheet />, { wrapper });
+  act(() => toast.success('Contract saved'));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Contract saved')).toBeOnTheScreen();
+  screen.rerender(<View />);
+  expect(screen.getByText('Contract saved')).toBeOnTheScreen();
+  await wait(3500);
+  expect(screen.queryByText('Contract saved')).toBeNull();
 });

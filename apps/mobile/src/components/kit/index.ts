@@ -53,6 +53,7 @@ export { PagedTable, Table } from './lists/table';
 export type { Column } from './lists/table-row';
 export { confirm, ConfirmHost } from './overlays/confirm';
 export { FullScreen } from './overlays/full-screen';
+export { innerSheetClosed } from './overlays/inner-sheet';
 export { Sheet } from './overlays/sheet';
 export { toast } from './overlays/toast';
 export { ToastHost } from './overlays/toast-host';

@@ -1,9 +1,12 @@
 import type { Position } from '@roundbook/domain';
+import Constants from 'expo-constants';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type Region } from 'react-native-maps';
 import { PinFace } from './pin-face';
 import type { MapCanvasProps, MapPin } from './types';
+import { EmptyState } from '@/components/kit';
 import { colors } from '@/theme';
 
 const ROOM_AROUND = 1.25;
@@ -42,7 +45,7 @@ function PinMarker({ pin, onPress }: { pin: MapPin; onPress(): void }): ReactNod
   );
 }
 
-export function MapCanvas({ label, frame, pins, routes, onPinPress, onPlace }: MapCanvasProps): ReactNode {
+function GoogleMap({ label, frame, pins, routes, onPinPress, onPlace }: MapCanvasProps): ReactNode {
   const map = useRef<MapView>(null);
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
@@ -82,4 +85,11 @@ export function MapCanvas({ label, frame, pins, routes, onPinPress, onPlace }: M
       ))}
     </MapView>
   );
+}
+
+/** Google's map ends the whole app when it was built without a key. */
+export function MapCanvas(props: MapCanvasProps): ReactNode {
+  const { t } = useTranslation('board');
+  const hasKey: boolean = Constants.expoConfig?.extra?.hasMapKey[Platform.OS];
+  return hasKey ? <GoogleMap {...props} /> : <EmptyState icon="map" title={t('map.unavailable')} />;
 }

@@ -26,6 +26,8 @@ export function BottomSheet({ title, header, footer, tall, onClose, children }: 
           ref={sheet}
           accessible={false}
           enablePanDownToClose
+          // By its handle only: a drag in the content belongs to the time wheel or the text under the finger.
+          enableContentPanningGesture={false}
           enableDynamicSizing={!tall}
           snapPoints={tall ? FULL_HEIGHT : undefined}
           handleIndicatorStyle={HANDLE}

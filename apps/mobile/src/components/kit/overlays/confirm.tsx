@@ -6,6 +6,7 @@ import { Text } from '../content/text';
 import { Button } from '../controls/button';
 import { Actions } from '../layout/action-bar';
 import { Dialog } from './dialog';
+import { innerSheetClosed } from './inner-sheet';
 
 interface Question {
   title: string;
@@ -27,7 +28,7 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     function answer(confirmed: boolean): void {
       useConfirm.setState({ question: null });
-      resolve(confirmed);
+      resolve(innerSheetClosed().then(() => confirmed));
     }
     useConfirm.setState({ question: { ...question, answer } });
   });

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, Pressable } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ToastHost } from './toast-host';
+
+// iOS ignores a request to open or close a modal while another one is fading.
+const ANIMATION = Platform.OS === 'ios' ? 'none' : 'fade';
 
 export interface ModalLayerProps {
   label: string;
@@ -10,12 +14,14 @@ export interface ModalLayerProps {
 
 /** Dims the app under its children. Unlike a portal, it keeps their contexts, stacks, and opens over a map. */
 export function ModalLayer({ label, onClose, children }: ModalLayerProps): ReactNode {
+  // KeyboardAvoidingView makes no room for a keyboard that was open before it.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      animationType={ANIMATION}
       aria-label={label}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={() => onClose()}
@@ -25,6 +31,7 @@ export function ModalLayer({ label, onClose, children }: ModalLayerProps): React
           <Pressable accessible={false} className="absolute inset-0" onPress={() => onClose()} />
           {children}
         </KeyboardAvoidingView>
+        <ToastHost />
       </GestureHandlerRootView>
     </Modal>
   );

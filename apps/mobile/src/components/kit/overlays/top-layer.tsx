@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
-import { FullWindowOverlay } from 'react-native-screens';
+import { useEffect, type ReactNode } from 'react';
+import { showUnfinishedToast } from './toast';
 
-/** Draws above any open sheet. */
+/** Nothing is drawn over a modal, so each has its own toasts, and hands one on to the next as it closes. */
 export function TopLayer({ children }: { children: ReactNode }): ReactNode {
-  if (Platform.OS !== 'ios') return children;
-  return <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>{children}</FullWindowOverlay>;
+  useEffect(() => showUnfinishedToast, []);
+  return children;
 }

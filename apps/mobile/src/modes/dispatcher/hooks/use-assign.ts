@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useWarningText } from '../components/assignment-warnings/use-warning-text';
 import type { WorkBrief } from '../components/work/work-brief';
 import { useApiQuery } from '@/api';
-import { toast } from '@/components/kit';
+import { innerSheetClosed, toast } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useOffline } from '@/offline';
 
@@ -62,6 +62,7 @@ export function useAssign(onSent?: () => void): Assigner {
         `${t('dispatch:number', { number: work.number })} → ${technician.displayName}`,
       );
       ask(undefined);
+      await innerSheetClosed();
       onSent?.();
       announce(assignment, reply);
     } catch (error) {

@@ -40,7 +40,11 @@ function UnassignCue({ isWorded }: { isWorded: boolean }): ReactNode {
       )}
     >
       <Icon name="move-to-inbox" />
-      {isWorded && <Text variant="label">{t('unassigned.drop')}</Text>}
+      {isWorded && (
+        <Text variant="label" className="shrink">
+          {t('unassigned.drop')}
+        </Text>
+      )}
     </View>
   );
 }
@@ -76,7 +80,11 @@ export function UnassignedPanel({ filters, pencilsIn, onPencilsInChange }: Unass
         )}
       >
         <Icon name="inbox" />
-        {!isSliver && <Text variant="strong">{t('unassigned.title')}</Text>}
+        {!isSliver && (
+          <Text variant="strong" className="shrink">
+            {t('unassigned.title')}
+          </Text>
+        )}
         {total !== undefined && (
           <View className="rounded-full bg-night px-2 py-0.5">
             <Text variant="caption" tabular className="font-bold text-white">

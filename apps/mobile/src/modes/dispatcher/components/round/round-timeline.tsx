@@ -34,7 +34,9 @@ export function RoundTimeline({ round, onOpen }: { round: Round; onOpen(stop: Ro
     <View>
       <View className="flex-row items-center gap-1.5 pl-3">
         <PinFace tone="neutral" icon="home" />
-        <Text variant="strong">{t(`round.start.${round.start?.kind ?? 'none'}`)}</Text>
+        <Text variant="strong" className="shrink">
+          {t(`round.start.${round.start?.kind ?? 'none'}`)}
+        </Text>
       </View>
       <View role="list" aria-label={t('round.stops')} aria-busy={isSaving}>
         {stops.map((stop, index) => (

@@ -36,7 +36,13 @@ export function PreviewPane({ form }: { form: TemplateForm }): ReactNode {
         <Text variant="strong" role="heading" className="pb-3 pt-2 text-center text-white">
           {title}
         </Text>
-        <ScrollView tabIndex={0} className="bg-page" contentContainerClassName="grow p-4">
+        <ScrollView
+          tabIndex={0}
+          nestedScrollEnabled
+          keyboardShouldPersistTaps="handled"
+          className="bg-page"
+          contentContainerClassName="grow p-4"
+        >
           <LiveForm form={form} />
         </ScrollView>
       </View>

@@ -20,12 +20,19 @@ export const fieldWork = `
     ended_at timestamptz check (ended_at >= coalesce(working_at, onsite_at, travelling_at)),
     work_date date,
     clock_suspect boolean not null default false,
+    -- Null unless the intervention was edited after this visit ended.
+    former_site_id uuid,
+    former_contract_id uuid,
+    former_service_id uuid,
     -- Copied from the report, so that one small index finds whatever a technician has left to do.
     report_status text,
     unfinished boolean not null generated always as (outcome is null
       or (outcome = 'done' and coalesce(report_status, 'draft') = 'draft')) stored,
     foreign key (company_id, intervention_id) references interventions,
     foreign key (company_id, technician_id) references users,
+    foreign key (company_id, former_site_id) references sites,
+    foreign key (company_id, former_contract_id) references contracts,
+    foreign key (company_id, former_service_id) references services,
     check ((outcome is null) = (ended_at is null)),
     check ((work_date is null) = (travelling_at is null))
   );
@@ -35,6 +42,19 @@ export const fieldWork = `
   create index on visits (company_id, technician_id, ended_at);
   create index on visits (company_id, intervention_id);
   create index on visits (company_id, technician_id, work_date);
+  create index on visits (company_id, former_site_id) where former_site_id is not null;
+
+  create function keep_former_terms() returns trigger language plpgsql as $$
+  begin
+    update public.visits
+    set former_site_id = old.site_id, former_contract_id = old.contract_id, former_service_id = old.service_id
+    where company_id = old.company_id and intervention_id = old.id
+      and outcome is not null and former_site_id is null;
+    return null;
+  end $$;
+  create trigger terms_kept after update of site_id, contract_id, service_id on interventions for each row
+    when ((old.site_id, old.contract_id, old.service_id) <> (new.site_id, new.contract_id, new.service_id))
+    execute function keep_former_terms();
 
   create table status_events (
     ${ID},

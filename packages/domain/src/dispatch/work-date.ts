@@ -1,4 +1,4 @@
-import { dateIn, type Instant, type LocalDate } from '../company-time';
+import { dateIn, minutesBetween, type Instant, type LocalDate } from '../company-time';
 
 interface DatedWork {
   scheduledDate: LocalDate | null;
@@ -31,4 +31,17 @@ export function workDateAfterRescheduling(
   return scheduledDate && scheduledDate >= earliest && scheduledDate <= dateIn(plannedEnd, timeZone)
     ? scheduledDate
     : earliest;
+}
+
+/** Work set out for this near its scheduled start is on schedule, even if midnight falls in between. */
+const SAME_ROUND_MIN = 6 * 60;
+
+/** The day whose round work belongs to, once its technician has set out. */
+export function workDateOnceBegun(
+  { scheduledDate, scheduledStart }: { scheduledDate: LocalDate; scheduledStart: Instant },
+  travellingAt: Instant,
+  timeZone: string,
+): LocalDate {
+  const onSchedule = Math.abs(minutesBetween(travellingAt, scheduledStart)) <= SAME_ROUND_MIN;
+  return onSchedule ? scheduledDate : dateIn(travellingAt, timeZone);
 }

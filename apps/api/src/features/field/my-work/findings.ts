@@ -2,6 +2,7 @@ import type { PinnedTemplate, SiteFinding } from '@roundbook/contract';
 import { LIMITS, type ReportValue } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { PINNED_TEMPLATE_JSON } from '../reports/queries';
+import { asVisited } from '../visits/as-visited';
 
 interface FindingRow extends Omit<SiteFinding, 'answers'> {
   values: Record<string, ReportValue>;
@@ -19,9 +20,11 @@ export async function findingsAt({ db, actor }: Context, siteIds: string[]): Pro
        coalesce(r."values", '{}') as "values", ${PINNED_TEMPLATE_JSON} as template
      from unnest(cast(:siteIds as uuid[])) as site (id)
      cross join lateral (
-       select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id, i.service_id
+       select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id,
+         ${asVisited('service_id')} as service_id
        from interventions i join visits v on (v.company_id, v.intervention_id) = (i.company_id, i.id)
        where i.company_id = :companyId and i.site_id = site.id and v.ended_at is not null
+         and ${asVisited('site_id')} = site.id
          and (v.failure_reason is not null or v.report_status <> 'draft')
        order by i.number desc, v.ended_at desc limit :perSite
      ) earlier

@@ -12,6 +12,7 @@ import {
 import type { Context } from '../../../platform/context';
 import { ATTACHMENTS_JSON, type StoredAttachment } from '../files/attachments';
 import { PINNED_TEMPLATE_JSON } from '../reports/queries';
+import { asVisited } from '../visits/as-visited';
 
 export interface ReportRow extends Pick<ReportContent, 'values' | 'notes'> {
   status: ReportStatus;
@@ -45,27 +46,28 @@ export function jobRows({ db, actor, company }: Context, today: LocalDate): Prom
   return db.rows(
     `select v.id as visit_id, v.intervention_id, v.status, v.outcome, v.failure_reason, v.assigned_at,
        v.travelling_at, v.onsite_at, v.working_at, v.ended_at, v.opened_at, v.opened_tag,
-       i.number, i.reference, i.instructions, i.client_id, i.contract_id, i.service_id, i.created_at,
+       i.number, i.reference, i.instructions, k.client_id, k.id as contract_id, k.name as contract_name,
+       ${asVisited('service_id')} as service_id, i.created_at,
        i.sla_due_at, i.planned_start, i.planned_end, i.estimated_duration_min,
        -- Once a visit is cut short, the intervention's place in a round is someone else's.
        case when in_round then i.scheduled_date end as scheduled_date,
        case when in_round then i.scheduled_start else coalesce(v.travelling_at, v.ended_at) end as scheduled_start,
        case when in_round then i.travel_min_est else 0 end as travel_min_est,
        case when in_round then i.travel_km_est else 0 end as travel_km_est,
-       (select name from clients where company_id = :companyId and id = i.client_id) as client_name,
-       (select name from contracts where company_id = :companyId and id = i.contract_id) as contract_name,
-       (select name from services where company_id = :companyId and id = i.service_id) as service_name,
+       (select name from clients where company_id = :companyId and id = k.client_id) as client_name,
+       (select name from services where company_id = :companyId and id = ${asVisited('service_id')}) as service_name,
        array(select name from skills where company_id = :companyId and id = any(i.required_skill_ids)
          order by name) as skill_names,
        (select json_build_object('id', id, 'label', label, 'address', address, 'contactName', contact_name,
            'contactPhone', contact_phone, 'accessNotes', access_notes,
            'position', case when lat is not null then json_build_object('lat', lat, 'lng', lng) end)
-         from sites where company_id = :companyId and id = i.site_id) as site,
+         from sites where company_id = :companyId and id = ${asVisited('site_id')}) as site,
        (select json_build_object('status', r.status, 'values', r."values", 'notes', r.notes,
            'returnComment', r.return_comment, 'template', ${PINNED_TEMPLATE_JSON}, 'attachments', ${ATTACHMENTS_JSON})
          from reports r where r.company_id = :companyId and r.visit_id = v.id) as report
      from visits v
      join interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id),
+       lateral (select * from contracts where company_id = :companyId and id = ${asVisited('contract_id')} limit 1) k,
        lateral (select coalesce(v.outcome, 'done') = 'done' as in_round) placement
      where v.company_id = :companyId and v.id = any(array(${VISITS_ON_PHONE}))
        and (v.outcome is not null or v.status <> 'assigned' or i.scheduled_date <= :lastDay)

@@ -36,7 +36,7 @@ export function toFieldJob(row: JobRow, template: PinnedTemplate | null, timeZon
   const briefTag = briefTagOf(row);
   return {
     ...row,
-    site: withdrawalOf(row) ? { ...row.site, ...NO_LONGER_NEEDED } : row.site,
+    ...(withdrawalOf(row) && { instructions: '', site: { ...row.site, ...NO_LONGER_NEEDED } }),
     scheduledDate: row.scheduledDate ?? dateIn(row.scheduledStart, timeZone),
     briefTag,
     mark: markOf(row, briefTag),

@@ -2,6 +2,7 @@ import { afterStep, FIELD_STEPS, VISIT_STATUSES, type Instant } from '@roundbook
 import { AppError, found } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
 import { settleVisits } from '../../month-end/entries/settle-visits';
+import { keepRoundInStep } from './keep-round-in-step';
 import { followVisit, lockVisit, saveVisit, type VisitLink } from './queries';
 import { recordStatusEvents } from './status-events';
 
@@ -30,5 +31,6 @@ export async function finishVisit(context: Context, visitId: string, times: Visi
     })),
   );
   await settleVisits(context, [visitId]);
+  await keepRoundInStep(context, finished);
   context.announce(['interventions'], [visit.technicianId]);
 }

@@ -16,6 +16,7 @@ import type { Context } from '../../../platform/context';
 import type { Handlers } from '../../../platform/http/handlers';
 import { settleVisits } from '../../month-end/entries/settle-visits';
 import { attachFailurePhoto } from '../files/attachments';
+import { keepRoundInStep } from './keep-round-in-step';
 import { followVisit, lockOwnVisit, saveVisit, type Visit, type VisitLink } from './queries';
 import { returnToDispatch } from './return-to-dispatch';
 import { recordStatusEvents } from './status-events';
@@ -58,10 +59,13 @@ export const visitHandlers: Handlers<typeof visitEndpoints> = {
   async postStatusEvent(context, { body }) {
     const visit = await lockOwnVisit(context, body.visitId);
     if (!acceptsStep(visit, body.status))
-      return { at: await recordLateTap(context, visit, body), withdrawn: null };
+      return { at: await recordLateTap(context, visit, body), withdrawn: withdrawalOf(visit) };
     const { after, at } = await recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
     const withdrawn = withdrawalOf(visit);
-    if (!withdrawn) followVisit(context, after);
+    if (!withdrawn) {
+      followVisit(context, after);
+      await keepRoundInStep(context, after);
+    }
     return { at, withdrawn };
   },
 

@@ -28,19 +28,16 @@ export async function computeEntries(
   const { db, company } = context;
   const affected = visits.filter((visit) => visit.affected);
   const days = [...groupBy(affected, (visit) => visit.technicianId + visit.workDate).values()];
-  // A failed visit stays with its contract if the intervention later moves to another.
-  const billedTo = (visit: EndedVisit): Pick<StoredEntry, 'clientId' | 'contractId'> =>
-    stored.get(visit.id) ?? visit;
 
   const [legs, contractRates, technicianTerms] = await Promise.all([
     billedLegs(context, days, stored),
-    contractHistories(db, unique(affected.map((visit) => billedTo(visit).contractId))),
+    contractHistories(db, unique(affected.map((visit) => visit.contractId))),
     technicianHistories(db, unique(affected.map((visit) => visit.technicianId))),
   ]);
 
   function unpriced(visit: EndedVisit): UnpricedEntry {
     const { id, interventionId, technicianId, outcome, travellingAt, endedAt, workDate } = visit;
-    const { clientId, contractId } = billedTo(visit);
+    const { clientId, contractId } = visit;
     const known = stored.get(id);
     const durations = visitDurations(visit);
     // A decision was about the times as they then were, so new times put it to the manager again.

@@ -12,6 +12,7 @@ import {
 } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
+import { asVisited } from '../../field/visits/as-visited';
 import { ENTRY_COLUMNS, type StoredEntry } from './stored-entry';
 
 export interface EndedVisit extends EndedVisitMoments {
@@ -59,7 +60,8 @@ export function visitsAround(
      )
      select v.id, v.intervention_id, v.technician_id, v.outcome, v.work_date, v.clock_suspect,
        v.travelling_at, v.onsite_at, v.working_at, v.ended_at, coalesce(v.report_status, 'draft') as report_status,
-       i.client_id, i.contract_id, i.site_id, i.sla_due_at, i.estimated_duration_min,
+       s.client_id, s.id as site_id, ${asVisited('contract_id')} as contract_id,
+       i.sla_due_at, i.estimated_duration_min,
        ${positionJson('s.lat', 's.lng')} as site, ${positionJson('u.base_lat', 'u.base_lng')} as base,
        v.work_date between first_day and last_day as affected
      from days cross join lateral (
@@ -69,7 +71,7 @@ export function visitsAround(
        offset 0
      ) v
      join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
-     join sites s on s.company_id = i.company_id and s.id = i.site_id
+     join sites s on s.company_id = i.company_id and s.id = ${asVisited('site_id')}
      join users u on u.company_id = v.company_id and u.id = v.technician_id`,
     { visitIds, timeZone: company.timeZone },
   );

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { indexById, startOfMonth, unique, type LocalDate } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
+import type { CompanyDb } from '../../../platform/database/company-db';
 import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { holdClosedMonths, recordLateArrivals, type LateVisit } from '../closing/closed-months';
 import { computeEntries } from './compute-entries';
@@ -10,6 +11,25 @@ import { haveSameFigures, type StoredEntry } from './stored-entry';
 function monthsChangedBy(entry: StoredEntry, known: StoredEntry | undefined): LocalDate[] {
   if (known && haveSameFigures(known, entry)) return [];
   return unique([entry, known ?? entry].map(({ endedDate }) => startOfMonth(endedDate)));
+}
+
+interface Settlement {
+  late: LateVisit[];
+  kept: StoredEntry[];
+  stored: Map<string, StoredEntry>;
+  closed: Set<LocalDate>;
+}
+
+/** A late tap can move a visit's end into a closed month, or out of one. It must not stay in both. */
+async function dropSuperseded(db: CompanyDb, { late, kept, stored, closed }: Settlement): Promise<void> {
+  const lateIds = new Set(late.map(({ visitId }) => visitId));
+  const keptById = indexById(kept);
+  const nowLate = [...lateIds].filter((id) => stored.has(id) && !keptById.has(id));
+  const notLate = kept.flatMap(({ id, workDate }) =>
+    closed.has(startOfMonth(workDate)) && !lateIds.has(id) ? id : [],
+  );
+  if (nowLate.length > 0) await db.table('time_entries').whereRaw('id = any(?)', [nowLate]).delete();
+  if (notLate.length > 0) await db.table('late_arrivals').whereRaw('visit_id = any(?)', [notLate]).delete();
 }
 
 /**
@@ -47,8 +67,9 @@ export async function settleVisits(
       })),
     );
     if (frozen.length === 0) kept.push(entry);
-    else if (known) kept.push({ ...known, flags: entry.flags });
+    else if (known && closed.has(startOfMonth(known.endedDate))) kept.push({ ...known, flags: entry.flags });
   }
+  await dropSuperseded(db, { late, kept, stored, closed });
 
   const visitsById = indexById(visits);
   await db.insertMany(

@@ -23,6 +23,7 @@ import { AppError, checkVersion, invalidField } from '../../../platform/app-erro
 import type { Context } from '../../../platform/context';
 import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { finishVisit } from '../../field/visits/finish-visit';
+import { recordStatusEvents } from '../../field/visits/status-events';
 import { closedMonths, holdClosedMonths } from '../closing/closed-months';
 import { settleVisits } from '../entries/settle-visits';
 import { recordDecisions, visitReview } from './visit-review';
@@ -71,15 +72,21 @@ async function checkedMoments(
   return { ...moments, travellingAt, endedAt };
 }
 
-/** The technician's own status events are left as they were tapped. */
-async function retime(
-  { db, company }: Context,
-  visit: VisitReview,
-  moments: EndedVisitMoments,
-): Promise<void> {
+/**
+ * The technician's own status events are left as they were tapped. A step that a visit cut short never
+ * reached becomes the manager's, so that a phone which sends it later does not overwrite their time.
+ */
+async function retime(context: Context, visit: VisitReview, moments: EndedVisitMoments): Promise<void> {
+  const { db, company } = context;
+  const added = (['onsite', 'working'] as const).flatMap((status) => {
+    const at = moments[`${status}At`];
+    return at && !visit[`${status}At`] ? { ...visit, status, at } : [];
+  });
+  await recordStatusEvents(context, added);
   await db.updateMany('visits', [
     {
       id: visit.visitId,
+      ...(added.length > 0 && { status: added[added.length - 1].status }),
       ...moments,
       clockSuspect: false,
       workDate: dateIn(moments.travellingAt, company.timeZone),

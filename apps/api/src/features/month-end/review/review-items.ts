@@ -1,6 +1,7 @@
 import type { Page, PageQuery, ReviewItem, ReviewView, VisitReview } from '@roundbook/contract';
 import type { Context } from '../../../platform/context';
 import { reportsOfVisits } from '../../field/reports/queries';
+import { asVisited } from '../../field/visits/as-visited';
 import { IN_REVIEW } from '../entries/stored-entry';
 import { fetchSqlPage } from '../sql-page';
 import { FORGOTTEN_VISITS, RUNNING_TOO_LONG } from './running-too-long';
@@ -40,10 +41,10 @@ export async function visitFacts(context: Context, visitIds: string[]): Promise<
        ], null) || e.flags as flags
      from visits v ${INTERVENTION}
      left join time_entries e on e.company_id = v.company_id and e.id = v.id
-     join contracts co on co.company_id = v.company_id and co.id = coalesce(e.contract_id, i.contract_id)
+     join contracts co on co.company_id = v.company_id and co.id = ${asVisited('contract_id')}
      join clients cl on cl.company_id = v.company_id and cl.id = co.client_id
-     join services se on se.company_id = v.company_id and se.id = i.service_id
-     join sites si on si.company_id = v.company_id and si.id = i.site_id
+     join services se on se.company_id = v.company_id and se.id = ${asVisited('service_id')}
+     join sites si on si.company_id = v.company_id and si.id = ${asVisited('site_id')}
      join users u on u.company_id = v.company_id and u.id = v.technician_id
      left join sites origin on origin.company_id = v.company_id and origin.id = e.from_site_id
      where v.company_id = :companyId and v.id = any(:visitIds) order by array_position(:visitIds, v.id)`,

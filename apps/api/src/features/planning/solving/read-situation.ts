@@ -1,5 +1,5 @@
 import type { PlanRequest } from '@roundbook/contract';
-import { datesBetween, endOfDay, hasSetOut, LIMITS, startOfDay } from '@roundbook/domain';
+import { dateIn, datesBetween, endOfDay, hasSetOut, LIMITS, startOfDay } from '@roundbook/domain';
 import { AppError } from '../../../platform/app-error';
 import type { CompanyContext } from '../../../platform/context';
 import { allOf, readSkillNames, selectWork } from '../../dispatch/interventions/queries';
@@ -52,9 +52,24 @@ async function selection({ db }: CompanyContext, request: PlanRequest, rounds: R
   return { rounds, waiting, chosenIds: idsOf(chosen) };
 }
 
-function cover({ now }: CompanyContext, technicianId: string, rounds: Round[]): Scope {
+async function cover(
+  { db, now, company }: CompanyContext,
+  technicianId: string,
+  rounds: Round[],
+): Promise<Scope> {
   const own = rounds.filter((round) => round.technicianId === technicianId);
-  const works = own.flatMap(({ stops }) => stops).filter(({ status }) => !hasSetOut(status));
+  const today = dateIn(now, company.timeZone);
+  const fromEarlierDays = own.some(({ date }) => date === today)
+    ? await selectWork(
+        db,
+        `i.technician_id = :technicianId and i.status in ('planned', 'assigned') and i.scheduled_date < :today
+         ${NEAREST_DEADLINE_FIRST}`,
+        { technicianId, today },
+      )
+    : [];
+  const works = [...fromEarlierDays, ...own.flatMap(({ stops }) => stops)].filter(
+    ({ status }) => !hasSetOut(status),
+  );
   const others = new Set(
     roundsToCoverWith(
       works,
@@ -64,8 +79,10 @@ function cover({ now }: CompanyContext, technicianId: string, rounds: Round[]): 
   );
   return {
     rounds: rounds.filter((round) => own.includes(round) || others.has(round)),
-    passedOver: rounds.filter((round) => !own.includes(round) && !others.has(round)).map((round) => ({ ...round, stops: [] })),
-    waiting: [],
+    passedOver: rounds
+      .filter((round) => !own.includes(round) && !others.has(round))
+      .map((round) => ({ ...round, stops: [] })),
+    waiting: fromEarlierDays,
     chosenIds: idsOf(works),
   };
 }

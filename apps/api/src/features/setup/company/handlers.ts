@@ -4,6 +4,7 @@ import { checkVersion, invalidField } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import type { Handlers } from '../../../platform/http/handlers';
+import { redateVisits } from '../../month-end/entries/redate-visits';
 import { recalculateTravel } from '../open-work/affected-travel';
 import { lockRecord, saveNextVersion } from '../records/writing';
 import { announceToTechnicians } from '../technicians/queries';
@@ -13,9 +14,9 @@ const ZONE_IN_USE: Wording = {
   en: 'The time zone cannot change while technicians have work scheduled',
   fr: 'Le fuseau ne peut pas changer tant que des techniciens ont des interventions prévues',
 };
-const CURRENCY_IN_USE: Wording = {
-  en: 'The currency cannot change once a month is closed',
-  fr: 'La devise ne peut plus changer après la clôture d’un mois',
+const FROZEN_BY_CLOSING: Wording = {
+  en: 'This cannot change once a month is closed',
+  fr: 'Ce réglage ne peut plus changer après la clôture d’un mois',
 };
 
 async function loadSettings(db: CompanyDb): Promise<CompanySettings> {
@@ -46,9 +47,8 @@ export const companyHandlers: Handlers<typeof companyEndpoints> = {
     if (settings.timeZone !== before.timeZone && (await hasScheduledWork(db))) {
       throw invalidField('timeZone', ZONE_IN_USE);
     }
-    if (settings.currency !== before.currency && (await db.table('closed_months').first())) {
-      throw invalidField('currency', CURRENCY_IN_USE);
-    }
+    const frozen = (['timeZone', 'currency'] as const).find((key) => settings[key] !== before[key]);
+    if (frozen && (await db.table('closed_months').first())) throw invalidField(frozen, FROZEN_BY_CLOSING);
 
     await saveNextVersion(db, 'companies', before.id, {
       ...settings,
@@ -56,6 +56,7 @@ export const companyHandlers: Handlers<typeof companyEndpoints> = {
       depotLng: depot?.lng ?? null,
     });
     const after = await loadSettings(db);
+    if (after.timeZone !== before.timeZone) await redateVisits({ ...context, company: after });
     if (!isSamePosition(before.depot, depot)) {
       await recalculateTravel({ ...context, company: after }, 'depot');
     }

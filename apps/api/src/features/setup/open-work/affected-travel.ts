@@ -2,11 +2,18 @@ import { dateIn } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import type { RoundKey } from '../../dispatch/rounds/read-rounds';
 import { refreshRounds } from '../../dispatch/rounds/refresh-rounds';
+import { asVisited } from '../../field/visits/as-visited';
 import { settleVisits } from '../../month-end/entries/settle-visits';
 
 /** Which interventions `i`, done by which technicians `u`, a place concerns. */
 const CONCERNS = { site: 'i.site_id = any (:ids)', base: 'u.id = any (:ids)', depot: 'u.base_lat is null' };
 type Place = keyof typeof CONCERNS;
+
+/** A billed leg, of `time_entries e` and `visits v`, needs the position of both its ends. */
+const CONCERNS_LEG = {
+  ...CONCERNS,
+  site: `(${asVisited('site_id')} = any (:ids) or e.from_site_id = any (:ids))`,
+};
 
 /** Rounds of today or later that still have work to do. */
 export function openRounds(
@@ -31,8 +38,9 @@ async function visitsMissingDistance(
   const visits = await db.rows<{ id: string }>(
     `select e.id from time_entries e
      join interventions i on (i.company_id, i.id) = (e.company_id, e.intervention_id)
+     join visits v on (v.company_id, v.id) = (e.company_id, e.id)
      join users u on (u.company_id, u.id) = (e.company_id, e.user_id)
-     where e.company_id = :companyId and e.flagged and e.km is null and ${CONCERNS[place]}
+     where e.company_id = :companyId and e.flagged and e.km is null and ${CONCERNS_LEG[place]}
        and cast(date_trunc('month', e.ended_date) as date) not in
          (select month from closed_months where company_id = :companyId)`,
     { ids },

@@ -1,5 +1,6 @@
 import type { Site } from '@roundbook/contract';
 import type { CompanyDb } from '../../../platform/database/company-db';
+import { asVisited } from '../../field/visits/as-visited';
 import { withdrawRecurringVisitsOf } from '../../rollouts/recurring-plans/follow-records';
 import {
   ARCHIVED_WITH_CLIENT,
@@ -16,6 +17,7 @@ async function arrivalToOffer(db: CompanyDb, siteId: string): Promise<Site['arri
      from sites s
      join interventions i on (i.company_id, i.site_id) = (s.company_id, s.id)
      join status_events e on (e.company_id, e.intervention_id) = (i.company_id, i.id)
+     join visits v on (v.company_id, v.id) = (e.company_id, e.visit_id) and ${asVisited('site_id')} = s.id
      join users u on (u.company_id, u.id) = (e.company_id, e.by_user_id)
      where s.company_id = :companyId and s.id = :siteId and s.lat is null
        and e.status = 'onsite' and e.lat is not null

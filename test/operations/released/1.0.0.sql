@@ -64,6 +64,16 @@ CREATE FUNCTION public.current_company() RETURNS uuid
 CREATE FUNCTION public.fold(text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN lower(public.unaccent('public.unaccent'::regdictionary, NORMALIZE($1)));
+CREATE FUNCTION public.keep_former_terms() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+  begin
+    update public.visits
+    set former_site_id = old.site_id, former_contract_id = old.contract_id, former_service_id = old.service_id
+    where company_id = old.company_id and intervention_id = old.id
+      and outcome is not null and former_site_id is null;
+    return null;
+  end $$;
 CREATE FUNCTION public.note_report_status() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -352,6 +362,7 @@ CREATE TABLE public.recurring_plans (
     instructions text DEFAULT ''::text NOT NULL,
     booked_ahead boolean NOT NULL,
     active boolean NOT NULL,
+    removed boolean DEFAULT false NOT NULL,
     version integer DEFAULT 1 NOT NULL,
     CONSTRAINT recurring_plans_check CHECK ((end_date >= start_date)),
     CONSTRAINT recurring_plans_lead_days_check CHECK ((lead_days > 0)),
@@ -624,6 +635,9 @@ CREATE TABLE public.visits (
     ended_at timestamp with time zone,
     work_date date,
     clock_suspect boolean DEFAULT false NOT NULL,
+    former_site_id uuid,
+    former_contract_id uuid,
+    former_service_id uuid,
     report_status text,
     unfinished boolean GENERATED ALWAYS AS (((outcome IS NULL) OR ((outcome = 'done'::text) AND (COALESCE(report_status, 'draft'::text) = 'draft'::text)))) STORED NOT NULL,
     CONSTRAINT visits_check CHECK ((onsite_at >= travelling_at)),
@@ -639,63 +653,63 @@ ALTER TABLE ONLY public.visits FORCE ROW LEVEL SECURITY;
 ALTER TABLE ONLY public.knex_migrations ALTER COLUMN id SET DEFAULT nextval('public.knex_migrations_id_seq'::regclass);
 ALTER TABLE ONLY public.knex_migrations_lock ALTER COLUMN index SET DEFAULT nextval('public.knex_migrations_lock_index_seq'::regclass);
 COPY public.absences (company_id, id, user_id, type, start_date, end_date, status, created_at, created_by) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	40cd37a1-b326-43b1-ad4d-7eb4c077bf48	54a8a350-f730-4451-9567-73b672aa01ae	leave	2027-01-11	2027-01-12	approved	2027-01-05 08:35:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6
+65cca2f7-5009-466a-8321-02c78d87d4ce	678d2baf-178f-45fc-9c9a-62ff92d547af	6d191c37-8617-447c-8189-f541189e46e8	leave	2027-01-11	2027-01-12	approved	2027-01-05 08:35:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5
 \.
 COPY public.attachments (company_id, id, visit_id, kind, field_key, signer_name, signature_path, "position") FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	a1019dfa-827a-4e04-9d26-17843708b95c	9e586d3b-c428-4107-b036-633061cef926	photo	photos			0
-308f3daa-422f-4b9d-a927-33273c5c1449	99782059-7aee-41e6-9c14-7b45f17fcb55	9e586d3b-c428-4107-b036-633061cef926	signature	signature	Claire Martin	M60 160Q120 20 180 140Q240 220 320 90L520 130	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	7a1b50ea-6282-45fc-8766-eb3f5b1f9909	c3451bfd-b1f3-44ad-a92f-6287e469792e	photo	photos			0
+65cca2f7-5009-466a-8321-02c78d87d4ce	8febaa1d-2263-4e36-9df2-99e13b47fded	c3451bfd-b1f3-44ad-a92f-6287e469792e	signature	signature	Claire Martin	M60 160Q120 20 180 140Q240 220 320 90L520 130	1
 \.
 COPY public.audit_entries (company_id, id, sequence, at, by_user_id, action, subject_id, details) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	fac82cb9-0519-42e8-93c2-84e10b871bf6	1	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	user.passwordChanged	6b65eebd-0f42-4f4e-9414-341842d315d6	{}
-308f3daa-422f-4b9d-a927-33273c5c1449	f6cdb171-a3a1-48e7-941d-f8cd8334f271	2	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	company.changed	308f3daa-422f-4b9d-a927-33273c5c1449	{"after": {"id": "308f3daa-422f-4b9d-a927-33273c5c1449", "code": "co-58ae22b3", "name": "Northside Services", "depot": {"lat": 47.05, "lng": 2.05}, "version": 2, "currency": "EUR", "timeZone": "Europe/Paris"}, "before": {"id": "308f3daa-422f-4b9d-a927-33273c5c1449", "code": "co-58ae22b3", "name": "Northside Services", "depot": null, "version": 1, "currency": "EUR", "timeZone": "Europe/Paris"}}
-308f3daa-422f-4b9d-a927-33273c5c1449	ceb1f6db-c987-4b99-ba9c-daaf4c2bca35	3	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	account.created	8d2497fb-ad8d-4e0e-9a82-e2bca2dfe411	{"role": "manager", "username": "manager-89a231", "displayName": "Maya Rossi"}
-308f3daa-422f-4b9d-a927-33273c5c1449	69e63a20-e43e-4550-8f8d-2de05576f3d1	4	2027-01-05 07:00:00+00	8d2497fb-ad8d-4e0e-9a82-e2bca2dfe411	user.passwordChanged	8d2497fb-ad8d-4e0e-9a82-e2bca2dfe411	{}
-308f3daa-422f-4b9d-a927-33273c5c1449	83e11d73-1de4-4d95-9ca5-3a12fbd16fa9	5	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	account.created	8ec6764f-bf92-4317-8278-5f3750f0cb22	{"role": "dispatcher", "username": "dispatcher-bd71e5", "displayName": "Dana Weiss"}
-308f3daa-422f-4b9d-a927-33273c5c1449	ac5c899d-5e7a-4052-9edc-9dcc29b26ec3	6	2027-01-05 07:00:00+00	8ec6764f-bf92-4317-8278-5f3750f0cb22	user.passwordChanged	8ec6764f-bf92-4317-8278-5f3750f0cb22	{}
-308f3daa-422f-4b9d-a927-33273c5c1449	ee1034aa-1104-4a6b-b80e-c114712478cb	7	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	account.created	54a8a350-f730-4451-9567-73b672aa01ae	{"role": "technician", "username": "technician-7b6c85", "displayName": "Sam Okafor"}
-308f3daa-422f-4b9d-a927-33273c5c1449	baf7947b-e7f0-45c4-bb57-e83cfbdf6a67	8	2027-01-05 07:00:00+00	54a8a350-f730-4451-9567-73b672aa01ae	user.passwordChanged	54a8a350-f730-4451-9567-73b672aa01ae	{}
-308f3daa-422f-4b9d-a927-33273c5c1449	b1dd49d0-315e-404c-88ab-c763638cbed2	9	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	intervention.override	17d48efe-f314-45a9-98e8-c0c49c409a84	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
-308f3daa-422f-4b9d-a927-33273c5c1449	2573f4d5-a05f-48e2-a456-44ed5b5054db	10	2027-01-05 08:35:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	intervention.override	4b44e24b-e8a4-42e5-8e57-c49d1acfbe66	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
-308f3daa-422f-4b9d-a927-33273c5c1449	005d68f5-a610-414d-a8f6-c0d038df8650	11	2027-01-05 08:35:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	absence.approved	40cd37a1-b326-43b1-ad4d-7eb4c077bf48	{"end": "2027-01-12", "start": "2027-01-11", "userId": "54a8a350-f730-4451-9567-73b672aa01ae"}
+65cca2f7-5009-466a-8321-02c78d87d4ce	4ae16d06-8ad8-4678-a9ac-d304cd9a3773	1	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	user.passwordChanged	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	{}
+65cca2f7-5009-466a-8321-02c78d87d4ce	e11181d1-c083-4870-8960-22d614a25b3f	2	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	company.changed	65cca2f7-5009-466a-8321-02c78d87d4ce	{"after": {"id": "65cca2f7-5009-466a-8321-02c78d87d4ce", "code": "co-b22edf2f", "name": "Northside Services", "depot": {"lat": 47.05, "lng": 2.05}, "version": 2, "currency": "EUR", "timeZone": "Europe/Paris"}, "before": {"id": "65cca2f7-5009-466a-8321-02c78d87d4ce", "code": "co-b22edf2f", "name": "Northside Services", "depot": null, "version": 1, "currency": "EUR", "timeZone": "Europe/Paris"}}
+65cca2f7-5009-466a-8321-02c78d87d4ce	9c52acf7-a6b3-4559-8e1a-1ea1e18c770f	3	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	account.created	67a8040b-a704-4341-b7d1-e2d15ec3a4f2	{"role": "manager", "username": "manager-1ce86b", "displayName": "Maya Rossi"}
+65cca2f7-5009-466a-8321-02c78d87d4ce	eaea9f70-5cfa-497d-9e91-16c6da259dc2	4	2027-01-05 07:00:00+00	67a8040b-a704-4341-b7d1-e2d15ec3a4f2	user.passwordChanged	67a8040b-a704-4341-b7d1-e2d15ec3a4f2	{}
+65cca2f7-5009-466a-8321-02c78d87d4ce	bced270a-3037-4c34-80a7-2bd4e8894aef	5	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	account.created	98f07170-fa5a-47f7-b64f-6ad73728418f	{"role": "dispatcher", "username": "dispatcher-aa781a", "displayName": "Dana Weiss"}
+65cca2f7-5009-466a-8321-02c78d87d4ce	6b025908-b410-4728-916f-3acccff6da82	6	2027-01-05 07:00:00+00	98f07170-fa5a-47f7-b64f-6ad73728418f	user.passwordChanged	98f07170-fa5a-47f7-b64f-6ad73728418f	{}
+65cca2f7-5009-466a-8321-02c78d87d4ce	bd51a141-9460-4d0b-850c-2e29e8c9fa35	7	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	account.created	6d191c37-8617-447c-8189-f541189e46e8	{"role": "technician", "username": "technician-716d67", "displayName": "Sam Okafor"}
+65cca2f7-5009-466a-8321-02c78d87d4ce	c7d2ae13-fe99-4cb6-bf45-14dd6a3f5a0a	8	2027-01-05 07:00:00+00	6d191c37-8617-447c-8189-f541189e46e8	user.passwordChanged	6d191c37-8617-447c-8189-f541189e46e8	{}
+65cca2f7-5009-466a-8321-02c78d87d4ce	de16a6bc-58b5-4c7d-ae91-f01131b8a3a5	9	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	intervention.override	6be7dda5-4e06-4f09-a62f-63e48ae3426f	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
+65cca2f7-5009-466a-8321-02c78d87d4ce	f50fd8e2-124e-4081-9eb1-e380522d9708	10	2027-01-05 08:35:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	intervention.override	23ea0b7e-53ea-4491-a6dd-3d4144c5843e	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
+65cca2f7-5009-466a-8321-02c78d87d4ce	16248eef-b66d-4976-985e-6001d2c694a7	11	2027-01-05 08:35:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	absence.approved	678d2baf-178f-45fc-9c9a-62ff92d547af	{"end": "2027-01-12", "start": "2027-01-11", "userId": "6d191c37-8617-447c-8189-f541189e46e8"}
 \.
 COPY public.clients (company_id, id, name, billing_ref, archived, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	bbc0d81a-b485-473c-97c4-667987b78155	Acme Retail	ACME-001	f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	8e240313-8856-4bd7-a37a-cf50e035acd7	Acme Retail	ACME-001	f	1
 \.
 COPY public.closed_months (company_id, month, closed_at, closed_by) FROM stdin;
 \.
 COPY public.companies (id, name, code, time_zone, currency, depot_lat, depot_lng, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	Northside Services	co-58ae22b3	Europe/Paris	EUR	47.05	2.05	2
+65cca2f7-5009-466a-8321-02c78d87d4ce	Northside Services	co-b22edf2f	Europe/Paris	EUR	47.05	2.05	2
 \.
 COPY public.contract_rates (company_id, contract_id, effective_from, hourly_rate, overtime_rate, travel_rate_per_km) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	ed3d20da-a9cb-4e6d-bec1-f37f30b4d079	1970-01-01 00:00:00+00	60.00	90.00	0.50
+65cca2f7-5009-466a-8321-02c78d87d4ce	6997b69b-a40c-4b5c-94a0-2649217e6840	1970-01-01 00:00:00+00	60.00	90.00	0.50
 \.
 COPY public.contracts (company_id, id, client_id, name, sla_hours, hourly_rate, overtime_rate, travel_rate_per_km, start_date, end_date, archived, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	ed3d20da-a9cb-4e6d-bec1-f37f30b4d079	bbc0d81a-b485-473c-97c4-667987b78155	Maintenance	24	60.00	90.00	0.50	2020-01-01	\N	f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	6997b69b-a40c-4b5c-94a0-2649217e6840	8e240313-8856-4bd7-a37a-cf50e035acd7	Maintenance	24	60.00	90.00	0.50	2020-01-01	\N	f	1
 \.
 COPY public.files (company_id, id, uploaded_by, content_type, bytes, created_at) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	a1019dfa-827a-4e04-9d26-17843708b95c	54a8a350-f730-4451-9567-73b672aa01ae	image/jpeg	\\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000004ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000006ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0088054260000000000000000000000000000000001fffd9	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	99782059-7aee-41e6-9c14-7b45f17fcb55	54a8a350-f730-4451-9567-73b672aa01ae	image/png	\\x89504e470d0a1a0a0000000d4948445200000258000000f00800000000f9dd45aa000000097048597300000b1300000b1301009a9c1800000b5349444154789ceddd7d7014f51dc7f1f75d48802410316d84216178129488a3714444c6b65294aa880a6d29e333b6daf1914e056aa95a9d525bb54a4b29f8343c28c5c13a5a1f3a55ea231544945214f10115b56215c2831b2110f2eb1cd851461e92bbdf77776feff3fa8b496e7fbbc3bcb37bb7b7fb5b9c88012c06155158624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505892a0b09a5e9e7ae5f707f7e95977f489174f7d6a7d24db20490b6bedcd433bf065e96326bf12fe6648a2c2da3aefe422f6a0efd420e42d910485d538ad66574735636ebae79955ab972d7df496b1038a77fea8d3f80f42dd16494c58dba777db79e43be1eef776fbf986b9dfeb98f945fb6b1a42dc1a494a584b8fc8d4d3e586357bf85d30ad4fe697d5739b5d7eb967ea421dc3230dabe1a76d80ceb77eb697dfef78644026ad21f9753cbc0528aa3d678aea8a2aac25bd80d2dfeceb58b7636617a0f22f2e7fbc5dfaff0f1faa2b9ab0a6b70586bebd9f576d1e9ff9c47861fe1c5b8641b7da2f3ee5aaae90c3faecdccca7be992d78e5c2ee405dbe1c0ee742d112172c9c728eea8a22ac0f33efdaebf6b7bbda65e318a0ebcb2e1fd41f04977ffe6fd5157e586ff400c66e69e9cbef2886f2875c1e180b359bbffc03d51566584baba0f88e562cf0642728bacbc5de3329d8c31f80ea0a27ac7f7480b2bfb56a9155bd213dc3c5dcd64360e4de7e1914fcfb2eebb09e2e85cac5ad5ce893a321f547176f93a0e23ffb7c4550c8751987b5b803d4ac6cf5621b07426a8a8bb365c5d092f68302adcb36ace50742d7d5592c187c1352717e9fb5fd2818b4a3a5af6e7c65d6e5c7957c5157bfb36f7b2ee1759986f55a1554bd96d5a29f1e0fc58fb9d8ba014adf68dd224141edbb2cc35ad71b2a5eca72e1cd7550fabc8ba995ede077d92cd85828fb2ec3b0b61e071d5afbbefd0b6b7b40d55b2e969a06c0c0a6ac170f0a60df651756f35950f4480e03bcfe35e8b3c1c5d16fa15deb3f9214545d76615d0fdc9ad3088b4ae1d416bf410ed1aaf6f06b2f230589adcb2cac075270718e63cc4fc12f5cec6c1f00476df7375e90c4baacc27aab02be9df37ffe44483de8e2e63a68bbc2f7a041c2ea320a6b4b1df4accf7998a693a06376e72bec2c690337d90c1d24a72ea3b02e82b64b3d8c53df0b6af776357334b6d4c2e0ec3f1116ca19099bb0ee05a679196979295ce6e2e432e8f88ef95a827cdf779984f56639fcc0d358d32195cb490bdf9e48c1dd21ad2bc8e3ba2cc26a3a160ef9d4d7686740d55a1717f5d53022d43506f95997455893a16499b7d1d67585936273bbe148a8fa6ff8ab0df2ae2e83b09695c0648fe33d9986dfbb789801a9c82e9b0ef2a92eff616ded0fc77afdd43411ca5b762b86b5574be192683721c893bafc87751594b5f28292fd68ec0f43e27030dc7238f46ff15d21855d97f7b05e2c823f791ef3e562b8dd45ef1268b7dcc54563accf77f90e6b7b1d0cf5be77190f15efbba83d9482e92e5e82b8eebb7c87750b9466732df2be6de90ba7ba88ada984335d1c0531accb73586bcae146e7dfa22298ef22b56d1054af73b1d518af23a3e7b04e86c3b7390397418db773ae59b9148affe9622e88cdbecb6f58f7413afb8b91f765636798e0223437e7eb160bab2eaf613574b3fbc6783694e47a35700e567584117138e5912f4746af614d822e9b9c8de6e361888bcaa78742dfdd2600c90b4174fb2e9f61bdd31e5a3209567656b481fb5c349a474399f78b46135d97cfb046c100c37b1fc6417544d32adf08cc71f92c08bb2e8f613d05a945cecea62e70838bc2a3e9c8bf22ccbbbafc85d574389ceb2cdd09e51fbaf0ad3a000637ba84680ce75dbdbfb06640f9bea7f5f191ee8f5ce836f481ee1fbb4409beb2ef9ad91cd3b01abaf8bd0a6b4f1e87a2d01fe7d4340ccafee51228d8adaed9310deb57506d7e3bcd30f88e0bd94f2015f1b749a1d415d3b03ea9803b9db51545f0840bd55460924bb860e1d439313d148e837e9637db7dee875017eaf9ef878be0cc38ce1f11779ec27ab72d84712ffcda32b8df856769190c8cd70db38515d6d9704c287b9209501bde0ee4fd6ae8f15168ab4b123f61ad48c3732e0ceb2b423c07bea1162a5785b5b664f113d67761b80bc775d0dbe48aafaf6a380eda85f3f7923c5ec2fa779a54588fbfd95419d68d158dc3203d2f9455259097b046c1e92e2c3742b7ad21ac67c768b29cc0563c8515e60ecbb986cef073fbd5345f045c67bf9ea4f211d6c8307758cefd2194dbdc27005798af25b93c84f54a9ad48b2e3c3b4e860ed657295f039ca513a3918615f20ecbb9f53de030db6b20af0646789cbfb6f0e41ed6ca34297f9316b5c8b2f630daf27cec44e0d4303e212457ee619d07a7b990cdb27d633d1e189e982bfbf234acf78a21fc47de5c0aa9594663378fcb1c07d555c4615d09df70a16b1a0ec53617d0348d054ed17130e2b0d69541eb1eccebc7e623e080570d066e38051815d2974609966b58d7c21191dc20fc4135747bd7fbb0f583808b42b8b22ce9720c2ba8843fbb482cef083d7d4f9af55e2db17c7c4fc185751bf48aeacf7b417be8eb77a2eee73b433a2e13e91672584ddda39ce3eeb112a8f5795fd69c765012d10e3869720b6b3e544538d9eb83c570d807be46db91392dfaf5677d0d57e0720b6b105ceb22745f11747fddcf58f5c381fef198f6bbd0c37a01da467b45f8bc12a8f2f19831f742f7cce9f6fc9ba92891618d86f35cb4fe5e0e1d1fcf7998e65b4b2035419733c422acccb73991df7bbeb8128a6ece7190f5a7039de2f72cd7020d6b3c9ce022b7b2061893d3c4590f76068ef17fb6b590e51056d0091e76d1fb68307064f693cbaf1b03a4c6e95be7b8847517f489c59b92c68b810e7764b9f4fc8380ae8f7adea682974358b361464cfeff6ecf4c24363c9b0fa82b4ec84ce173fe06838d2a6c3984d53cc7f70c25d95b7a68e6e4e6acd66ecffa4bda00d58f196d5521337a8a7de83ebb22050c5cd29a65364d3e1028be72a3dd6615aea484e5dc826e40fa82352d7dfd865f66b2e2c4089f4a9064c909cb0557b7cbec80ce6fd12c1e6f5d5591c9eae0c89ec39b74090acbb9d599f39ca4472dd8cf87d56df70f4d675ed967a6eef0b292a8b09c7bf25b3b276aadb9fab5bdbe64cbc31756ed7c51bf7b75a1a89d8485e5dcf3c333efe2e1e01f3ff0d573085b17dd7646d9ae09a84f7b2416e7e0122b716139b7e28a5d7b248a7a8ff8d9ec052fbd5d5ffff1ea379f9d7dfd05c7b6fd7ceae9ea6ba27f1070c225302ce7b6fd75e4aefdd21ef59bb8583b2b73890c2bf335cfd39306664e7eee2ed5f7dc696f44bd698521a96165342e9f3769f49023bb77ea54d5b3f7a0d113a73fbe3eea4d2a1c490e4b22a4b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0446149fed01e4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b9c85ff01010cb11e7336e3a90000000049454e44ae426082	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	7a1b50ea-6282-45fc-8766-eb3f5b1f9909	6d191c37-8617-447c-8189-f541189e46e8	image/jpeg	\\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000004ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000006ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0088054260000000000000000000000000000000001fffd9	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	8febaa1d-2263-4e36-9df2-99e13b47fded	6d191c37-8617-447c-8189-f541189e46e8	image/png	\\x89504e470d0a1a0a0000000d4948445200000258000000f00800000000f9dd45aa000000097048597300000b1300000b1301009a9c1800000b5349444154789ceddd7d7014f51dc7f1f75d48802410316d84216178129488a3714444c6b65294aa880a6d29e333b6daf1914e056aa95a9d525bb54a4b29f8343c28c5c13a5a1f3a55ea231544945214f10115b56215c2831b2110f2eb1cd851461e92bbdf77776feff3fa8b496e7fbbc3bcb37bb7b7fb5b9c88012c06155158624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505892a0b09a5e9e7ae5f707f7e95977f489174f7d6a7d24db20490b6bedcd433bf065e96326bf12fe6648a2c2da3aefe422f6a0efd420e42d910485d538ad66574735636ebae79955ab972d7df496b1038a77fea8d3f80f42dd16494c58dba777db79e43be1eef776fbf986b9dfeb98f945fb6b1a42dc1a494a584b8fc8d4d3e586357bf85d30ad4fe697d5739b5d7eb967ea421dc3230dabe1a76d80ceb77eb697dfef78644026ad21f9753cbc0528aa3d678aea8a2aac25bd80d2dfeceb58b7636617a0f22f2e7fbc5dfaff0f1faa2b9ab0a6b70586bebd9f576d1e9ff9c47861fe1c5b8641b7da2f3ee5aaae90c3faecdccca7be992d78e5c2ee405dbe1c0ee742d112172c9c728eea8a22ac0f33efdaebf6b7bbda65e318a0ebcb2e1fd41f04977ffe6fd5157e586ff400c66e69e9cbef2886f2875c1e180b359bbffc03d51566584baba0f88e562cf0642728bacbc5de3329d8c31f80ea0a27ac7f7480b2bfb56a9155bd213dc3c5dcd64360e4de7e1914fcfb2eebb09e2e85cac5ad5ce893a321f547176f93a0e23ffb7c4550c8751987b5b803d4ac6cf5621b07426a8a8bb365c5d092f68302adcb36ace50742d7d5592c187c1352717e9fb5fd2818b4a3a5af6e7c65d6e5c7957c5157bfb36f7b2ee1759986f55a1554bd96d5a29f1e0fc58fb9d8ba014adf68dd224141edbb2cc35ad71b2a5eca72e1cd7550fabc8ba995ede077d92cd85828fb2ec3b0b61e071d5afbbefd0b6b7b40d55b2e969a06c0c0a6ac170f0a60df651756f35950f4480e03bcfe35e8b3c1c5d16fa15deb3f9214545d76615d0fdc9ad3088b4ae1d416bf410ed1aaf6f06b2f230589adcb2cac075270718e63cc4fc12f5cec6c1f00476df7375e90c4baacc27aab02be9df37ffe44483de8e2e63a68bbc2f7a041c2ea320a6b4b1df4accf7998a693a06376e72bec2c690337d90c1d24a72ea3b02e82b64b3d8c53df0b6af776357334b6d4c2e0ec3f1116ca19099bb0ee05a679196979295ce6e2e432e8f88ef95a827cdf779984f56639fcc0d358d32195cb490bdf9e48c1dd21ad2bc8e3ba2cc26a3a160ef9d4d7686740d55a1717f5d53022d43506f95997455893a16499b7d1d67585936273bbe148a8fa6ff8ab0df2ae2e83b09695c0648fe33d9986dfbb789801a9c82e9b0ef2a92eff616ded0fc77afdd43411ca5b762b86b5574be192683721c893bafc87751594b5f28292fd68ec0f43e27030dc7238f46ff15d21855d97f7b05e2c823f791ef3e562b8dd45ef1268b7dcc54563accf77f90e6b7b1d0cf5be77190f15efbba83d9482e92e5e82b8eebb7c87750b9466732df2be6de90ba7ba88ada984335d1c0531accb73586bcae146e7dfa22298ef22b56d1054af73b1d518af23a3e7b04e86c3b7390397418db773ae59b9148affe9622e88cdbecb6f58f7413afb8b91f765636798e0223437e7eb160bab2eaf613574b3fbc6783694e47a35700e567584117138e5912f4746af614d822e9b9c8de6e361888bcaa78742dfdd2600c90b4174fb2e9f61bdd31e5a3209567656b481fb5c349a474399f78b46135d97cfb046c100c37b1fc6417544d32adf08cc71f92c08bb2e8f613d05a945cecea62e70838bc2a3e9c8bf22ccbbbafc85d574389ceb2cdd09e51fbaf0ad3a000637ba84680ce75dbdbfb06640f9bea7f5f191ee8f5ce836f481ee1fbb4409beb2ef9ad91cd3b01abaf8bd0a6b4f1e87a2d01fe7d4340ccafee51228d8adaed9310deb57506d7e3bcd30f88e0bd94f2015f1b749a1d415d3b03ea9803b9db51545f0840bd55460924bb860e1d439313d148e837e9637db7dee875017eaf9ef878be0cc38ce1f11779ec27ab72d84712ffcda32b8df856769190c8cd70db38515d6d9704c287b9209501bde0ee4fd6ae8f15168ab4b123f61ad48c3732e0ceb2b423c07bea1162a5785b5b664f113d67761b80bc775d0dbe48aafaf6a380eda85f3f7923c5ec2fa779a54588fbfd95419d68d158dc3203d2f9455259097b046c1e92e2c3742b7ad21ac67c768b29cc0563c8515e60ecbb986cef073fbd5345f045c67bf9ea4f211d6c8307758cefd2194dbdc27005798af25b93c84f54a9ad48b2e3c3b4e860ed657295f039ca513a3918615f20ecbb9f53de030db6b20af0646789cbfb6f0e41ed6ca34297f9316b5c8b2f630daf27cec44e0d4303e212457ee619d07a7b990cdb27d633d1e189e982bfbf234acf78a21fc47de5c0aa9594663378fcb1c07d555c4615d09df70a16b1a0ec53617d0348d054ed17130e2b0d69541eb1eccebc7e623e080570d066e38051815d2974609966b58d7c21191dc20fc4135747bd7fbb0f583808b42b8b22ce9720c2ba8843fbb482cef083d7d4f9af55e2db17c7c4fc185751bf48aeacf7b417be8eb77a2eee73b433a2e13e91672584ddda39ce3eeb112a8f5795fd69c765012d10e3869720b6b3e544538d9eb83c570d807be46db91392dfaf5677d0d57e0720b6b105ceb22745f11747fddcf58f5c381fef198f6bbd0c37a01da467b45f8bc12a8f2f19831f742f7cce9f6fc9ba92891618d86f35cb4fe5e0e1d1fcf7998e65b4b2035419733c422acccb73991df7bbeb8128a6ece7190f5a7039de2f72cd7020d6b3c9ce022b7b2061893d3c4590f76068ef17fb6b590e51056d0091e76d1fb68307064f693cbaf1b03a4c6e95be7b8847517f489c59b92c68b810e7764b9f4fc8380ae8f7adea682974358b361464cfeff6ecf4c24363c9b0fa82b4ec84ce173fe06838d2a6c3984d53cc7f70c25d95b7a68e6e4e6acd66ecffa4bda00d58f196d5521337a8a7de83ebb22050c5cd29a65364d3e1028be72a3dd6615aea484e5dc826e40fa82352d7dfd865f66b2e2c4089f4a9064c909cb0557b7cbec80ce6fd12c1e6f5d5591c9eae0c89ec39b74090acbb9d599f39ca4472dd8cf87d56df70f4d675ed967a6eef0b292a8b09c7bf25b3b276aadb9fab5bdbe64cbc31756ed7c51bf7b75a1a89d8485e5dcf3c333efe2e1e01f3ff0d573085b17dd7646d9ae09a84f7b2416e7e0122b716139b7e28a5d7b248a7a8ff8d9ec052fbd5d5ffff1ea379f9d7dfd05c7b6fd7ceae9ea6ba27f1070c225302ce7b6fd75e4aefdd21ef59bb8583b2b73890c2bf335cfd39306664e7eee2ed5f7dc696f44bd698521a96165342e9f3769f49023bb77ea54d5b3f7a0d113a73fbe3eea4d2a1c490e4b22a4b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0446149fed01e4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b9c85ff01010cb11e7336e3a90000000049454e44ae426082	2027-01-05 08:35:00+00
 \.
 COPY public.frozen_open_work (company_id, month, date, intervention_id, client_id, contract_id, status, overdue) FROM stdin;
 \.
 COPY public.import_columns (company_id, client_id, kind, header, field) FROM stdin;
 \.
 COPY public.intervention_counters (company_id, last_number) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	2
+65cca2f7-5009-466a-8321-02c78d87d4ce	2
 \.
 COPY public.interventions (company_id, id, number, client_id, contract_id, service_id, site_id, technician_id, status, reference, instructions, planned_start, planned_end, first_planned_start, first_planned_end, estimated_duration_min, required_skill_ids, subcontracted, booked_ahead, created_at, sla_due_at, scheduled_date, scheduled_start, not_before, round_order, pinned, travel_min_est, travel_km_est, travel_problem, overridden_skill_ids, return_reason, return_note, cancel_reason, done_at, version, rollout_id, recurring_plan_id, occurrence_date) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	17d48efe-f314-45a9-98e8-c0c49c409a84	1	bbc0d81a-b485-473c-97c4-667987b78155	ed3d20da-a9cb-4e6d-bec1-f37f30b4d079	e31d6252-4d6a-4e2b-b2a7-a5b9faf22879	d75e133e-43b7-47ec-a269-cc99d3b7f40a	54a8a350-f730-4451-9567-73b672aa01ae	done			2027-01-05 07:00:00+00	2027-01-05 11:00:00+00	\N	\N	60	{}	f	f	2027-01-05 07:00:00+00	2027-01-06 07:00:00+00	2027-01-05	2027-01-05 07:30:00+00	\N	1	f	4	2	\N	{}	\N			2027-01-05 08:35:00+00	6	\N	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	4b44e24b-e8a4-42e5-8e57-c49d1acfbe66	2	bbc0d81a-b485-473c-97c4-667987b78155	ed3d20da-a9cb-4e6d-bec1-f37f30b4d079	e31d6252-4d6a-4e2b-b2a7-a5b9faf22879	ebe9a0ad-f3bc-4496-aa43-b116c8d4fb69	54a8a350-f730-4451-9567-73b672aa01ae	assigned			2027-01-05 08:35:00+00	2027-01-05 12:35:00+00	\N	\N	60	{}	f	f	2027-01-05 08:35:00+00	2027-01-06 08:35:00+00	2027-01-05	2027-01-05 08:41:00+00	\N	2	f	6	3	\N	{}	\N			\N	2	\N	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	6be7dda5-4e06-4f09-a62f-63e48ae3426f	1	8e240313-8856-4bd7-a37a-cf50e035acd7	6997b69b-a40c-4b5c-94a0-2649217e6840	f2af183a-e0f1-4de5-b08e-de8c4009de30	8ea80fa6-0cc9-43da-9e36-325aa7b9b2c5	6d191c37-8617-447c-8189-f541189e46e8	done			2027-01-05 07:00:00+00	2027-01-05 11:00:00+00	\N	\N	60	{}	f	f	2027-01-05 07:00:00+00	2027-01-06 07:00:00+00	2027-01-05	2027-01-05 07:30:00+00	\N	1	f	4	2	\N	{}	\N			2027-01-05 08:35:00+00	6	\N	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	23ea0b7e-53ea-4491-a6dd-3d4144c5843e	2	8e240313-8856-4bd7-a37a-cf50e035acd7	6997b69b-a40c-4b5c-94a0-2649217e6840	f2af183a-e0f1-4de5-b08e-de8c4009de30	6bb12bf8-2957-48ed-b55a-ce11590ff86e	6d191c37-8617-447c-8189-f541189e46e8	assigned			2027-01-05 08:35:00+00	2027-01-05 12:35:00+00	\N	\N	60	{}	f	f	2027-01-05 08:35:00+00	2027-01-06 08:35:00+00	2027-01-05	2027-01-05 08:41:00+00	\N	2	f	6	3	\N	{}	\N			\N	2	\N	\N	\N
 \.
 COPY public.knex_migrations (id, name, batch, migration_time) FROM stdin;
-1	001-companies-and-users	1	2027-01-07 23:02:11.871+00
-2	002-setup	1	2027-01-07 23:02:12.041+00
-3	003-interventions	1	2027-01-07 23:02:12.106+00
-4	004-field-work	1	2027-01-07 23:02:12.246+00
-5	005-month-end	1	2027-01-07 23:02:12.38+00
-6	006-roads	1	2027-01-07 23:02:12.406+00
-7	007-planning	1	2027-01-07 23:02:12.429+00
-8	008-rollouts	1	2027-01-07 23:02:12.542+00
+1	001-companies-and-users	1	2027-01-07 23:49:58.729+00
+2	002-setup	1	2027-01-07 23:49:58.866+00
+3	003-interventions	1	2027-01-07 23:49:58.922+00
+4	004-field-work	1	2027-01-07 23:49:59.016+00
+5	005-month-end	1	2027-01-07 23:49:59.088+00
+6	006-roads	1	2027-01-07 23:49:59.12+00
+7	007-planning	1	2027-01-07 23:49:59.137+00
+8	008-rollouts	1	2027-01-07 23:49:59.232+00
 \.
 COPY public.knex_migrations_lock (index, is_locked) FROM stdin;
 1	0
@@ -703,97 +717,97 @@ COPY public.knex_migrations_lock (index, is_locked) FROM stdin;
 COPY public.late_arrivals (company_id, month, visit_id, received_at, billable, overtime_min) FROM stdin;
 \.
 COPY public.operation_results (company_id, user_id, operation_id, endpoint, reply, created_at) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	6b65eebd-0f42-4f4e-9414-341842d315d6	48f4443a-a05a-482a-9e7a-aab0d8bb9a5c	assignIntervention	{"operationId":"48f4443a-a05a-482a-9e7a-aab0d8bb9a5c","intervention":{"id":"17d48efe-f314-45a9-98e8-c0c49c409a84","number":1,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"Bakery","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"4 Mill Lane","plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z","slaDueAt":"2027-01-06T07:00:00.000Z","subcontracted":false,"technicianId":"54a8a350-f730-4451-9567-73b672aa01ae","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T07:04:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"bbc0d81a-b485-473c-97c4-667987b78155","contractId":"ed3d20da-a9cb-4e6d-bec1-f37f30b4d079","contractName":"Maintenance","serviceId":"e31d6252-4d6a-4e2b-b2a7-a5b9faf22879","siteId":"d75e133e-43b7-47ec-a269-cc99d3b7f40a","position":{"lat":47.05,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T07:00:00.000Z","firstWindow":{"plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z"},"roundOrder":1,"pinned":false,"travelMinEst":4,"travelKmEst":2,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 07:00:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	f5301d3e-f35d-4bdb-be0e-e7880c3b5d6a	postStatusEvent	{"operationId":"f5301d3e-f35d-4bdb-be0e-e7880c3b5d6a","withdrawn":null,"at":"2027-01-05T07:00:00.000Z"}	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	ccd976d4-cdb6-450f-9268-4a25368fb90d	postStatusEvent	{"operationId":"ccd976d4-cdb6-450f-9268-4a25368fb90d","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	75e40818-0aec-44b4-a47c-f9783352d278	postStatusEvent	{"operationId":"75e40818-0aec-44b4-a47c-f9783352d278","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	688171b2-12d2-4589-b94f-8fce9a228a4d	postStatusEvent	{"operationId":"688171b2-12d2-4589-b94f-8fce9a228a4d","withdrawn":null,"at":"2027-01-05T08:35:00.000Z"}	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	65b128c4-3336-4623-a7ef-6a7dbc49f2ce	submitReport	{"operationId":"65b128c4-3336-4623-a7ef-6a7dbc49f2ce","withdrawn":null,"status":"submitted","revision":1}	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	6b65eebd-0f42-4f4e-9414-341842d315d6	8cdf4dfc-8e34-41ac-8be3-2bed58350f55	assignIntervention	{"operationId":"8cdf4dfc-8e34-41ac-8be3-2bed58350f55","intervention":{"id":"4b44e24b-e8a4-42e5-8e57-c49d1acfbe66","number":2,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"School","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"6 North Road","plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z","slaDueAt":"2027-01-06T08:35:00.000Z","subcontracted":false,"technicianId":"54a8a350-f730-4451-9567-73b672aa01ae","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T08:41:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"bbc0d81a-b485-473c-97c4-667987b78155","contractId":"ed3d20da-a9cb-4e6d-bec1-f37f30b4d079","contractName":"Maintenance","serviceId":"e31d6252-4d6a-4e2b-b2a7-a5b9faf22879","siteId":"ebe9a0ad-f3bc-4496-aa43-b116c8d4fb69","position":{"lat":47.077,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T08:35:00.000Z","firstWindow":{"plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z"},"roundOrder":2,"pinned":false,"travelMinEst":6,"travelKmEst":3,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	113464ce-c73e-4c37-b3eb-210d1930761f	assignIntervention	{"operationId":"113464ce-c73e-4c37-b3eb-210d1930761f","intervention":{"id":"6be7dda5-4e06-4f09-a62f-63e48ae3426f","number":1,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"Bakery","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"4 Mill Lane","plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z","slaDueAt":"2027-01-06T07:00:00.000Z","subcontracted":false,"technicianId":"6d191c37-8617-447c-8189-f541189e46e8","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T07:04:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"8e240313-8856-4bd7-a37a-cf50e035acd7","contractId":"6997b69b-a40c-4b5c-94a0-2649217e6840","contractName":"Maintenance","serviceId":"f2af183a-e0f1-4de5-b08e-de8c4009de30","siteId":"8ea80fa6-0cc9-43da-9e36-325aa7b9b2c5","position":{"lat":47.05,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T07:00:00.000Z","firstWindow":{"plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z"},"roundOrder":1,"pinned":false,"travelMinEst":4,"travelKmEst":2,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 07:00:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	e3a89569-5ed4-46e9-957e-c944f1f1468c	postStatusEvent	{"operationId":"e3a89569-5ed4-46e9-957e-c944f1f1468c","withdrawn":null,"at":"2027-01-05T07:00:00.000Z"}	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	2f8babd8-d1a1-44cc-bd10-9ad3fd523214	postStatusEvent	{"operationId":"2f8babd8-d1a1-44cc-bd10-9ad3fd523214","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	f5a7f4f6-bc62-4bc3-82d5-3275e6171401	postStatusEvent	{"operationId":"f5a7f4f6-bc62-4bc3-82d5-3275e6171401","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	03a0801d-bea4-4858-a72a-db5af3bc857c	postStatusEvent	{"operationId":"03a0801d-bea4-4858-a72a-db5af3bc857c","withdrawn":null,"at":"2027-01-05T08:35:00.000Z"}	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	6da5916a-ebb5-4a51-be03-f7aba5e622f8	submitReport	{"operationId":"6da5916a-ebb5-4a51-be03-f7aba5e622f8","withdrawn":null,"status":"submitted","revision":1}	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	0c9a2b5d-912c-4c41-b08d-4e0f36c1cda0	assignIntervention	{"operationId":"0c9a2b5d-912c-4c41-b08d-4e0f36c1cda0","intervention":{"id":"23ea0b7e-53ea-4491-a6dd-3d4144c5843e","number":2,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"School","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"6 North Road","plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z","slaDueAt":"2027-01-06T08:35:00.000Z","subcontracted":false,"technicianId":"6d191c37-8617-447c-8189-f541189e46e8","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T08:41:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"8e240313-8856-4bd7-a37a-cf50e035acd7","contractId":"6997b69b-a40c-4b5c-94a0-2649217e6840","contractName":"Maintenance","serviceId":"f2af183a-e0f1-4de5-b08e-de8c4009de30","siteId":"6bb12bf8-2957-48ed-b55a-ce11590ff86e","position":{"lat":47.077,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T08:35:00.000Z","firstWindow":{"plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z"},"roundOrder":2,"pinned":false,"travelMinEst":6,"travelKmEst":3,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 08:35:00+00
 \.
 COPY public.plan_runs (company_id, id, created_at, request, status, progress, stop_requested, heard_at, proposal, board, changes, outcome) FROM stdin;
 \.
 COPY public.recurring_plan_sites (company_id, plan_id, client_id, site_id) FROM stdin;
 \.
-COPY public.recurring_plans (company_id, id, name, client_id, contract_id, service_id, all_sites, rhythm, start_date, end_date, start_time, end_time, window_days, lead_days, instructions, booked_ahead, active, version) FROM stdin;
+COPY public.recurring_plans (company_id, id, name, client_id, contract_id, service_id, all_sites, rhythm, start_date, end_date, start_time, end_time, window_days, lead_days, instructions, booked_ahead, active, removed, version) FROM stdin;
 \.
 COPY public.report_templates (company_id, id, name, client_id, contract_id, service_id, archived, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	f1532c83-41c6-495b-9b3f-79ddc61cbf44	Visit report	bbc0d81a-b485-473c-97c4-667987b78155	\N	\N	f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	b939bf61-875f-4a77-91b4-3aabe0ac5a5f	Visit report	8e240313-8856-4bd7-a37a-cf50e035acd7	\N	\N	f	1
 \.
 COPY public.reports (company_id, id, visit_id, intervention_id, template_id, template_version, "values", notes, status, revision, submitted_at, validated_at, validated_by, return_comment) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	4e4da913-63ef-4069-9f88-fd801281a643	9e586d3b-c428-4107-b036-633061cef926	17d48efe-f314-45a9-98e8-c0c49c409a84	f1532c83-41c6-495b-9b3f-79ddc61cbf44	1	{"summary": "Fusible remplacé"}	All in order	submitted	1	2027-01-05 08:35:00+00	\N	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	6f2d412e-e2a0-47bb-ab93-4b660e76877d	c3451bfd-b1f3-44ad-a92f-6287e469792e	6be7dda5-4e06-4f09-a62f-63e48ae3426f	b939bf61-875f-4a77-91b4-3aabe0ac5a5f	1	{"summary": "Fusible remplacé"}	All in order	submitted	1	2027-01-05 08:35:00+00	\N	\N	\N
 \.
 COPY public.road_legs (company_id, roads_version, trip, seconds, metres, created_at) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	tiles-6dafda11740821ed	47.050000,2.050000 47.050000,2.076400	240	2004	2027-01-05 07:00:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	tiles-6dafda11740821ed	47.050000,2.050000 47.077000,2.076400	606	5006	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	tiles-6dafda11740821ed	47.050000,2.076400 47.077000,2.076400	360	3006	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	tiles-6dafda11740821ed	47.077000,2.076400 47.050000,2.076400	360	3006	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	tiles-6dafda11740821ed	47.050000,2.050000 47.050000,2.076400	240	2004	2027-01-05 07:00:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	tiles-6dafda11740821ed	47.050000,2.050000 47.077000,2.076400	606	5006	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	tiles-6dafda11740821ed	47.050000,2.076400 47.077000,2.076400	360	3006	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	tiles-6dafda11740821ed	47.077000,2.076400 47.050000,2.076400	360	3006	2027-01-05 08:35:00+00
 \.
 COPY public.road_matrices (company_id, id, roads_version, places, seconds, metres, created_at) FROM stdin;
 \.
 COPY public.rollouts (company_id, id, name, client_id, contract_id, created_at) FROM stdin;
 \.
 COPY public.services (company_id, id, name, default_duration_min, required_skill_ids, archived, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	e31d6252-4d6a-4e2b-b2a7-a5b9faf22879	Repair	60	{}	f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	f2af183a-e0f1-4de5-b08e-de8c4009de30	Repair	60	{}	f	1
 \.
 COPY public.sessions (company_id, id, user_id, token_hash, last_active_at) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	766be3df-e94a-46fd-8c25-e61503a61782	6b65eebd-0f42-4f4e-9414-341842d315d6	\\x5f16ba57182879933face94c86e8d2504ef6f945b9f755380bac34222771783d	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	e7b4d52b-d729-4515-a899-a23ece11f0e3	8d2497fb-ad8d-4e0e-9a82-e2bca2dfe411	\\x75fb1605bc8da7bb9cd0522d9da014b1e625eb40e5911080ca0a3b2c34e3d919	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	f8ebb658-88a8-422a-8351-56b67ede97b4	8ec6764f-bf92-4317-8278-5f3750f0cb22	\\x89e4f88d5ce8ff9b6f51d8986e980ab7f9ac1ef020a63cb70c7ac7666673c22f	2027-01-05 08:35:00+00
-308f3daa-422f-4b9d-a927-33273c5c1449	cf829151-84af-4d14-81e2-3028e8943cc3	54a8a350-f730-4451-9567-73b672aa01ae	\\x1cf5dced73b62770727d1ba52d0d09e38b2e3387bb9a8426a5ab61b64efeeea7	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	b4fddb59-5be8-4ef5-aa30-92da860b5eed	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	\\x0c2ceb48ed6fbacad4cd7cad5c318d1dba3e0eff32c3bd0857c0e0f01618de68	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	9270a25f-9f6e-4aa1-bc41-73e5d96dbac9	67a8040b-a704-4341-b7d1-e2d15ec3a4f2	\\x56489545f6483a2571599863089d3faab60451d1448d4ca0ef4503fdc1b34da0	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	c54d2312-ca24-4009-a1ce-7b53fb8f34c4	98f07170-fa5a-47f7-b64f-6ad73728418f	\\x2b3885ee2b525a551627083ad06a0f13ca490e432325e95133dd5319011e66c0	2027-01-05 08:35:00+00
+65cca2f7-5009-466a-8321-02c78d87d4ce	269112e6-426d-4503-b214-cd4fca1eecc9	6d191c37-8617-447c-8189-f541189e46e8	\\xa6119072de13e63a9079c94e7f742c7b96967fbdfa29565669085c97a3bb1aee	2027-01-05 08:35:00+00
 \.
 COPY public.sign_in_attempts (key, points, expire) FROM stdin;
-rlflx:3ad82fc4fa1b46253f8d5fb91f4afa9eaab03c25e0a71b091b3258255b8cb6d5	0	1799363832670
-rlflx:4efcd17839a013d7299ce15a33ba56b03b39d2b700bce42c43c7f33920d48678	0	1799363832680
-rlflx:a08190122444fcde7780df177226383da4c26c8f341d6a3edd683e23493c0630	0	1799363833007
-rlflx:e0cdd9c39e08b43f45fa68bebcf98057b980fa420fd567c4a7f0b54a937413b2	0	1799363833002
-rlflx:985bab1c1b6bc287422fd6a1fe88e50d6a316e2429a1c964bcefdff8ad1e4470	0	1799363833165
-rlflx:09faac4d53d324b029d3f6371e5721992b2e2cb53ec2d8592dbd07f8fd695073	0	1799363833176
-rlflx:b309a0134773b80571c2f1bc7e563fdcbd3786fa27e00f66ee7aff1ccd6a8a9e	0	1799363832677
-rlflx:1881c1016cb456cf058657fb4460a53c9e6624e686e0601f8fa6ecab005bd48a	0	1799363833297
-rlflx:a430566d14f5d7ea5bc60a276dec02bc3152d4d3d8c26e1e3e2cc73670109219	0	1799363833306
+rlflx:ca7a97d2e2bd4168ff6510817b933ec85b08bcf82d79416e3f57f4f2c9095fa4	0	1799366699427
+rlflx:6c065e289bd6a357818fa56dc178234ee49ff1a69b3ea8827fe5bfd70cc2d7d9	0	1799366699454
+rlflx:1cec348fd9060d9cc3bfd2fa05a2640ab7f031dc975f05ed58b06e9e1aa24795	0	1799366699965
+rlflx:d640853e922663b7a4b08f7e6b8d3c131fdc5f21e005e8c2ec17bdb5910a138a	0	1799366699973
+rlflx:34200fe3ad2720e926d10691f9b2a29a462b1ae33cfc7dc33e0b8e2d20fdc5ae	0	1799366700067
+rlflx:df5dd1c8c8bf073e3abbd7169f117ec2fea19912b93323fdde506e2b446bcd96	0	1799366700062
+rlflx:ee1e614659afb1ee022361279db6a3dd5f288177a14be69e47eb1ef0c004cc85	0	1799366700163
+rlflx:b309a0134773b80571c2f1bc7e563fdcbd3786fa27e00f66ee7aff1ccd6a8a9e	0	1799366699451
+rlflx:500e5e801ee60965c939122f4c0723c0af9ccd2f578bef1ad6646484d4e395cf	0	1799366700181
 \.
 COPY public.sites (company_id, id, client_id, reference, label, address, lat, lng, contact_name, contact_phone, access_notes, archived, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	d75e133e-43b7-47ec-a269-cc99d3b7f40a	bbc0d81a-b485-473c-97c4-667987b78155		Bakery	4 Mill Lane	47.05	2.0764				f	1
-308f3daa-422f-4b9d-a927-33273c5c1449	ebe9a0ad-f3bc-4496-aa43-b116c8d4fb69	bbc0d81a-b485-473c-97c4-667987b78155		School	6 North Road	47.077	2.0764				f	1
-308f3daa-422f-4b9d-a927-33273c5c1449	e51a58f2-a467-44bd-b144-882c1565cdc5	bbc0d81a-b485-473c-97c4-667987b78155		Clinic	14 East Street	47.077	2.1424				f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	8ea80fa6-0cc9-43da-9e36-325aa7b9b2c5	8e240313-8856-4bd7-a37a-cf50e035acd7		Bakery	4 Mill Lane	47.05	2.0764				f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	6bb12bf8-2957-48ed-b55a-ce11590ff86e	8e240313-8856-4bd7-a37a-cf50e035acd7		School	6 North Road	47.077	2.0764				f	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	790226ce-fec0-4b9e-a746-982b5d8d958c	8e240313-8856-4bd7-a37a-cf50e035acd7		Clinic	14 East Street	47.077	2.1424				f	1
 \.
 COPY public.skills (company_id, id, name, archived, version) FROM stdin;
 \.
 COPY public.status_events (company_id, id, sequence, intervention_id, visit_id, status, at, received_at, by_user_id, lat, lng) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	571958ed-40e7-41a0-88ef-051c679b96b1	1	17d48efe-f314-45a9-98e8-c0c49c409a84	\N	planned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	7ddc1ead-7b14-4256-87af-89fbf48f4cb7	2	17d48efe-f314-45a9-98e8-c0c49c409a84	9e586d3b-c428-4107-b036-633061cef926	assigned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	1c21302a-d41d-4db9-9181-1bf9ce4e18bc	3	17d48efe-f314-45a9-98e8-c0c49c409a84	9e586d3b-c428-4107-b036-633061cef926	travelling	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	54a8a350-f730-4451-9567-73b672aa01ae	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	0d1fe3ee-074c-4c17-97d4-4e099e9d1192	4	17d48efe-f314-45a9-98e8-c0c49c409a84	9e586d3b-c428-4107-b036-633061cef926	onsite	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	54a8a350-f730-4451-9567-73b672aa01ae	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	b3888787-ef3e-4930-87ee-27db698b8a4b	5	17d48efe-f314-45a9-98e8-c0c49c409a84	9e586d3b-c428-4107-b036-633061cef926	working	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	54a8a350-f730-4451-9567-73b672aa01ae	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	f20bf5c7-e80d-49a3-8373-c24e20910a48	6	17d48efe-f314-45a9-98e8-c0c49c409a84	9e586d3b-c428-4107-b036-633061cef926	done	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	54a8a350-f730-4451-9567-73b672aa01ae	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	8be2039c-75d4-4aee-a181-6b84a036e4e6	7	4b44e24b-e8a4-42e5-8e57-c49d1acfbe66	\N	planned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	\N	\N
-308f3daa-422f-4b9d-a927-33273c5c1449	d0e1c618-3717-46f8-aa25-593be2c8b697	8	4b44e24b-e8a4-42e5-8e57-c49d1acfbe66	1317f466-abe6-4870-936a-b4f0162bcffe	assigned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	6b65eebd-0f42-4f4e-9414-341842d315d6	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	0e6591f3-5e34-401a-8cab-2d2b6da92b98	1	6be7dda5-4e06-4f09-a62f-63e48ae3426f	\N	planned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	f89138c5-f544-4d46-ba4d-351bfbda4320	2	6be7dda5-4e06-4f09-a62f-63e48ae3426f	c3451bfd-b1f3-44ad-a92f-6287e469792e	assigned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	978bf409-d750-41ce-bcb0-571d8597b242	3	6be7dda5-4e06-4f09-a62f-63e48ae3426f	c3451bfd-b1f3-44ad-a92f-6287e469792e	travelling	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	6d191c37-8617-447c-8189-f541189e46e8	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	99548120-a4e8-4a28-9abf-af5b1a031183	4	6be7dda5-4e06-4f09-a62f-63e48ae3426f	c3451bfd-b1f3-44ad-a92f-6287e469792e	onsite	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	6d191c37-8617-447c-8189-f541189e46e8	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	4bf72443-4a01-49c9-a997-ca9c82c4b58d	5	6be7dda5-4e06-4f09-a62f-63e48ae3426f	c3451bfd-b1f3-44ad-a92f-6287e469792e	working	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	6d191c37-8617-447c-8189-f541189e46e8	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	55ce5c9e-a2c2-4144-be65-74c1bf82ae15	6	6be7dda5-4e06-4f09-a62f-63e48ae3426f	c3451bfd-b1f3-44ad-a92f-6287e469792e	done	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	6d191c37-8617-447c-8189-f541189e46e8	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	3d6e3e12-7df6-43a6-8f20-be1083989ffa	7	23ea0b7e-53ea-4491-a6dd-3d4144c5843e	\N	planned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	\N	\N
+65cca2f7-5009-466a-8321-02c78d87d4ce	6de07e61-6ab8-4a94-ad46-8ec2ec27498b	8	23ea0b7e-53ea-4491-a6dd-3d4144c5843e	3e12ef2c-342e-4204-bce3-18fcd1ab8b65	assigned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	\N	\N
 \.
 COPY public.technician_rates (company_id, user_id, effective_from, employment, firm, daily_hours, subcontract_rate) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	1970-01-01 00:00:00+00	subcontractor	Okafor Electrics	8	35.00
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	1970-01-01 00:00:00+00	subcontractor	Okafor Electrics	8	35.00
 \.
 COPY public.template_versions (company_id, template_id, version, name, fields) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	f1532c83-41c6-495b-9b3f-79ddc61cbf44	1	Visit report	[{"key": "summary", "type": "text", "label": "Summary", "options": [], "required": false}, {"key": "photos", "type": "photo", "label": "Photos", "options": [], "required": false}, {"key": "signature", "type": "signature", "label": "Signature", "options": [], "required": false}]
+65cca2f7-5009-466a-8321-02c78d87d4ce	b939bf61-875f-4a77-91b4-3aabe0ac5a5f	1	Visit report	[{"key": "summary", "type": "text", "label": "Summary", "options": [], "required": false}, {"key": "photos", "type": "photo", "label": "Photos", "options": [], "required": false}, {"key": "signature", "type": "signature", "label": "Signature", "options": [], "required": false}]
 \.
 COPY public.time_entries (company_id, id, intervention_id, user_id, client_id, contract_id, outcome, travelling_at, ended_at, work_date, ended_date, sla_met, travel_min, work_min, onsite_min, overtime_min, km, km_entered, from_site_id, hourly_rate, overtime_rate, travel_rate_per_km, employment, firm, daily_hours, subcontract_rate, billed, labour, overtime_premium, travel, billable, subcontract_cost, flags, accepted_flags, report_status) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	9e586d3b-c428-4107-b036-633061cef926	17d48efe-f314-45a9-98e8-c0c49c409a84	54a8a350-f730-4451-9567-73b672aa01ae	bbc0d81a-b485-473c-97c4-667987b78155	ed3d20da-a9cb-4e6d-bec1-f37f30b4d079	done	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	2027-01-05	2027-01-05	t	30	65	65	0	2	f	\N	60.00	90.00	0.50	subcontractor	Okafor Electrics	8	35.00	t	65.00	0.00	1.00	66.00	55.42	{}	{}	submitted
+65cca2f7-5009-466a-8321-02c78d87d4ce	c3451bfd-b1f3-44ad-a92f-6287e469792e	6be7dda5-4e06-4f09-a62f-63e48ae3426f	6d191c37-8617-447c-8189-f541189e46e8	8e240313-8856-4bd7-a37a-cf50e035acd7	6997b69b-a40c-4b5c-94a0-2649217e6840	done	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	2027-01-05	2027-01-05	t	30	65	65	0	2	f	\N	60.00	90.00	0.50	subcontractor	Okafor Electrics	8	35.00	t	65.00	0.00	1.00	66.00	55.42	{}	{}	submitted
 \.
 COPY public.user_syncs (company_id, user_id, last_sync_at, language) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	8d2497fb-ad8d-4e0e-9a82-e2bca2dfe411	2027-01-05 07:00:00+00	en
-308f3daa-422f-4b9d-a927-33273c5c1449	8ec6764f-bf92-4317-8278-5f3750f0cb22	2027-01-05 07:00:00+00	en
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	2027-01-05 08:35:00+00	en
-308f3daa-422f-4b9d-a927-33273c5c1449	6b65eebd-0f42-4f4e-9414-341842d315d6	2027-01-05 08:35:00+00	en
+65cca2f7-5009-466a-8321-02c78d87d4ce	67a8040b-a704-4341-b7d1-e2d15ec3a4f2	2027-01-05 07:00:00+00	en
+65cca2f7-5009-466a-8321-02c78d87d4ce	98f07170-fa5a-47f7-b64f-6ad73728418f	2027-01-05 07:00:00+00	en
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	2027-01-05 08:35:00+00	en
+65cca2f7-5009-466a-8321-02c78d87d4ce	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	2027-01-05 08:35:00+00	en
 \.
 COPY public.users (company_id, id, username, password_hash, must_change_password, role, display_name, employment, firm, skill_ids, daily_hours, subcontract_rate, shift_start, working_weekdays, base_lat, base_lng, active, version) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	6b65eebd-0f42-4f4e-9414-341842d315d6	admin	$2b$04$fBJegZPRMOtZf1u48pqGO.eI2pldEK5SEj3wS9oOkaMaMSBlC7MW6	f	admin	admin	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
-308f3daa-422f-4b9d-a927-33273c5c1449	8d2497fb-ad8d-4e0e-9a82-e2bca2dfe411	manager-89a231	$2b$04$WEwcw1Cd8KUdWWty5MggUe01Hy1vt2OuS8XOBHMY801DhQoya58UC	f	manager	Maya Rossi	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
-308f3daa-422f-4b9d-a927-33273c5c1449	8ec6764f-bf92-4317-8278-5f3750f0cb22	dispatcher-bd71e5	$2b$04$7VqF5h/wIU.9uT.4xulpZ.la089NmuUm7gG66W3/HO2cVnk1y3eF6	f	dispatcher	Dana Weiss	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
-308f3daa-422f-4b9d-a927-33273c5c1449	54a8a350-f730-4451-9567-73b672aa01ae	technician-7b6c85	$2b$04$80tqgXoJPe5PNq7wsIDZe.0osZ0h8jz549/EI2r7wlhmC1OoJBsFC	f	technician	Sam Okafor	subcontractor	Okafor Electrics	{}	8	35.00	08:00	{1,2,3,4,5,6,7}	\N	\N	t	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	9ba3d10a-fd40-4a64-ba6a-a94f934408c5	admin	$2b$04$c/txieCFGThtEZpHnSb4ru8A8y2oMcVYncEB/cYj4JnSaxUcM/GWC	f	admin	admin	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	67a8040b-a704-4341-b7d1-e2d15ec3a4f2	manager-1ce86b	$2b$04$J4o7jx.dgXV8VQQgrcafU.uY0nEOaSBVrGX55PYBRSqspZDZk5C2a	f	manager	Maya Rossi	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	98f07170-fa5a-47f7-b64f-6ad73728418f	dispatcher-aa781a	$2b$04$/1P6t4layfZse8uk/QokIOTryyeNVMLq00bBIIYHKlwkf0VjhjpV2	f	dispatcher	Dana Weiss	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
+65cca2f7-5009-466a-8321-02c78d87d4ce	6d191c37-8617-447c-8189-f541189e46e8	technician-716d67	$2b$04$yK7/h4vy1EReHMDJRo62PeMZpaAvCHWsNV1PV85f4HRiy72sVn9jm	f	technician	Sam Okafor	subcontractor	Okafor Electrics	{}	8	35.00	08:00	{1,2,3,4,5,6,7}	\N	\N	t	1
 \.
-COPY public.visits (company_id, id, intervention_id, technician_id, status, outcome, failure_reason, failure_note, assigned_at, opened_at, opened_tag, travelling_at, onsite_at, working_at, ended_at, work_date, clock_suspect, report_status) FROM stdin;
-308f3daa-422f-4b9d-a927-33273c5c1449	9e586d3b-c428-4107-b036-633061cef926	17d48efe-f314-45a9-98e8-c0c49c409a84	54a8a350-f730-4451-9567-73b672aa01ae	done	done	\N		2027-01-05 07:00:00+00	\N	\N	2027-01-05 07:00:00+00	2027-01-05 07:30:00+00	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	2027-01-05	f	submitted
-308f3daa-422f-4b9d-a927-33273c5c1449	1317f466-abe6-4870-936a-b4f0162bcffe	4b44e24b-e8a4-42e5-8e57-c49d1acfbe66	54a8a350-f730-4451-9567-73b672aa01ae	assigned	\N	\N		2027-01-05 08:35:00+00	\N	\N	\N	\N	\N	\N	\N	f	\N
+COPY public.visits (company_id, id, intervention_id, technician_id, status, outcome, failure_reason, failure_note, assigned_at, opened_at, opened_tag, travelling_at, onsite_at, working_at, ended_at, work_date, clock_suspect, former_site_id, former_contract_id, former_service_id, report_status) FROM stdin;
+65cca2f7-5009-466a-8321-02c78d87d4ce	c3451bfd-b1f3-44ad-a92f-6287e469792e	6be7dda5-4e06-4f09-a62f-63e48ae3426f	6d191c37-8617-447c-8189-f541189e46e8	done	done	\N		2027-01-05 07:00:00+00	\N	\N	2027-01-05 07:00:00+00	2027-01-05 07:30:00+00	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	2027-01-05	f	\N	\N	\N	submitted
+65cca2f7-5009-466a-8321-02c78d87d4ce	3e12ef2c-342e-4204-bce3-18fcd1ab8b65	23ea0b7e-53ea-4491-a6dd-3d4144c5843e	6d191c37-8617-447c-8189-f541189e46e8	assigned	\N	\N		2027-01-05 08:35:00+00	\N	\N	\N	\N	\N	\N	\N	f	\N	\N	\N	\N
 \.
 SELECT pg_catalog.setval('public.audit_entries_sequence_seq', 11, true);
 SELECT pg_catalog.setval('public.knex_migrations_id_seq', 8, true);
@@ -894,6 +908,7 @@ CREATE INDEX absences_company_id_user_id_end_date_idx ON public.absences USING b
 CREATE INDEX attachments_company_id_visit_id_idx ON public.attachments USING btree (company_id, visit_id);
 CREATE INDEX audit_entries_company_id_subject_id_sequence_idx ON public.audit_entries USING btree (company_id, subject_id, sequence);
 CREATE INDEX interventions_company_id_contract_id_planned_start_idx ON public.interventions USING btree (company_id, contract_id, planned_start);
+CREATE INDEX interventions_company_id_done_at_idx ON public.interventions USING btree (company_id, done_at) WHERE (done_at IS NOT NULL);
 CREATE INDEX interventions_company_id_reference_head_idx ON public.interventions USING btree (company_id, reference_head) WHERE (reference_head IS NOT NULL);
 CREATE INDEX interventions_company_id_reference_tail_idx ON public.interventions USING btree (company_id, reference_tail) WHERE (reference_tail IS NOT NULL);
 CREATE INDEX interventions_company_id_rollout_id_number_idx ON public.interventions USING btree (company_id, rollout_id, number) WHERE (rollout_id IS NOT NULL);
@@ -920,12 +935,12 @@ CREATE INDEX time_entries_company_id_user_id_ended_date_idx ON public.time_entri
 CREATE INDEX time_entries_cut_short ON public.time_entries USING btree (company_id, ended_date) WHERE (outcome <> 'done'::text);
 CREATE INDEX time_entries_in_review ON public.time_entries USING btree (company_id, ended_date) WHERE (flagged OR report_missing OR (report_status = 'submitted'::text));
 CREATE INDEX time_entries_totals ON public.time_entries USING btree (company_id, ended_date) INCLUDE (client_id, contract_id, onsite_min, overtime_min, sla_met, billable, subcontract_cost);
+CREATE INDEX visits_company_id_former_site_id_idx ON public.visits USING btree (company_id, former_site_id) WHERE (former_site_id IS NOT NULL);
 CREATE INDEX visits_company_id_intervention_id_idx ON public.visits USING btree (company_id, intervention_id);
 CREATE INDEX visits_company_id_technician_id_ended_at_idx ON public.visits USING btree (company_id, technician_id, ended_at);
 CREATE INDEX visits_company_id_technician_id_idx ON public.visits USING btree (company_id, technician_id) WHERE (outcome IS NULL);
 CREATE INDEX visits_company_id_technician_id_idx1 ON public.visits USING btree (company_id, technician_id) WHERE unfinished;
 CREATE INDEX visits_company_id_technician_id_work_date_idx ON public.visits USING btree (company_id, technician_id, work_date);
-CREATE INDEX visits_ended ON public.visits USING btree (company_id, technician_id, ended_at) WHERE ((ended_at IS NOT NULL) AND (travelling_at IS NOT NULL));
 CREATE UNIQUE INDEX visits_open_key ON public.visits USING btree (company_id, intervention_id) WHERE (outcome IS NULL);
 CREATE INDEX visits_under_way ON public.visits USING btree (company_id, travelling_at) WHERE ((outcome IS NULL) AND (travelling_at IS NOT NULL));
 CREATE TRIGGER skills_exist BEFORE INSERT OR UPDATE OF required_skill_ids ON public.interventions FOR EACH ROW WHEN ((new.required_skill_ids <> '{}'::uuid[])) EXECUTE FUNCTION public.check_skills_exist('required_skill_ids');
@@ -933,6 +948,7 @@ CREATE TRIGGER skills_exist BEFORE INSERT OR UPDATE OF required_skill_ids ON pub
 CREATE TRIGGER skills_exist BEFORE INSERT OR UPDATE OF skill_ids ON public.users FOR EACH ROW WHEN ((new.skill_ids <> '{}'::uuid[])) EXECUTE FUNCTION public.check_skills_exist('skill_ids');
 CREATE TRIGGER status_copied AFTER INSERT OR UPDATE OF status ON public.reports FOR EACH ROW EXECUTE FUNCTION public.copy_report_status();
 CREATE TRIGGER status_noted AFTER INSERT OR UPDATE OF status ON public.reports FOR EACH ROW EXECUTE FUNCTION public.note_report_status();
+CREATE TRIGGER terms_kept AFTER UPDATE OF site_id, contract_id, service_id ON public.interventions FOR EACH ROW WHEN (((old.site_id <> new.site_id) OR (old.contract_id <> new.contract_id) OR (old.service_id <> new.service_id))) EXECUTE FUNCTION public.keep_former_terms();
 CREATE TRIGGER unused AFTER DELETE ON public.skills FOR EACH ROW EXECUTE FUNCTION public.check_skill_unused();
 ALTER TABLE ONLY public.absences
     ADD CONSTRAINT absences_company_id_created_by_fkey FOREIGN KEY (company_id, created_by) REFERENCES public.users(company_id, id);
@@ -1090,6 +1106,12 @@ ALTER TABLE ONLY public.users
     ADD CONSTRAINT users_company_id_fkey FOREIGN KEY (company_id) REFERENCES public.companies(id);
 ALTER TABLE ONLY public.visits
     ADD CONSTRAINT visits_company_id_fkey FOREIGN KEY (company_id) REFERENCES public.companies(id);
+ALTER TABLE ONLY public.visits
+    ADD CONSTRAINT visits_company_id_former_contract_id_fkey FOREIGN KEY (company_id, former_contract_id) REFERENCES public.contracts(company_id, id);
+ALTER TABLE ONLY public.visits
+    ADD CONSTRAINT visits_company_id_former_service_id_fkey FOREIGN KEY (company_id, former_service_id) REFERENCES public.services(company_id, id);
+ALTER TABLE ONLY public.visits
+    ADD CONSTRAINT visits_company_id_former_site_id_fkey FOREIGN KEY (company_id, former_site_id) REFERENCES public.sites(company_id, id);
 ALTER TABLE ONLY public.visits
     ADD CONSTRAINT visits_company_id_intervention_id_fkey FOREIGN KEY (company_id, intervention_id) REFERENCES public.interventions(company_id, id);
 ALTER TABLE ONLY public.visits

@@ -83,14 +83,18 @@ export function noteRequest(
     session.lastSyncAt !== null && session.lastSyncAt >= aMinuteAgo && session.language === language;
   if (!prolong && syncIsNoted) return;
   afterCommit(() =>
-    inCompanyTransaction(services.pool, session.company.id, (db) =>
-      db.rows(
-        `with prolonged as (
+    inCompanyTransaction(
+      services.pool,
+      session.company.id,
+      async (db) =>
+        db.write(
+          `with prolonged as (
            update sessions set last_active_at = :now where company_id = :companyId and id = :id and :prolong)
          insert into user_syncs (user_id, last_sync_at, language) values (:userId, :now, :language)
          on conflict (company_id, user_id) do update set last_sync_at = :now, language = :language`,
-        { id: session.id, userId: session.user.id, now, language, prolong },
-      ),
+          { id: session.id, userId: session.user.id, now, language, prolong },
+        ),
+      { reusePlans: true },
     ),
   );
 }

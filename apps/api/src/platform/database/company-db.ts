@@ -1,7 +1,8 @@
 import { remembered } from '@roundbook/domain';
 import type { Knex } from 'knex';
+import type { QueryArrayResult } from 'pg';
 import { renameKeys, toSnakeCase } from './naming';
-import { toRows, toStatement, type Bindings, type Statement } from './statement';
+import { toRows, toStatement, type Bindings } from './statement';
 import { Transaction, type TransactionOptions } from './transaction';
 
 const BULK_ROWS = 200;
@@ -42,12 +43,12 @@ export class CompanyDb {
 
   /** Runs SQL with `:name` bindings, `:companyId` among them. */
   async rows<Row>(sql: string, bindings: Bindings = {}): Promise<Row[]> {
-    return toRows(await this.transaction.send(this.bind(sql, bindings)));
+    return toRows(await this.send(sql, bindings));
   }
 
   /** Like `rows`, for a write that nothing need wait for. If it fails, so does the transaction. */
   write(sql: string, bindings: Bindings): void {
-    void this.transaction.send(this.bind(sql, bindings));
+    void this.send(sql, bindings);
   }
 
   /** Like `rows`, through a cursor, for results too large to hold. */
@@ -63,15 +64,12 @@ export class CompanyDb {
 
   /** Any number of rows in one statement. The first row's keys name the columns. */
   async insertMany(table: string, rows: readonly object[], onConflict = ''): Promise<void> {
-    if (rows.length === 0) return;
-    const columns = columnsOf(rows[0]).join(', ');
-    await this.rows(
-      `insert into ${table} (${columns})
-       select ${columns} from json_populate_recordset(cast(null as ${table}), :rows) ${onConflict}`,
-      { rows: asJson(rows) },
-    );
-    const added = (this.rowsAdded[table] = (this.rowsAdded[table] ?? 0) + rows.length);
-    if (added >= BULK_ROWS) await this.rows('select analyze_if_outgrown(:table, :added)', { table, added });
+    await Promise.all(this.sendInsert(table, rows, onConflict));
+  }
+
+  /** Like `insertMany`, as `write` is like `rows`. */
+  writeMany(table: string, rows: readonly object[]): void {
+    void this.sendInsert(table, rows, '');
   }
 
   /** Gives each row, found by its id, its own values, in one statement. */
@@ -98,8 +96,21 @@ export class CompanyDb {
     );
   }
 
-  private bind(sql: string, bindings: Bindings): Statement {
-    return toStatement(hidingCompany(sql), { ...bindings, companyId: this.companyId });
+  private sendInsert(table: string, rows: readonly object[], onConflict: string): Promise<unknown>[] {
+    if (rows.length === 0) return [];
+    const columns = columnsOf(rows[0]).join(', ');
+    const inserting = this.send(
+      `insert into ${table} (${columns})
+       select ${columns} from json_populate_recordset(cast(null as ${table}), :rows) ${onConflict}`,
+      { rows: asJson(rows) },
+    );
+    const added = (this.rowsAdded[table] = (this.rowsAdded[table] ?? 0) + rows.length);
+    if (added < BULK_ROWS) return [inserting];
+    return [inserting, this.send('select analyze_if_outgrown(:table, :added)', { table, added })];
+  }
+
+  private send(sql: string, bindings: Bindings): Promise<QueryArrayResult> {
+    return this.transaction.send(toStatement(hidingCompany(sql), { ...bindings, companyId: this.companyId }));
   }
 }
 

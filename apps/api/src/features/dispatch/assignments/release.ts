@@ -12,7 +12,7 @@ export async function releaseWork(context: CompanyContext, works: readonly Work[
     context,
     works.flatMap(({ id, technicianId }) => (technicianId ? { interventionId: id, technicianId } : [])),
   );
-  await recordStatusEvents(
+  recordStatusEvents(
     context,
     visits.map(({ id, interventionId }) => ({ interventionId, visitId: id, status: 'assigned' })),
   );

@@ -22,7 +22,7 @@ export async function unassignInterventions(context: Context, ids: readonly stri
       status: status === 'draft' ? status : 'planned',
     })),
   );
-  await recordStatusEvents(
+  recordStatusEvents(
     context,
     works
       .filter(({ status }) => isDeployed(status))

@@ -70,7 +70,7 @@ async function readEdits(
 async function saveEdits(context: Context, edits: readonly Edit[]): Promise<void> {
   await context.db.updateMany('interventions', edits.map(editedColumns));
   await noteHistory(context, edits.flatMap(notesOnEdit));
-  await recordStatusEvents(
+  recordStatusEvents(
     context,
     edits.flatMap(({ before, after }) =>
       after.status === before.status ? [] : { interventionId: after.id, status: after.status },

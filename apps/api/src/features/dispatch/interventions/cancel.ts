@@ -24,7 +24,7 @@ export async function cancelInterventions(
       roundOrder: null,
     })),
   );
-  await recordStatusEvents(
+  recordStatusEvents(
     context,
     works.map(({ id }) => ({ interventionId: id, status: 'cancelled' })),
   );

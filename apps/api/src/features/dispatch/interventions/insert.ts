@@ -70,7 +70,7 @@ export async function insertInterventions(
     };
   });
   await db.insertMany('interventions', rows);
-  await recordStatusEvents(
+  recordStatusEvents(
     context,
     rows.map(({ id, status }) => ({ interventionId: id, status })),
   );

@@ -82,6 +82,7 @@ export async function readRoundsOf(
   technicians: readonly Technician[],
   dates: readonly LocalDate[],
 ): Promise<Round[][]> {
+  if (technicians.length === 0) return [];
   const ids = technicians.map(({ id }) => id);
   const stops = await selectWork(db, `${ON_DATES} and i.technician_id = any(:ids) ${IN_ROUND_ORDER}`, {
     dates,

@@ -1,24 +1,30 @@
 import type { PinnedTemplate, SiteFinding } from '@roundbook/contract';
-import { LIMITS, type ReportValue } from '@roundbook/domain';
+import { addDays, LIMITS, type LocalDate, type ReportValue } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { PINNED_TEMPLATE_JSON } from '../reports/queries';
 import { asVisited } from '../visits/as-visited';
+import { WITHIN_REACH } from './job-query';
 
 interface FindingRow extends Omit<SiteFinding, 'answers'> {
   values: Record<string, ReportValue>;
   template: PinnedTemplate | null;
 }
 
+const SITES_AHEAD = `
+  select distinct i.site_id as id
+  from visits v join interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id)
+  where v.company_id = :companyId and v.technician_id = :userId and v.outcome is null and ${WITHIN_REACH}`;
+
 /** What the last few visits to each site found: their submitted reports, or why they could not be completed. */
-export async function findingsAt({ db, actor }: Context, siteIds: string[]): Promise<SiteFinding[]> {
-  if (actor.employment !== 'employee' || siteIds.length === 0) return [];
+export async function findingsAhead({ db, actor }: Context, today: LocalDate): Promise<SiteFinding[]> {
+  if (actor.employment !== 'employee') return [];
   const rows = await db.rows<FindingRow>(
     `select earlier.visit_id, site.id as site_id, earlier.ended_at, earlier.failure_reason,
        (select display_name from users where company_id = :companyId and id = earlier.technician_id) as technician_name,
        (select name from services where company_id = :companyId and id = earlier.service_id) as service_name,
        concat_ws(chr(10), nullif(earlier.failure_note, ''), nullif(r.notes, '')) as notes,
        coalesce(r."values", '{}') as "values", ${PINNED_TEMPLATE_JSON} as template
-     from unnest(cast(:siteIds as uuid[])) as site (id)
+     from (${SITES_AHEAD}) site
      cross join lateral (
        select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id,
          ${asVisited('service_id')} as service_id
@@ -30,7 +36,7 @@ export async function findingsAt({ db, actor }: Context, siteIds: string[]): Pro
      ) earlier
      left join reports r on r.company_id = :companyId and r.visit_id = earlier.visit_id and r.status <> 'draft'
      order by earlier.ended_at desc, earlier.visit_id`,
-    { siteIds, perSite: LIMITS.findingsPerSite },
+    { userId: actor.id, lastDay: addDays(today, LIMITS.daysAheadOnPhone), perSite: LIMITS.findingsPerSite },
   );
   return rows.map(({ values, template, ...finding }) => ({
     ...finding,

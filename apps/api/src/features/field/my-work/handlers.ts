@@ -1,18 +1,19 @@
 import type { MyWork, myWorkEndpoints, PinnedTemplate } from '@roundbook/contract';
-import { addMonths, dateIn, resolveTemplate, unique, type LocalDate } from '@roundbook/domain';
+import { addMonths, dateIn, resolveTemplate, type LocalDate } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import type { Handlers } from '../../../platform/http/handlers';
-import { absencesOf } from '../../setup/absences/queries';
-import { activeTemplates } from '../../setup/templates/queries';
-import { findingsAt } from './findings';
+import { ownAbsences } from '../../setup/absences/queries';
+import { templatesForPhones } from '../../setup/templates/queries';
+import { findingsAhead } from './findings';
 import { jobRows } from './job-query';
 import { tagOf, toFieldJob } from './jobs';
 
 async function workOf(context: Context, today: LocalDate): Promise<MyWork> {
-  const [rows, active, absences] = await Promise.all([
+  const [rows, active, findings, absences] = await Promise.all([
     jobRows(context, today),
-    activeTemplates(context),
-    absencesOf(context, context.actor.id, { from: addMonths(today, -12) }),
+    templatesForPhones(context.db),
+    findingsAhead(context, today),
+    ownAbsences(context, addMonths(today, -12)),
   ]);
   const templates = new Map<string, PinnedTemplate>();
   const jobs = rows.map((row) => {
@@ -20,13 +21,7 @@ async function workOf(context: Context, today: LocalDate): Promise<MyWork> {
     if (template) templates.set(`${template.id} ${template.version}`, template);
     return toFieldJob(row, template, context.company.timeZone);
   });
-  const sitesAhead = unique(jobs.filter(({ outcome }) => !outcome).map(({ site }) => site.id));
-  return {
-    jobs,
-    templates: [...templates.values()],
-    findings: await findingsAt(context, sitesAhead),
-    absences,
-  };
+  return { jobs, templates: [...templates.values()], findings, absences };
 }
 
 export const myWorkHandlers: Handlers<typeof myWorkEndpoints> = {

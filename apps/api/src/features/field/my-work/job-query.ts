@@ -29,6 +29,9 @@ export interface JobRow
   report: ReportRow | null;
 }
 
+/** SQL for an open visit `v` of `interventions i` that is begun, or due by `:lastDay`. */
+export const WITHIN_REACH = `(v.status <> 'assigned' or i.scheduled_date <= :lastDay)`;
+
 // Beside what is unfinished: all that ended today, and for a week whatever its technician may still ask about.
 const VISITS_ON_PHONE = `
   select id from visits where company_id = :companyId and technician_id = :userId and unfinished
@@ -70,7 +73,7 @@ export function jobRows({ db, actor, company }: Context, today: LocalDate): Prom
        lateral (select * from contracts where company_id = :companyId and id = ${asVisited('contract_id')} limit 1) k,
        lateral (select coalesce(v.outcome, 'done') = 'done' as in_round) placement
      where v.company_id = :companyId and v.id = any(array(${VISITS_ON_PHONE}))
-       and (v.outcome is not null or v.status <> 'assigned' or i.scheduled_date <= :lastDay)
+       and (v.outcome is not null or ${WITHIN_REACH})
      order by scheduled_start, i.round_order, i.number, v.id`,
     {
       userId: actor.id,

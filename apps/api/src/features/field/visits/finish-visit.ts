@@ -21,7 +21,7 @@ export async function finishVisit(context: Context, visitId: string, times: Visi
   const timeOf = { travelling: travellingAt, onsite: onsiteAt, working: workingAt, done: endedAt };
   saveVisit(context, finished);
   followVisit(context, finished);
-  await recordStatusEvents(
+  recordStatusEvents(
     context,
     FIELD_STEPS.slice(VISIT_STATUSES.indexOf(visit.status)).map((status) => ({
       interventionId: visit.interventionId,

@@ -30,7 +30,7 @@ async function recordTap(
   const { at, suspect } = correctTapTime(tap, { previous: lastStepAt(before), now: context.now });
   const after = { ...apply(at), clockSuspect: before.clockSuspect || suspect };
   saveVisit(context, after);
-  await recordStatusEvents(context, [
+  recordStatusEvents(context, [
     { interventionId: after.interventionId, visitId: after.id, status: tap.status, at },
   ]);
   if (after.outcome) await settleVisits(context, [after.id]);
@@ -51,7 +51,7 @@ async function recordLateTap(
   if (authors.length === 0 || authors.includes(visit.technicianId))
     throw new AppError(endedByTechnician(visit) ? 'visitAlreadyEnded' : 'statusOutOfOrder');
   const { at } = correctTapTime(tap, { previous: visit.assignedAt, now: context.now });
-  await recordStatusEvents(context, [{ ...event, at }]);
+  recordStatusEvents(context, [{ ...event, at }]);
   return at;
 }
 

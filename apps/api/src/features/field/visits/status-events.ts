@@ -12,8 +12,8 @@ interface NewStatusEvent {
 export function recordStatusEvents(
   { db, now, actor }: CompanyContext & Partial<Pick<Context, 'actor'>>,
   events: readonly NewStatusEvent[],
-): Promise<void> {
-  return db.insertMany(
+): void {
+  db.writeMany(
     'status_events',
     events.map(({ interventionId, status, visitId = null, at = now }) => ({
       interventionId,

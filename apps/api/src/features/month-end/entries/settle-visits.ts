@@ -72,7 +72,7 @@ export async function settleVisits(
   await dropSuperseded(db, { late, kept, stored, closed });
 
   const visitsById = indexById(visits);
-  await db.insertMany(
+  db.writeMany(
     'time_entries',
     kept
       .filter(({ id }) => !stored.has(id))

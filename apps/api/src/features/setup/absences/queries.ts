@@ -1,4 +1,4 @@
-import type { Absence } from '@roundbook/contract';
+import type { Absence, MyWork } from '@roundbook/contract';
 import { MANAGERS, type LocalDate } from '@roundbook/domain';
 import type { Knex } from 'knex';
 import { found } from '../../../platform/app-error';
@@ -29,11 +29,11 @@ export function selectAbsencesOf(context: Context, userId: string): Knex.QueryBu
   return selectAbsences(context).where('a.userId', userId).orderByRaw('a.start_date desc, a.id');
 }
 
-/** One person's absences that end on or after a day, latest first. */
-export async function absencesOf(
-  context: Context,
-  userId: string,
-  { from }: { from: LocalDate },
-): Promise<Absence[]> {
-  return selectAbsencesOf(context, userId).where('a.endDate', '>=', from);
+/** The caller's absences that end on or after a day, latest first. */
+export function ownAbsences({ db, actor }: Context, from: LocalDate): Promise<MyWork['absences']> {
+  return db.rows(
+    `select id, type, start_date as start, end_date as "end", status, created_at from absences
+     where company_id = :companyId and user_id = :userId and end_date >= :from order by start_date desc, id`,
+    { userId: actor.id, from },
+  );
 }

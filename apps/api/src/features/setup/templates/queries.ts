@@ -1,4 +1,4 @@
-import type { Template } from '@roundbook/contract';
+import type { PinnedTemplate, Template } from '@roundbook/contract';
 import type { TemplateScope } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
@@ -24,6 +24,16 @@ export const templateListing: Listing = {
 /** The latest version of each template that is not archived. */
 export async function activeTemplates({ db }: Pick<CompanyContext, 'db'>): Promise<Template[]> {
   return templateListing.select(db).where('r.archived', false).orderBy('r.id');
+}
+
+/** The same, with only what a phone needs. */
+export function templatesForPhones(db: CompanyDb): Promise<(PinnedTemplate & TemplateScope)[]> {
+  return db.rows(
+    `select r.id, r.version, r.name, v.fields, r.client_id, r.contract_id, r.service_id
+     from report_templates r
+     join template_versions v on (v.company_id, v.template_id, v.version) = (r.company_id, r.id, r.version)
+     where r.company_id = :companyId and not r.archived`,
+  );
 }
 
 export async function templateHolding(

@@ -1,4 +1,5 @@
 import { addMinutes } from '@roundbook/domain';
+import { cancel } from '../support/dispatch';
 import { driveVisit, jobFor, submitReport } from '../support/field';
 import { PLACES } from '../support/roads';
 import { expect, expectAccessible } from './fixtures';
@@ -19,7 +20,7 @@ test('Home follows dispatch, in the company’s days', async ({ day }) => {
   await expect(shown(phone, 'No interventions today')).toBeVisible();
   const [bakery, school, clinic] = day.catalogue.sites;
   const stops = [await day.assign(), await day.assign({ siteId: school.id })].map(({ id }) => id);
-  await day.assign({ siteId: clinic.id, plannedStart: '2027-01-12T00:30:00+01:00' });
+  const tomorrows = await day.assign({ siteId: clinic.id, plannedStart: '2027-01-12T00:30:00+01:00' });
   await expect(jobCards(phone)).toHaveText([/New.*Bakery/, /New.*School/]);
   await expectAccessible(phone);
 
@@ -40,6 +41,9 @@ test('Home follows dispatch, in the company’s days', async ({ day }) => {
 
   await phone.getByRole('radio', { name: 'Next 7 days · 1 new' }).click();
   await expect(phone.getByRole('group', { name: 'Tomorrow' })).toHaveText(/00:30.*Clinic/);
+
+  await cancel(day.admin, tomorrows);
+  await expect(phone.getByRole('alert')).toHaveText(/An intervention has left your list.*#3 · Clinic/);
 });
 
 test('a visit moves one step a tap, and its report stays on top until it is submitted', async ({ day }) => {
@@ -73,7 +77,7 @@ test('a visit moves one step a tap, and its report stays on top until it is subm
   await expect(phone.getByRole('heading', { name: 'School' })).toBeVisible();
   await returnHomeSynced(phone);
   await expect(outstanding).toBeHidden();
-  await expect(jobCards(phone)).toHaveText([/Done.*Bakery/, /Assigned.*School/]);
+  await expect(jobCards(phone)).toHaveText([/Bakery.*Done/, /Assigned.*School/]);
   expect(await day.reportOf(work)).toMatchObject({ status: 'submitted', notes: 'Replaced the fuse' });
 });
 

@@ -8,9 +8,9 @@ export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { user, company } = useIdentity();
   return (
-    <Card className="flex-row items-center gap-4">
+    <Card className="flex-row flex-wrap items-center gap-4">
       <Avatar name={user.displayName} size={64} />
-      <View className="flex-1">
+      <View className="shrink grow basis-40">
         <Text variant="heading" className="text-xl">
           {user.displayName}
         </Text>

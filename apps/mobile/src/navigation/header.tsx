@@ -18,7 +18,7 @@ export function Header({ options, onBack }: { options: HeaderOptions; onBack?():
   const { t } = useTranslation();
   return (
     <View className="bg-night" style={{ paddingTop: useSafeAreaInsets().top }}>
-      <View className="min-h-14 flex-row items-center gap-1 px-1.5 desk:px-3">
+      <View className="min-h-[56px] flex-row items-center gap-1 px-1.5 desk:px-3">
         <View className="grow basis-[44px] flex-row">
           {onBack && (
             <IconButton variant="onDark" icon="arrow-back" label={t('actions.back')} onPress={onBack} />

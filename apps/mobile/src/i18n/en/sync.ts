@@ -44,6 +44,8 @@ export const sync = {
   toasts: {
     cancelled: 'Intervention cancelled by dispatch',
     reassigned: 'Intervention reassigned by dispatch',
+    left_one: 'An intervention has left your list',
+    left_other: '{{count}} interventions have left your list',
     kept: '{{subject}}: your times are kept, and any report stays a draft.',
     refused: 'The server refused a change. It is kept under “Needs attention”.',
     deployed: 'Your deployment went through',

@@ -83,6 +83,7 @@ export const technician = {
     },
     hints: {
       none: 'Fill it in before or after you finish',
+      optional: 'Add one if there is something to tell',
       draft: 'Your draft is saved',
       missing: 'Not submitted yet',
       returned: 'Correct it and submit it again',

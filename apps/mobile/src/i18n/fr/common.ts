@@ -29,7 +29,7 @@ export const common: typeof en = {
     search: 'Rechercher',
     selectAll: 'Tout sélectionner',
     showMore: 'Afficher plus',
-    submit: 'Envoyer',
+    submit: 'Soumettre',
   },
   words: {
     all: 'Tous',

@@ -3,7 +3,7 @@ import type { reportForm as en } from '../en/report-form';
 export const reportForm: typeof en = {
   form: { notes: 'Notes', noAnswer: 'Sans réponse', changeSign: 'Changer le signe' },
   photos: {
-    camera: 'Appareil',
+    camera: 'Appareil photo',
     gallery: 'Galerie',
     position: 'Photo {{position}} sur {{total}}',
     used: 'Photos du rapport\u00a0: {{used}} sur {{limit}}',

@@ -2,10 +2,10 @@ import type { sync as en } from '../en/sync';
 
 export const sync: typeof en = {
   strip: {
-    pending_one: '{{count}} modification en attente',
-    pending_other: '{{count}} modifications en attente',
-    attention_one: '{{count}} modification à vérifier',
-    attention_other: '{{count}} modifications à vérifier',
+    pending_one: '{{count}} envoi en attente',
+    pending_other: '{{count}} envois en attente',
+    attention_one: '{{count}} envoi à vérifier',
+    attention_other: '{{count}} envois à vérifier',
     results_one: '{{count}} modification différée a abouti',
     results_other: '{{count}} modifications différées ont abouti',
   },
@@ -48,6 +48,8 @@ export const sync: typeof en = {
   toasts: {
     cancelled: 'Intervention annulée par la planification',
     reassigned: 'Intervention réaffectée par la planification',
+    left_one: 'Une intervention a quitté votre liste',
+    left_other: '{{count}} interventions ont quitté votre liste',
     kept: '{{subject}}\u00a0: vos heures sont conservées et le rapport reste un brouillon.',
     refused: 'Le serveur a refusé une modification. Elle est conservée sous «\u00a0À vérifier\u00a0».',
     deployed: 'Votre déploiement a abouti',

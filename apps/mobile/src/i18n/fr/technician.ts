@@ -90,6 +90,7 @@ export const technician: typeof en = {
     },
     hints: {
       none: 'À remplir avant ou après la fin du travail',
+      optional: 'À remplir s’il y a quelque chose à signaler',
       draft: 'Votre brouillon est enregistré',
       missing: 'Pas encore soumis',
       returned: 'Corrigez-le et soumettez-le à nouveau',
@@ -137,7 +138,7 @@ export const technician: typeof en = {
     now: 'Synchroniser',
     last: 'Dernière synchronisation\u00a0: {{time}}',
     receipts: 'Accusés de réception',
-    notSent: 'En attente d’envoi',
+    notSent: 'À envoyer',
     needsAttention: 'À vérifier',
     willSend: 'Il partira dès le retour du réseau.',
     states: {

@@ -2,6 +2,7 @@ import { endpoints } from '@roundbook/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Offline } from '../open-offline';
+import { announceDepartures } from './announce-departures';
 import { startOffline } from './start-offline';
 import { useApi } from '@/api';
 import { useLiveTopics } from '@/api/use-live';
@@ -29,6 +30,7 @@ export function OfflineProvider({ children }: { children: ReactNode }): ReactNod
     );
     return stop;
   }, [api, id, queryClient, role]);
+  useEffect(() => offline?.mirror.subscribe(announceDepartures), [offline]);
   useLiveTopics(endpoints.getMyWork.reads, () => role === 'technician' && offline?.sync());
 
   // The error boundary offers another try, which reads storage afresh.

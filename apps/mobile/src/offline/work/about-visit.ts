@@ -1,7 +1,12 @@
+import type { FieldJob } from '@roundbook/contract';
 import type { NewOp } from '../queue/pending-op';
 import type { LocalStore, OfflineState } from '../storage/local-store';
 
 export type AboutVisit = (visitId: string) => Pick<NewOp, 'interventionIds' | 'subject'>;
+
+export function subjectOf({ number, site }: FieldJob): string {
+  return `#${number} · ${site.label}`;
+}
 
 /** Remembers every job seen, since one can leave the snapshot while its screen is still open. */
 export function rememberVisits(store: LocalStore): AboutVisit {
@@ -9,8 +14,8 @@ export function rememberVisits(store: LocalStore): AboutVisit {
 
   function remember({ snapshot }: OfflineState, previous?: OfflineState): void {
     if (snapshot === previous?.snapshot) return;
-    for (const { visitId, interventionId, number, site } of snapshot.latest?.work.jobs ?? [])
-      seen.set(visitId, { interventionIds: [interventionId], subject: `#${number} · ${site.label}` });
+    for (const job of snapshot.latest?.work.jobs ?? [])
+      seen.set(job.visitId, { interventionIds: [job.interventionId], subject: subjectOf(job) });
   }
   remember(store.state);
   store.mirror.subscribe(remember);

@@ -3,9 +3,15 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { colors, fonts, type Tone } from '@/theme';
 
+// The two largest grow less than the rest when text is enlarged, or a phone would break their words.
 const VARIANTS = {
-  display: ['text-3xl', 'font-bold', 'text-ink', 'tracking-tight'],
-  title: ['text-2xl', 'font-bold', 'text-ink', 'tracking-tight'],
+  display: [
+    'text-3xl web:text-[length:min(1.75rem,11vw)]/[1.215]',
+    'font-bold',
+    'text-ink',
+    'tracking-tight',
+  ],
+  title: ['text-2xl web:text-[length:min(1.375rem,8vw)]/[1.273]', 'font-bold', 'text-ink', 'tracking-tight'],
   heading: ['text-lg', 'font-bold', 'text-ink'],
   strong: ['text-base', 'font-semibold', 'text-ink'],
   body: ['text-base', 'font-normal', 'text-ink-body'],
@@ -43,6 +49,7 @@ export function Text({
   return (
     <NativeText
       aria-level={props.role === 'heading' ? 2 : undefined}
+      maxFontSizeMultiplier={variant === 'display' || variant === 'title' ? 1.5 : undefined}
       {...props}
       className={clsx(defaults, className)}
       style={[tone && { color: colors[tone].DEFAULT }, tabular && TABULAR, style]}

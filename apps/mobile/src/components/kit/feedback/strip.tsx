@@ -17,11 +17,16 @@ export function Strip({
   return (
     <View
       role="status"
-      className="flex-row items-center justify-center gap-2 px-4 py-2"
+      className="flex-row items-center justify-center gap-[8px] px-[16px] py-[8px]"
       style={{ backgroundColor: colors[tone].tint }}
     >
       <Icon name={icon} size={16} color={colors[tone].DEFAULT} />
-      <Text variant="label" tone={tone} className="shrink">
+      <Text
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={1.5}
+        className="shrink web:text-[length:min(0.875rem,5.5vw)]/[1.43]"
+      >
         {message}
       </Text>
     </View>

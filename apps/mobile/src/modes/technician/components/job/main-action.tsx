@@ -1,5 +1,5 @@
 import { stepAfter, type FieldStep } from '@roundbook/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nextJobIn } from '../../day/agenda';
@@ -7,7 +7,7 @@ import { isUnderWay, owesReport } from '../../day/job-state';
 import { useAgenda } from '../../hooks/use-agenda';
 import { useVisitActions } from '../../hooks/use-visit-actions';
 import { STEP_ICONS } from '../job-look';
-import { Button, confirm, Icon, Text, type ButtonProps } from '@/components/kit';
+import { Button, confirm, Icon, Text, toast, type ButtonProps } from '@/components/kit';
 import { useDebounced, useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 import type { Job } from '@/offline';
@@ -16,7 +16,7 @@ import { colors } from '@/theme';
 // Steps cannot be undone. For this long the button gives way to a receipt, which a second tap cannot press.
 const RECEIPT_MS = 1000;
 
-function StepReceipt(): ReactNode {
+const StepReceipt = memo(function StepReceipt(): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -29,7 +29,7 @@ function StepReceipt(): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 /** The one thing to do next: a step, then the report, then the next stop. */
 export function MainAction({ job, onOpen }: { job: Job; onOpen(visitId: string): void }): ReactNode {
@@ -56,7 +56,11 @@ export function MainAction({ job, onOpen }: { job: Job; onOpen(visitId: string):
 
   function action(): ButtonProps {
     const step = job.outcome === null && stepAfter(job.status);
-    if (step) return { label: t(`steps.${step}`), icon: STEP_ICONS[step], onPress: () => take(step) };
+    if (step) {
+      // The button is not given the promise: a spinner would only flicker before the receipt.
+      const onPress = (): void => void take(step).catch(toast.error);
+      return { label: t(`steps.${step}`), icon: STEP_ICONS[step], onPress };
+    }
     if (owesReport(job)) {
       const onPress = (): void => navigation.navigate('JobReport', { visitId: job.visitId });
       return { label: t('report.complete'), icon: 'edit-note', onPress };

@@ -12,13 +12,16 @@ export function ReportLink({ job }: { job: Job }): ReactNode {
   const navigation = useAppNavigation();
   const receipt = useReceiptText(job);
   const standing = reportStandingOf(job);
+  const hint = standing === 'none' && job.outcome !== null ? 'optional' : standing;
   return (
     <Card flush>
       <ListRow
         icon="description"
         tone={REPORT_TONES[standing]}
         title={t('report.title')}
-        subtitle={standing === 'submitted' ? receipt : t(`report.hints.${standing}`)}
+        subtitle={
+          hint === 'submitted' || (hint === 'draft' && !job.draft) ? receipt : t(`report.hints.${hint}`)
+        }
         onPress={() => navigation.navigate('JobReport', { visitId: job.visitId })}
       />
     </Card>

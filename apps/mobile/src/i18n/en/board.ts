@@ -12,6 +12,7 @@ export const board = {
     hint: 'Who does what, by day or by week',
     view: 'View',
     day: 'Day',
+    team: 'Team',
     week: 'Week',
     schedule: 'Schedule',
     autoPlan: 'Auto-plan',

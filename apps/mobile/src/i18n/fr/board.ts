@@ -14,6 +14,7 @@ export const board: typeof en = {
     hint: 'Qui fait quoi, par jour ou par semaine',
     view: 'Vue',
     day: 'Jour',
+    team: 'Équipe',
     week: 'Semaine',
     schedule: 'Emploi du temps',
     autoPlan: 'Plan auto',

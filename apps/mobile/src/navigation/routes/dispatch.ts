@@ -22,6 +22,7 @@ export const dispatchRoutes: Routes<DispatchParams> = {
     path: 'interventions/editor',
     roles: OFFICE,
     title: 'dispatch:editor.new',
+    under: 'Interventions',
     load: async () =>
       (await import('@/modes/dispatcher/screens/intervention-editor-screen')).InterventionEditorScreen,
   },
@@ -29,6 +30,7 @@ export const dispatchRoutes: Routes<DispatchParams> = {
     path: 'interventions/:id',
     roles: OFFICE,
     title: 'dispatch:detail.title',
+    under: 'Interventions',
     load: async () => (await import('@/modes/dispatcher/screens/intervention-screen')).InterventionScreen,
   },
   Deploy: {

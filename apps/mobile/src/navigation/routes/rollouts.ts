@@ -32,12 +32,14 @@ export const rolloutsRoutes: Routes<RolloutsParams> = {
     path: 'rollouts/new',
     roles: OFFICE,
     title: 'rollouts:list.new',
+    under: 'Rollouts',
     load: async () => (await screens()).NewRolloutScreen,
   },
   Rollout: {
     path: 'rollouts/:id',
     roles: OFFICE,
     title: 'rollouts:rollout.title',
+    under: 'Rollouts',
     load: async () => (await screens()).RolloutScreen,
   },
   RecurringPlans: {
@@ -51,6 +53,7 @@ export const rolloutsRoutes: Routes<RolloutsParams> = {
     path: 'recurring-plans/edit',
     roles: OFFICE,
     title: 'rollouts:plan.title',
+    under: 'RecurringPlans',
     load: async () => (await screens()).RecurringPlanScreen,
   },
 };

@@ -23,7 +23,7 @@ export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: 
   const navigation = useAppNavigation();
   const isDesk = useIsDesk();
   const [isFiltering, setIsFiltering] = useState(false);
-  const { date, span, from, to, filterCount } = view;
+  const { date, layout, from, to, filterCount } = view;
   const create = {
     icon: 'add',
     label: t('dispatch:editor.new'),
@@ -39,17 +39,14 @@ export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: 
       )}
       <DateStepper
         value={date}
-        step={span}
+        step={layout === 'week' ? 'week' : 'day'}
         onChange={(day) => view.change({ date: day })}
         className="w-full tablet:w-auto"
       />
       <Segmented
         label={t('board.view')}
-        options={[
-          { value: 'day', label: t('board.day') },
-          { value: 'week', label: t('board.week') },
-        ]}
-        value={span}
+        options={view.layouts.map((value) => ({ value, label: t(`board.${value}`) }))}
+        value={layout}
         onChange={(chosen) => view.change({ view: chosen })}
       />
       <View className="ml-auto max-w-full flex-row flex-wrap gap-2">

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import { HighlightContext } from './board-context';
 import { DayGrid } from './day/day-grid';
+import { TeamGrid } from './team/team-grid';
 import { WeekGrid } from './week/week-grid';
 import { Text } from '@/components/kit';
 
@@ -14,13 +15,16 @@ interface ScheduleProps {
   dates: readonly LocalDate[];
   /** Stops to pick out from the others. */
   highlighted?: ReadonlySet<string>;
+  /** Draws one day as slim rows. */
+  compact?: boolean;
 }
 
 /** One day with technicians as columns, or several with technicians as rows. It fills its parent. */
-export function Schedule({ technicians, dates, highlighted }: ScheduleProps): ReactNode {
+export function Schedule({ technicians, dates, highlighted, compact }: ScheduleProps): ReactNode {
   const [size, setSize] = useState<LayoutRectangle>();
   const [textScale, setTextScale] = useState<number>();
   const viewport = size && textScale ? { width: size.width, height: size.height, textScale } : undefined;
+  const OneDay = compact ? TeamGrid : DayGrid;
   return (
     // A screen under another measures nothing, and keeps the size that it had.
     <View
@@ -39,7 +43,7 @@ export function Schedule({ technicians, dates, highlighted }: ScheduleProps): Re
       </Text>
       <HighlightContext value={highlighted}>
         {viewport && dates.length === 1 && (
-          <DayGrid technicians={technicians} date={dates[0]} viewport={viewport} />
+          <OneDay technicians={technicians} date={dates[0]} viewport={viewport} />
         )}
         {viewport && dates.length > 1 && (
           <WeekGrid technicians={technicians} dates={dates} viewport={viewport} />

@@ -1,20 +1,23 @@
 import { id, localDate, type BoardFilters } from '@roundbook/contract';
 import { addDays, EMPLOYMENTS, startOfWeek, type LocalDate } from '@roundbook/domain';
 import { useState } from 'react';
-import { useToday } from '@/hooks';
+import { useIsDesk, useToday } from '@/hooks';
 import { useAppNavigation, useParams } from '@/navigation';
 
-type Span = 'day' | 'week';
+const LAYOUTS = ['day', 'team', 'week'] as const;
+type Layout = (typeof LAYOUTS)[number];
 
 export interface BoardView {
   date: LocalDate;
-  span: Span;
+  layout: Layout;
+  /** Those that this screen has room for. */
+  layouts: Layout[];
   from: LocalDate;
   to: LocalDate;
   filters: BoardFilters;
   search: string;
   filterCount: number;
-  change(changes: BoardFilters & { date?: LocalDate; view?: Span }): void;
+  change(changes: BoardFilters & { date?: LocalDate; view?: Layout }): void;
   setSearch(search: string): void;
   clearFilters(): void;
 }
@@ -24,10 +27,12 @@ export function useBoardView(): BoardView {
   const params = useParams<'Board'>();
   const navigation = useAppNavigation<'Board'>();
   const today = useToday();
+  const isDesk = useIsDesk();
   const [search, setSearch] = useState('');
   const date = localDate.safeParse(params?.date).data ?? today;
-  const span = params?.view === 'week' ? 'week' : 'day';
-  const from = span === 'week' ? startOfWeek(date) : date;
+  const layouts = LAYOUTS.filter((name) => isDesk || name !== 'team');
+  const layout = layouts.find((name) => name === params?.view) ?? 'day';
+  const from = layout === 'week' ? startOfWeek(date) : date;
   const filters = {
     skillId: id.safeParse(params?.skillId).data,
     clientId: id.safeParse(params?.clientId).data,
@@ -35,9 +40,10 @@ export function useBoardView(): BoardView {
   };
   return {
     date,
-    span,
+    layout,
+    layouts,
     from,
-    to: span === 'week' ? addDays(from, 6) : from,
+    to: layout === 'week' ? addDays(from, 6) : from,
     filters,
     search,
     filterCount: [...Object.values(filters), search].filter(Boolean).length,

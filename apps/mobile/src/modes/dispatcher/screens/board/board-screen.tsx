@@ -45,7 +45,11 @@ export function BoardScreen(): ReactNode {
                   <NoTechnicians view={view} />
                 ) : (
                   <>
-                    <Schedule technicians={technicians} dates={technicians[0].days.map(({ date }) => date)} />
+                    <Schedule
+                      technicians={technicians}
+                      dates={technicians[0].days.map(({ date }) => date)}
+                      compact={view.layout === 'team'}
+                    />
                     {isDesk && <Legend />}
                   </>
                 )

@@ -1,13 +1,12 @@
 import type { BoardTechnician } from '@roundbook/contract';
 import { Fragment, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { unavailabilityOn } from '../availability';
 import { DropPreview } from '../drag/drop-preview';
-import { Hatch } from '../hatch';
 import { StopBlock } from '../stop-block';
 import { ColumnHeader } from './column-header';
-import { layOutBlocks, minuteOf } from './day-layout';
-import { daySizes, type Timeline } from './day-sizes';
+import { layOutBlocks } from './day-layout';
+import { daySizes, type PlaceMinutes, type Timeline } from './day-sizes';
+import { TimeOff } from './time-off';
 import { Icon, Text } from '@/components/kit';
 import { Sticky } from '@/device/scroll-plane';
 import { useFormat } from '@/hooks';
@@ -50,8 +49,10 @@ export const DayColumn = memo(function DayColumn({
   const { timeZone } = useIdentity().company;
   const { headerHeight, minuteHeight, lineHeight } = daySizes(textScale);
   const [day] = technician.days;
-  const away = unavailabilityOn(day, technician);
-  const shiftStart = minuteOf(technician.shiftStart);
+  const place: PlaceMinutes = (start, end) => ({
+    top: start * minuteHeight,
+    height: (end - start) * minuteHeight,
+  });
   const blocks = layOutBlocks(day.stops, day.date, timeZone, lastMinute);
   // Solid behind the blocks and faint over them, where it would strike out their text.
   const nowLine = (opacity: number): ReactNode =>
@@ -68,16 +69,7 @@ export const DayColumn = memo(function DayColumn({
         <ColumnHeader technician={technician} day={day} height={headerHeight} />
       </Sticky>
       <View className="absolute inset-x-0 bottom-0" style={{ top: headerHeight }}>
-        {away ? (
-          <Hatch strong={away === 'approved' || away === 'inactive'} />
-        ) : (
-          <>
-            <Hatch style={{ height: shiftStart * minuteHeight }} />
-            <Hatch
-              style={{ top: Math.min(lastMinute, shiftStart + technician.capacityMin) * minuteHeight }}
-            />
-          </>
-        )}
+        <TimeOff technician={technician} lastMinute={lastMinute} place={place} />
         {nowLine(1)}
         {blocks.map(({ stop, start, end, track, tracks }, index) => {
           const height = (end - start) * minuteHeight - 1;
@@ -106,7 +98,7 @@ export const DayColumn = memo(function DayColumn({
           );
         })}
         {nowLine(0.25)}
-        <DropPreview day={day} minuteHeight={minuteHeight} />
+        <DropPreview day={day} place={place} />
       </View>
     </View>
   );

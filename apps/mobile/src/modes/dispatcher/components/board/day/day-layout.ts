@@ -30,6 +30,10 @@ export function minuteOn(date: LocalDate, instant: Instant, timeZone: string): n
   return daysBetween(date, dateIn(instant, timeZone)) * DAY_MIN + minuteOf(timeIn(instant, timeZone));
 }
 
+export function hoursUntil(lastMinute: number): number[] {
+  return Array.from({ length: lastMinute / 60 - 1 }, (_, hour) => (hour + 1) * 60);
+}
+
 export function snapToQuarter(minute: number): number {
   return Math.max(0, Math.min(DAY_MIN - SNAP_MIN, Math.round(minute / SNAP_MIN) * SNAP_MIN));
 }

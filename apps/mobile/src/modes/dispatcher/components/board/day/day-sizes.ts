@@ -1,3 +1,8 @@
+import type { ViewStyle } from 'react-native';
+
+/** Where the minutes from `start` to `end` lie along a technician's day. */
+export type PlaceMinutes = (start: number, end: number) => ViewStyle;
+
 export interface Timeline {
   textScale: number;
   lastMinute: number;

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { clockTime } from './day-layout';
+import { hoursUntil } from './day-layout';
 import { daySizes, type Timeline } from './day-sizes';
-import { Text } from '@/components/kit';
+import { TimeMarks } from './time-marks';
 import { Sticky } from '@/device/scroll-plane';
 
 const ROOM_FOR_NOW_MIN = 13;
@@ -10,10 +10,9 @@ const ROOM_FOR_NOW_MIN = 13;
 export const TimeGutter = memo(function TimeGutter({ textScale, lastMinute, now }: Timeline): ReactNode {
   const { gutterWidth, headerHeight, minuteHeight, lineHeight } = daySizes(textScale);
   const topOf = (minute: number): number => headerHeight + minute * minuteHeight;
-  const hours = Array.from({ length: lastMinute / 60 - 1 }, (_, hour) => (hour + 1) * 60);
   return (
     <>
-      {hours.map((minute) => (
+      {hoursUntil(lastMinute).map((minute) => (
         <View key={minute} className="absolute inset-x-0 h-px bg-line/70" style={{ top: topOf(minute) }} />
       ))}
       <Sticky edge="left">
@@ -25,29 +24,12 @@ export const TimeGutter = memo(function TimeGutter({ textScale, lastMinute, now 
           <Sticky edge="top">
             <View className="border-b border-line bg-card" style={{ height: headerHeight }} />
           </Sticky>
-          {hours
-            .filter((minute) => now === undefined || Math.abs(minute - now) > ROOM_FOR_NOW_MIN)
-            .map((minute) => (
-              <Text
-                key={minute}
-                variant="caption"
-                tabular
-                className="absolute right-2 text-ink-subtle"
-                style={{ top: topOf(minute) - lineHeight / 2 }}
-              >
-                {clockTime(minute)}
-              </Text>
-            ))}
-          {now !== undefined && (
-            <View
-              className="absolute right-0.5 rounded-full bg-danger px-1.5"
-              style={{ top: topOf(now) - lineHeight / 2 }}
-            >
-              <Text variant="caption" tabular className="font-semibold text-white">
-                {clockTime(now)}
-              </Text>
-            </View>
-          )}
+          <TimeMarks
+            lastMinute={lastMinute}
+            now={now}
+            roomForNow={ROOM_FOR_NOW_MIN}
+            styleAt={(minute) => ({ top: topOf(minute) - lineHeight / 2, width: gutterWidth })}
+          />
         </View>
       </Sticky>
     </>

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDragState } from '../board-context';
 import { clockTime, SHORTEST_BLOCK_MIN } from '../day/day-layout';
+import type { PlaceMinutes } from '../day/day-sizes';
 import { Text } from '@/components/kit';
 import { colors } from '@/theme';
 
 /** Marks where the carried work would land on this day: at a time, or else anywhere in it. */
-export function DropPreview({ day, minuteHeight = 0 }: { day: BoardDay; minuteHeight?: number }): ReactNode {
+export function DropPreview({ day, place }: { day: BoardDay; place?: PlaceMinutes }): ReactNode {
   const { t } = useTranslation('board');
   const slot = useDragState(({ target }) =>
     typeof target === 'object' && target.day === day ? target : undefined,
@@ -18,7 +19,7 @@ export function DropPreview({ day, minuteHeight = 0 }: { day: BoardDay; minuteHe
 
   const isAway = day.absence === 'approved';
   const color = colors[isAway ? 'danger' : 'primary'].DEFAULT;
-  if (slot.minute === undefined) {
+  if (!place || slot.minute === undefined) {
     return (
       <View
         className="pointer-events-none absolute inset-0 z-20 rounded-tag border-2 bg-primary/5"
@@ -28,12 +29,11 @@ export function DropPreview({ day, minuteHeight = 0 }: { day: BoardDay; minuteHe
   }
   return (
     <View
-      className="pointer-events-none absolute inset-x-1 overflow-hidden rounded-tag px-2 py-1 shadow-floating"
-      style={{
-        top: slot.minute * minuteHeight,
-        height: Math.max(work.estimatedDurationMin, SHORTEST_BLOCK_MIN) * minuteHeight,
-        backgroundColor: color,
-      }}
+      className="pointer-events-none absolute inset-1 overflow-hidden rounded-tag px-1.5 shadow-floating"
+      style={[
+        place(slot.minute, slot.minute + Math.max(work.estimatedDurationMin, SHORTEST_BLOCK_MIN)),
+        { backgroundColor: color },
+      ]}
     >
       <Text variant="caption" tabular numberOfLines={1} className="font-bold text-white">
         {isAway

@@ -7,7 +7,7 @@ import { Search } from './search';
 import type { Solution } from './solution';
 import { TUNING } from './tuning';
 
-const { firstTemperature, lastTemperature, coolingDelay, lastHope } = TUNING;
+const { firstTemperature, lastTemperature, coolingDelay, longestCooling, lastHope } = TUNING;
 const ITERATIONS_BETWEEN_REPORTS = 50;
 /** A search that is stopped while still hot is cooled at once, in up to this many iterations a job. */
 const FINISHING_ITERATIONS = 20;
@@ -25,17 +25,39 @@ interface SolveOptions {
 }
 
 /** Places as many jobs as it can, then avoids missed deadlines, then cuts travel. */
-export function solve(problem: Problem, options: SolveOptions): Plan {
+export function solve(problem: Problem, { seed, progress }: SolveOptions): Plan {
   const model = new Model(problem);
   const proximity = measureProximity(model);
-  const random = new Random(options.seed);
+  const random = new Random(seed);
+  const plans: Plan[] = [];
+  let iterations = 0;
+  let spent = 0;
+  do {
+    const [iterationsBefore, spentBefore] = [iterations, spent];
+    const plan = anneal(model, proximity, random, (done) => {
+      iterations = iterationsBefore + done;
+      spent = progress(iterations);
+      return Math.max((spent - spentBefore) / (1 - spentBefore), done / (longestCooling * model.jobCount));
+    });
+    plans.push(plan);
+  } while (spent < 1 && model.jobCount > 0);
+  return plans.reduce(better);
+}
+
+/** One cooling, from the vehicles' current rounds. */
+function anneal(
+  model: Model,
+  proximity: Proximity,
+  random: Random,
+  progressAfter: SolveOptions['progress'],
+): Plan {
   const searchFrom = (solution: Solution): Search => {
     const started = new Search(solution, proximity, random);
     started.placeWhatFits();
     return started;
   };
 
-  const currentRounds = problem.vehicles.map((vehicle) => vehicle.round ?? []);
+  const currentRounds = model.problem.vehicles.map((vehicle) => vehicle.round ?? []);
   const first = searchFrom(fromRounds(model, currentRounds));
   if (model.jobCount === 0) return first.best;
   if (first.best.leftOver.length <= HOPELESS_SHARE * model.jobCount) bendRules(first);
@@ -43,7 +65,7 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
   let search = first;
   let spent = 0;
   for (let iterations = 0; ; iterations += ITERATIONS_BETWEEN_REPORTS) {
-    const progress = options.progress(iterations);
+    const progress = progressAfter(iterations);
     if (progress >= 1) break;
     if (mustKeepRules(search, progress)) search = searchFrom(madeFeasible(search));
     search.prices.adapt(search.solution.routes, progress, progress - spent);

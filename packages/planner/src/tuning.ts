@@ -7,6 +7,8 @@ export const TUNING = {
   lastTemperature: 0.08,
   /** Above 1, more of the time is spent hot, where the number and the shape of the routes are settled. */
   coolingDelay: 1.4,
+  /** In iterations a job. Past this, starting afresh gains more than cooling more slowly. */
+  longestCooling: 1200,
   /** Ruining next to the last ruin finds that part of the matrix still in the processor's cache. */
   stayNearbyRate: 0.7,
   /** Making room for a job that is left over, or on a late or overloaded route. */

@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 import { TECHNICIAN_TAG_LENGTH } from '@roundbook/contract';
 import { MINUTE_MS } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
-import { WORK_TABLES } from '../interventions/queries';
 import type { Technician } from '../rounds/technicians';
 
 interface View {
@@ -11,6 +10,11 @@ interface View {
   bindings: Record<string, unknown>;
   known: string;
 }
+
+// Joined, the two large tables would be read whole.
+const LAST_WRITES = `concat_ws(' ', i.number, i.xmin, c.xmin, sv.xmin,
+  (select xmin from sites where company_id = :companyId and id = i.site_id),
+  array(select xmin from visits where company_id = :companyId and intervention_id = i.id))`;
 
 /**
  * Tags each technician without reading their work: a row's `xmin` changes with every write, and
@@ -22,8 +26,11 @@ export async function tagTechnicians<Shown extends Technician>(
   { work, bindings, known }: View,
 ): Promise<{ tags: string[]; unknown: (Shown & { tag: string })[] }> {
   const rows = await db.rows<{ technicianId: string; writes: string }>(
-    `select i.technician_id, sum(hashtextextended(concat_ws(' ', i.number, i.xmin, c.xmin, s.xmin, sv.xmin, v.xmin), 0)) as writes
-     from ${WORK_TABLES} where i.company_id = :companyId and ${work} group by 1`,
+    `select i.technician_id, sum(hashtextextended(${LAST_WRITES}, 0)) as writes
+     from interventions i
+     join clients c on (c.company_id, c.id) = (i.company_id, i.client_id)
+     join services sv on (sv.company_id, sv.id) = (i.company_id, i.service_id)
+     where i.company_id = :companyId and ${work} group by 1`,
     bindings,
   );
   const writes = new Map(rows.map((row) => [row.technicianId, row.writes]));

@@ -38,7 +38,7 @@ const WORK_COLUMNS = `
   ${PLACE_COLUMNS}, sv.name as service_name,
   u.display_name as technician_name, v.opened_at, v.travelling_at, v.onsite_at, v.working_at`;
 
-export const WORK_TABLES = `
+const WORK_TABLES = `
   interventions i
   join clients c on (c.company_id, c.id) = (i.company_id, i.client_id)
   join sites s on (s.company_id, s.id) = (i.company_id, i.site_id)

@@ -65,13 +65,16 @@ export async function readRounds(context: CompanyContext, keys: readonly RoundKe
   if (distinct.length === 0) return [];
   const technicianIds = distinct.map(({ technicianId }) => technicianId);
   const dates = distinct.map(({ date }) => date);
-  const technicians = indexById(await readTechnicians(context, dates.toSorted()[0], unique(technicianIds)));
-  const stops = await selectWork(
-    context.db,
-    `${ON_DATES} and (i.technician_id, i.scheduled_date) in
+  const [crew, stops] = await Promise.all([
+    readTechnicians(context, dates.toSorted()[0], unique(technicianIds)),
+    selectWork(
+      context.db,
+      `${ON_DATES} and (i.technician_id, i.scheduled_date) in
        (select * from unnest(cast(:technicianIds as uuid[]), cast(:roundDates as date[]))) ${IN_ROUND_ORDER}`,
-    { technicianIds, roundDates: dates, dates: unique(dates) },
-  );
+      { technicianIds, roundDates: dates, dates: unique(dates) },
+    ),
+  ]);
+  const technicians = indexById(crew);
   const makeRound = roundMaker(stops, context.company.timeZone);
   return distinct.map(({ technicianId, date }) => makeRound(found(technicians.get(technicianId)), date));
 }

@@ -29,8 +29,11 @@ export async function saveRounds(
 /** Brings the estimates and scheduled starts of these rounds up to date. */
 export async function refreshRounds(context: CompanyContext, keys: readonly RoundKey[]): Promise<Round[]> {
   if (keys.length === 0) return [];
-  await lockTechnicians(context.db, unique(keys.map(({ technicianId }) => technicianId)));
-  const rounds = await routeRounds(context, await readRounds(context, keys));
+  const [, stored] = await Promise.all([
+    lockTechnicians(context.db, unique(keys.map(({ technicianId }) => technicianId))),
+    readRounds(context, keys),
+  ]);
+  const rounds = await routeRounds(context, stored);
   await saveRounds(context, rounds);
   return rounds;
 }

@@ -27,18 +27,21 @@ export async function readTechnicians(
   absencesFrom: LocalDate,
   ids?: readonly string[],
 ): Promise<Technician[]> {
-  const rows = await db.rows<TechnicianRow>(
-    `select id, display_name, employment, firm, skill_ids, daily_hours, shift_start, working_weekdays,
+  const [rows, absences] = await Promise.all([
+    db.rows<TechnicianRow>(
+      `select id, display_name, employment, firm, skill_ids, daily_hours, shift_start, working_weekdays,
        active and role = 'technician' as active, base_lat as lat, base_lng as lng
      from users where company_id = :companyId and ${ids ? 'id = any(:ids)' : `role = 'technician'`}
      order by fold(display_name), id`,
-    { ids: ids ?? null },
-  );
-  const absences = await db.rows<AbsenceSpan & { userId: string }>(
-    `select user_id, start_date, end_date, status from absences
-     where company_id = :companyId and user_id = any(:ids) and end_date >= :absencesFrom and status <> 'rejected'`,
-    { ids: rows.map(({ id }) => id), absencesFrom },
-  );
+      { ids },
+    ),
+    db.rows<AbsenceSpan & { userId: string }>(
+      `select user_id, start_date, end_date, status from absences
+     where company_id = :companyId and end_date >= :absencesFrom and status <> 'rejected'
+       ${ids ? 'and user_id = any(:ids)' : ''}`,
+      { ids, absencesFrom },
+    ),
+  ]);
   const absencesByUser = groupBy(absences, ({ userId }) => userId);
   const depot = company.depot && ({ kind: 'depot', position: company.depot } as const);
   return rows.map((row) => {

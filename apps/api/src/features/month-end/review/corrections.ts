@@ -82,7 +82,7 @@ async function retime(context: Context, visit: VisitReview, moments: EndedVisitM
     const at = moments[`${status}At`];
     return at && !visit[`${status}At`] ? { ...visit, status, at } : [];
   });
-  await recordStatusEvents(context, added);
+  recordStatusEvents(context, added);
   await db.updateMany('visits', [
     {
       id: visit.visitId,

@@ -16,6 +16,16 @@ test('after a late Finish, Home and the round give the next stop the same start'
   expect((await roundOf(tom)).stops[1].scheduledStart).toBe(at('11:00'));
 });
 
+test('a day that is synced in the evening keeps its real times on Home', async () => {
+  const { admin, add, tom } = await openDesk(server);
+  const first = await assign(admin, await add(), tom);
+  const second = await assign(admin, await add(), tom);
+  await server.setClock(at('18:00'));
+  await driveVisit(server, tom, first, { start: at('08:00') });
+  await driveVisit(server, tom, second, { start: at('10:00') });
+  expect((await jobFor(tom, second)).scheduledStart).toBe(at('10:30'));
+});
+
 test('work done a day early leaves that day’s round, which starts with the shift again', async () => {
   const { admin, add, tom, roundOf } = await openDesk(server);
   const early = await assign(admin, await add(TWO_DAYS), tom, { date: TUESDAY });

@@ -1,5 +1,7 @@
 import { assign, deploy } from '@roundbook/test/support/dispatch';
+import { changeTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
+import { openPlanningDesk } from '../../planning/__tests__/planning-desk';
 import { at, between, MONDAY, openDesk, TUESDAY } from './desk';
 
 const server = suiteServer();
@@ -39,4 +41,24 @@ test('work deployed late in the day is checked where its round now puts it', asy
     assignedIds: [first.id],
     failed: [{ id: second.id, reason: 'technicianAbsent' }],
   });
+});
+
+test('a plan does not reorder a round into an absence that was approved after it was made', async () => {
+  const { admin, api, add, tom, una, recordAbsence, plan, apply, stopsOf } = await openPlanningDesk(server);
+  await recordAbsence(admin, una);
+  await changeTechnician(admin, tom.id, { shiftStart: '20:00' });
+  const long = await assign(
+    admin,
+    await add({ ...between('20:00', '23:00'), estimatedDurationMin: 200 }),
+    tom,
+  );
+  const urgent = await assign(admin, await add(between('20:00', '20:30')), tom, { mode: 'pencil' });
+  await api.reorderRound({
+    params: { technicianId: tom.id, date: MONDAY },
+    body: { seenOrder: [urgent.id, long.id], order: [long.id, urgent.id] },
+  });
+  const run = await plan({ moveDeployed: true });
+  await recordAbsence(admin, tom, TUESDAY);
+  expect((await apply(run)).skipped).toHaveLength(2);
+  expect(await stopsOf(tom)).toEqual([long.id, urgent.id]);
 });

@@ -8,6 +8,7 @@ import {
   type AssignmentWarningKind,
 } from '@roundbook/domain';
 import type { CompanyContext, Context } from '../../../platform/context';
+import { endVisits } from '../../field/visits/open-and-end';
 import { recordStatusEvents } from '../../field/visits/status-events';
 import { applyMoves } from '../assignments/apply-moves';
 import type { Move, PlacementRefusal, PlacementResult } from '../assignments/move';
@@ -68,6 +69,13 @@ async function readEdits(
 }
 
 async function saveEdits(context: Context, edits: readonly Edit[]): Promise<void> {
+  // First, so that a visit which this edit takes away keeps the site and contract that it had.
+  const reassigned = edits.filter(({ before, technicianId }) => technicianId !== before.technicianId);
+  await endVisits(
+    context,
+    reassigned.map(({ before }) => before.id),
+    'reassigned',
+  );
   await context.db.updateMany('interventions', edits.map(editedColumns));
   await noteHistory(context, edits.flatMap(notesOnEdit));
   recordStatusEvents(

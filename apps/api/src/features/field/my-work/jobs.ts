@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import type { FieldJob, PinnedTemplate } from '@roundbook/contract';
-import { dateIn, withdrawalOf, type ReportContent } from '@roundbook/domain';
+import { dateIn, type ReportContent } from '@roundbook/domain';
 import type { JobRow, ReportRow } from './job-query';
 
 const NO_LONGER_NEEDED = { contactName: '', contactPhone: '', accessNotes: '' };
@@ -34,9 +34,10 @@ function markOf(row: JobRow, briefTag: string): FieldJob['mark'] {
 
 export function toFieldJob(row: JobRow, template: PinnedTemplate | null, timeZone: string): FieldJob {
   const briefTag = briefTagOf(row);
+  const isNoLongerTheirs = row.outcome !== null && row.outcome !== 'done';
   return {
     ...row,
-    ...(withdrawalOf(row) && { instructions: '', site: { ...row.site, ...NO_LONGER_NEEDED } }),
+    ...(isNoLongerTheirs && { instructions: '', site: { ...row.site, ...NO_LONGER_NEEDED } }),
     scheduledDate: row.scheduledDate ?? dateIn(row.scheduledStart, timeZone),
     briefTag,
     mark: markOf(row, briefTag),

@@ -15,7 +15,7 @@ interface Stop {
 
 /** Work begun on another day joins that day's round, and an early or late Finish moves the stops still to do. */
 export async function keepRoundInStep(context: CompanyContext, visit: Visit): Promise<void> {
-  const { interventionId: id, technicianId, status, travellingAt, endedAt } = visit;
+  const { interventionId: id, technicianId, status, travellingAt, workingAt, endedAt } = visit;
   if (!travellingAt || (status !== 'travelling' && status !== 'done')) return;
   const { db, company } = context;
   const [stop] = await db.rows<Stop>(
@@ -32,5 +32,12 @@ export async function keepRoundInStep(context: CompanyContext, visit: Visit): Pr
   if (date !== round.date) {
     await db.table('interventions').where({ id }).update({ scheduledDate: date, notBefore: null });
     await refreshRounds(context, [round, { technicianId, date }]);
-  } else if (stop.othersToDo && Math.abs(driftMin) > ON_TIME_MIN) await refreshRounds(context, [round]);
+  } else if (stop.othersToDo && Math.abs(driftMin) > ON_TIME_MIN) {
+    await refreshRounds(context, [round]);
+  } else if (workingAt) {
+    db.write(
+      'update interventions set scheduled_start = :workingAt where company_id = :companyId and id = :id',
+      { id, workingAt },
+    );
+  }
 }

@@ -1,8 +1,8 @@
-import { assign, cancel, unassign, addAssigned } from '@roundbook/test/support/dispatch';
+import { addAssigned, assign, cancel } from '@roundbook/test/support/dispatch';
 import { cantComplete, driveVisit, jobFor, tap } from '@roundbook/test/support/field';
-import { APRIL, MARCH, openBooks, paris } from '@roundbook/test/support/month-end';
+import { APRIL, MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
 import { PLACES } from '@roundbook/test/support/roads';
-import { addContract, addSite, addSubcontractor } from '@roundbook/test/support/setup';
+import { addContract, addSite, addSubcontractor, addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 
 const server = suiteServer();
@@ -20,7 +20,7 @@ const correct = async (visit, values) =>
 const edit = async ({ id }, changes) =>
   admin.api.updateIntervention({
     params: { id },
-    body: { ...(await admin.api.getIntervention({ params: { id } })), ...changes },
+    body: { ...(await admin.api.getIntervention({ params: { id } })), status: 'planned', ...changes },
   });
 const changeZone = async (timeZone) =>
   admin.api.updateCompany({ body: { ...(await admin.api.getCompany()), timeZone } });
@@ -30,7 +30,8 @@ describe('an intervention edited after a visit', () => {
     const [, school, clinic] = catalogue.sites;
     const failed = await work('03-15 08:00', { until: 'onsite' });
     await cantComplete(technician, failed);
-    await edit(failed, { siteId: clinic.id });
+    await edit(failed, { siteId: clinic.id, instructions: 'Door code 4711' });
+    expect(await jobFor(technician, failed)).toMatchObject({ instructions: '', site: { label: 'Bakery' } });
     const next = await work('03-15 09:00', { details: { siteId: school.id } });
 
     expect(await reviewOf(failed)).toMatchObject({ siteLabel: 'Bakery', entry: { km: 2 } });
@@ -38,6 +39,7 @@ describe('an intervention edited after a visit', () => {
       fromSiteLabel: 'Bakery',
       entry: { km: 3, billable: '61.50' },
     });
+    expect(readCsv(await admin.api.exportInterventions({ query: MARCH }))[0].Site).toBe('Bakery');
     const second = await driveVisit(server, technician, await assign(admin, failed, technician));
     expect((await reviewOf(second)).siteLabel).toBe('Clinic');
   });
@@ -45,9 +47,14 @@ describe('an intervention edited after a visit', () => {
   it('shows nothing new to whoever lost it, and prices their late taps under the contract they had', async () => {
     const job = await addAssigned(admin, catalogue, technician);
     const { visitId } = await jobFor(technician, job);
-    await unassign(admin, job);
+    const { id: technicianId } = await addTechnician(admin);
     const dearer = await addContract(admin, catalogue.client.id, { name: 'Urgent', hourlyRate: '80.00' });
-    await edit(job, { contractId: dearer.id, siteId: catalogue.sites[2].id, instructions: 'Door code 4711' });
+    await edit(job, {
+      technicianId,
+      contractId: dearer.id,
+      siteId: catalogue.sites[2].id,
+      instructions: 'Door code 4711',
+    });
     await tap(technician, { visitId }, 'travelling');
 
     expect(await jobFor(technician, { visitId })).toMatchObject({

@@ -1,5 +1,6 @@
 import type { Page, PageQuery, PeriodFilter, PeriodRow, RowSelection } from '@roundbook/contract';
 import type { CompanyContext } from '../../../platform/context';
+import { asVisited } from '../../field/visits/as-visited';
 import { IN_REVIEW } from '../entries/stored-entry';
 import { fetchSqlPage } from '../sql-page';
 import { ENDED_IN_PERIOD, OPEN_WORK, periodBindings } from './period-sql';
@@ -47,10 +48,14 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
       select * from interventions
       where company_id = :companyId and id = ${either('w.intervention_id', 'o.intervention_id')} offset 0
     ) i
+    left join lateral (
+      select former_site_id, former_service_id from visits
+      where company_id = :companyId and id = w.last_visit_id and w.outcome <> 'done' offset 0
+    ) v on true
     join contracts co on co.company_id = :companyId and co.id = ${either('w.contract_id', 'o.contract_id')}
     join clients cl on cl.company_id = :companyId and cl.id = co.client_id
-    join services se on se.company_id = :companyId and se.id = i.service_id
-    join sites si on si.company_id = :companyId and si.id = i.site_id
+    join services se on se.company_id = :companyId and se.id = ${asVisited('service_id')}
+    join sites si on si.company_id = :companyId and si.id = ${asVisited('site_id')}
     left join users u on u.company_id = :companyId and u.id = ${either('w.user_id', 'i.technician_id')}`;
 }
 

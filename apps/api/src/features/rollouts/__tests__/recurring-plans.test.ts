@@ -126,6 +126,12 @@ test.each([
   expect(await office.starts()).toHaveLength(left);
 });
 
+test('a window of several days closes with a contract that is cut short', async () => {
+  const { admin, contract, interventions } = await startPlan({ windowDays: 5 });
+  await changeContract(admin, contract.id, { endDate: '2027-03-23' });
+  expect((await interventions())[0].plannedEnd).toBe('2027-03-23T15:00:00.000Z');
+});
+
 test('a visit keeps its site, since its plan would cancel it at another', async () => {
   const { api, sites, interventions } = await startPlan();
   const params = { id: (await interventions())[0].id };

@@ -1,5 +1,7 @@
-import type { CompanyContext } from '../../../platform/context';
-import { withdrawStrayVisits } from './plan-visits';
+import { atTime, endOfDay } from '@roundbook/domain';
+import type { Context } from '../../../platform/context';
+import { amendInBulk } from '../bulk-work/amend-in-bulk';
+import { lockOpenVisits, withdrawStrayVisits } from './plan-visits';
 import { selectPlans, type StoredPlan } from './queries';
 
 /** Which plans `p` a record bears on. */
@@ -10,16 +12,37 @@ const CONCERNS = {
   site: 'p.client_id = (select client_id from sites where company_id = p.company_id and id = ?)',
 };
 
+/** A window of several days may straddle the contract's new end. */
+async function closeWindowsWithContract(
+  context: Context,
+  { id, contract, endTime }: StoredPlan,
+): Promise<void> {
+  if (!contract.endDate) return;
+  const { timeZone } = context.company;
+  const contractEnd = endOfDay(contract.endDate, timeZone);
+  const plannedEnd = atTime(contract.endDate, endTime, timeZone);
+  const straddling = await lockOpenVisits(context, id, (visits) =>
+    visits.filter((visit) => visit.plannedStart <= plannedEnd && visit.plannedEnd >= contractEnd),
+  );
+  await amendInBulk(
+    context,
+    straddling.map((visit) => ({ id: visit.id, plannedEnd })),
+  );
+}
+
 /** Once a record is archived or cut short. Left to the hourly job, its visits could still be deployed. */
 export function withdrawRecurringVisitsOf(
   kind: keyof typeof CONCERNS,
-): (context: CompanyContext, id: string) => Promise<void> {
+): (context: Context, id: string) => Promise<void> {
   return async (context, id) => {
     const plans: StoredPlan[] = await selectPlans(context.db)
       .whereRaw(CONCERNS[kind], [id])
       .orderBy('p.id')
       .forNoKeyUpdate('p');
-    for (const plan of plans)
-      if ((await withdrawStrayVisits(context, plan)) > 0) context.announce(['interventions']);
+    for (const plan of plans) {
+      await withdrawStrayVisits(context, plan);
+      await closeWindowsWithContract(context, plan);
+    }
+    if (plans.length > 0) context.announce(['interventions']);
   };
 }

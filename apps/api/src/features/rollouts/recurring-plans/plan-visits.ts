@@ -5,6 +5,7 @@ import {
   recurrenceDates,
   recurrenceWindow,
   windowClock,
+  type Instant,
   type RecurringVisit,
 } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
@@ -15,12 +16,14 @@ import { currentSiteIds, type StoredPlan } from './queries';
 
 interface OpenVisit extends RecurringVisit {
   id: string;
+  plannedStart: Instant;
+  plannedEnd: Instant;
 }
 
 /** Visits still ahead that no technician has been given or has attempted. Only these follow their plan. */
 function openVisits({ db, now, company }: CompanyContext, planId: string): Promise<OpenVisit[]> {
   return db.rows(
-    `select id, site_id, occurrence_date as date from interventions
+    `select id, site_id, planned_start, planned_end, occurrence_date as date from interventions
      where company_id = :companyId and recurring_plan_id = :planId and occurrence_date >= :today
        and status = 'planned' and return_reason is null and planned_end > :now
      order by occurrence_date`,

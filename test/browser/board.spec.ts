@@ -18,6 +18,7 @@ import {
 } from './steps/board';
 
 const HOUR_PX = 72;
+const TEAM_HOUR_PX = 84;
 
 test('dragging assigns, moves, reassigns and unassigns', async ({ monday: { admin, plan, open } }) => {
   await addSubcontractor(admin);
@@ -53,6 +54,47 @@ test('dragging assigns, moves, reassigns and unassigns', async ({ monday: { admi
   await drag(sams, page.getByRole('region', { name: 'Unassigned' }));
   await page.getByRole('button', { name: 'Unassign', exact: true }).click();
   await expect(unassignedCard(page, 'Bakery')).toBeVisible();
+});
+
+test('the Team view takes the same drags', async ({ monday: { plan, open } }) => {
+  await plan('Bakery');
+  const page = await open();
+  const block = blockOf(page, 'Tom Leroy', 'Bakery');
+  await page.getByRole('radio', { name: 'Team' }).click();
+  await expect(page).toHaveURL(/view=team/);
+
+  await drag(unassignedCard(page, 'Bakery'), page.getByRole('button', { name: 'Round of Tom Leroy' }));
+  await expect(block).toHaveAccessibleName(/08:04 – 09:04, Assigned/);
+  await expectAccessible(page);
+
+  const { x, y } = await block.evaluate((element) => element.getBoundingClientRect().toJSON());
+  await page.mouse.move(x + 10, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x + 10 + 2 * TEAM_HOUR_PX, y + 10, { steps: 8 });
+  await expect(page.getByText('10:00 – 11:00')).toBeVisible();
+  await page.mouse.up();
+  await expect(block).toHaveAccessibleName(/10:00 – 11:00/);
+});
+
+test('the keyboard skips the menu and the schedule, and arrows choose a technician', async ({
+  monday: { admin, plan, open },
+}) => {
+  await addSubcontractor(admin);
+  await plan('Bakery');
+  const page = await open();
+  await expect(unassignedCard(page, 'Bakery')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Skip the menu' }).press('Enter');
+  await expect(page.getByRole('button', { name: 'New intervention' })).toBeFocused();
+  await page.getByRole('button', { name: 'Skip the schedule' }).press('Enter');
+  await expect(page.getByRole('button', { name: 'Unassigned 1' })).toBeFocused();
+
+  await unassignedCard(page, 'Bakery').press('Enter');
+  await page.getByRole('radio', { name: 'Tom Leroy', checked: true }).press('ArrowDown');
+  await expect(page.getByRole('button', { name: 'Assign to Sam Okafor' })).toBeVisible();
+  await page.keyboard.press('ArrowUp');
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('button', { name: 'Pencil in' })).toBeFocused();
 });
 
 test('the keyboard alone moves work, and filters survive a reload', async ({

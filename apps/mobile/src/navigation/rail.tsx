@@ -6,9 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RouteName } from './routes';
 import { SiteMapContext } from './site-map';
 import { Avatar, Brand, Icon, Text, Touchable } from '@/components/kit';
+import { SkipLink } from '@/device/keyboard';
 import { useAnyText } from '@/hooks/use-any-text';
 import { useIdentity } from '@/stores/session';
 import { colors } from '@/theme';
+
+export const MAIN_ID = 'main';
 
 interface RailLinkProps {
   path: string;
@@ -60,6 +63,7 @@ export function Rail({
     >
       <View className="min-h-14 justify-center px-[18px]">
         <Brand size={32} />
+        <SkipLink label={t('skipMenu')} to={MAIN_ID} />
       </View>
       <ScrollView contentContainerClassName="gap-4 p-3">
         {use(SiteMapContext).groups.map((group) => (

@@ -8,7 +8,7 @@ import {
 import { use, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Rail } from './rail';
+import { MAIN_ID, Rail } from './rail';
 import type { RouteName } from './routes';
 import { isInMenu, SiteMapContext } from './site-map';
 import { useIsDesk } from '@/hooks';
@@ -45,7 +45,7 @@ export function Shell({ state, navigation, children }: ShellProps): ReactNode {
   return (
     <View className="flex-1 flex-row bg-night" style={{ paddingLeft: left, paddingRight: right }}>
       {useIsDesk() && <Rail current={current} onOpen={open} />}
-      <KeyboardAvoidingView role="main" behavior="padding" className="flex-1 bg-page">
+      <KeyboardAvoidingView id={MAIN_ID} role="main" behavior="padding" className="flex-1 bg-page">
         {children}
       </KeyboardAvoidingView>
     </View>

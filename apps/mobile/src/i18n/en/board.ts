@@ -55,6 +55,7 @@ export const board = {
   },
   unassigned: {
     title: 'Unassigned',
+    skip: 'Skip the schedule',
     hint: 'Drag work to a time, or onto a name for the best time. Click it to see who fits best.',
     pencil: 'Pencil in when dragging',
     empty: 'Nothing is waiting',

@@ -45,6 +45,7 @@ export const shell = {
     account: 'Account',
   },
   menu: 'Main menu',
+  skipMenu: 'Skip the menu',
   notFound: {
     title: 'Page not found',
     heading: 'There is nothing at this address',

@@ -31,7 +31,7 @@ export const board: typeof en = {
   },
   filters: {
     active: 'Filtres ({{count}})',
-    name: 'Chercher un technicien',
+    name: 'Nom du technicien',
     skill: 'Compétence',
     client: 'Client',
     employment: 'Statut',
@@ -57,6 +57,7 @@ export const board: typeof en = {
   },
   unassigned: {
     title: 'À affecter',
+    skip: 'Passer le planning',
     hint: 'Glissez vers une heure, ou sur un nom pour placer au mieux. Cliquez pour comparer les techniciens.',
     pencil: 'Pré-affecter en glissant',
     empty: 'Rien en attente',
@@ -123,7 +124,7 @@ export const board: typeof en = {
     recordAbsence: 'Saisir une absence',
   },
   live: {
-    title: 'Suivi en direct',
+    title: 'Suivi du jour',
     label: 'Direct',
     hint: 'Le travail du jour sur une carte, en temps réel',
     map: 'Carte du travail du jour',

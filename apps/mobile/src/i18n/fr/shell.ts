@@ -49,6 +49,7 @@ export const shell: typeof en = {
     account: 'Compte',
   },
   menu: 'Menu principal',
+  skipMenu: 'Passer le menu',
   notFound: {
     title: 'Page introuvable',
     heading: 'Il n’y a rien à cette adresse',

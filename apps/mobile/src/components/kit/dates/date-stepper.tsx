@@ -2,7 +2,7 @@ import { addDays, addMonths, startOfMonth, startOfWeek, type LocalDate } from '@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../content/text';
 import { Button, IconButton } from '../controls/button';
 import { ClockInput } from './clock-input';
@@ -36,10 +36,17 @@ export function DateStepper({ value, onChange, step = 'day', className }: DateSt
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const { startOf, move, name } = STEPS[step];
   return (
-    <View className={clsx('max-w-full flex-row items-center gap-2', className)}>
-      <View className="shrink grow flex-row items-center rounded-card border border-line bg-card">
+    <View
+      className={clsx(
+        'max-w-full flex-row items-center gap-2 web:flex-wrap',
+        fontScale > 1 && 'flex-wrap',
+        className,
+      )}
+    >
+      <View className="shrink grow flex-row items-center rounded-card border border-line bg-card web:basis-36">
         <IconButton
           icon="chevron-left"
           label={t(`dates.previous.${step}`)}

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MapCanvasProps } from '../types';
 import { RoadMapPin } from './road-map-pin';
+import { useDots } from './use-dots';
 import { useRoadMap } from './use-road-map';
 import { useApiQuery } from '@/api';
 import { IconButton, Tag } from '@/components/kit';
-import { colors } from '@/theme';
 
 // More than this would hide the map and slow it, so they are drawn as dots.
 const MOST_PINS = 200;
@@ -25,16 +25,7 @@ export function RoadMap({ label, frame, pins, routes, onPinPress, onPlace }: Map
     map?.getSource<GeoJSONSource>('routes')?.setData({ type: 'MultiLineString', coordinates });
   }, [map, routes]);
 
-  useEffect(() => {
-    map?.getSource<GeoJSONSource>('dots')?.setData({
-      type: 'FeatureCollection',
-      features: (dots ?? []).map(({ id, position, tone, flagged }) => ({
-        type: 'Feature',
-        geometry: { type: 'Point', coordinates: [position.lng, position.lat] },
-        properties: { id, color: colors[tone].DEFAULT, ring: flagged ? colors.danger.edge : colors.white },
-      })),
-    });
-  }, [map, dots]);
+  useDots(map, dots);
 
   const onClick = useEffectEvent(({ target, point, lngLat }: MapMouseEvent) => {
     const [dot] = target.queryRenderedFeatures(point, { layers: ['dots'] });

@@ -59,7 +59,7 @@ export const roadStyle: StyleSpecification = {
       maxzoom: ROAD_TILE_ZOOMS.max,
     },
     routes: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
-    dots: { type: 'geojson', data: { type: 'FeatureCollection', features: [] } },
+    dots: { type: 'geojson', promoteId: 'id', data: { type: 'FeatureCollection', features: [] } },
   },
   layers: [
     // The tiles hold nothing but roads, so towns are shaded along their residential streets.

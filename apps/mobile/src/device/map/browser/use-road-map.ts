@@ -28,6 +28,7 @@ export function useRoadMap(
         fitBoundsOptions: { padding: FRAME_PADDING },
         maxZoom: 18,
         maxPitch: 0,
+        fadeDuration: 0,
         dragRotate: false,
         attributionControl: false,
         locale: { 'Map.Title': label },

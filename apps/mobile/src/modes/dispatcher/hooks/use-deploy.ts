@@ -5,10 +5,16 @@ import { useState } from 'react';
 import { useApiQuery } from '@/api';
 import { useOffline, usePendingInterventionIds, useQueue } from '@/offline';
 
+/** Work with no technician cannot be deployed, and would bury the work that can. */
+function unassignedLast(list: ApiReply<'listDeployable'>): ApiReply<'listDeployable'> {
+  const rank = ({ obstacle }: Deployable): number => Number(obstacle === 'noTechnician');
+  return { ...list, items: [...list.items].sort((a, b) => rank(a) - rank(b)) };
+}
+
 export function useDeployable(
   query: ApiRequest<'listDeployable'>['query'],
 ): UseQueryResult<ApiReply<'listDeployable'>> {
-  return useApiQuery('listDeployable', { query });
+  return useApiQuery('listDeployable', { query }, { select: unassignedLast });
 }
 
 interface Deployment {

@@ -4,18 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { InterventionCard } from '../components/intervention/intervention-card';
 import { InterventionDetail } from '../components/intervention/intervention-detail';
+import { ToolButton } from '../components/work/tool-button';
 import { useInterventionSearch } from '../hooks/use-interventions';
-import {
-  Button,
-  ChipRow,
-  EmptyState,
-  FilterChip,
-  IconButton,
-  PagedList,
-  Screen,
-  SearchBox,
-  SplitView,
-} from '@/components/kit';
+import { ChipRow, EmptyState, FilterChip, PagedList, Screen, SearchBox, SplitView } from '@/components/kit';
 import { useDebounced, useIsDesk, useNow } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
@@ -57,7 +48,6 @@ export function InterventionsScreen(): ReactNode {
     icon: 'add',
     onPress: () => navigation.navigate('InterventionEditor'),
   } as const;
-  const CreateButton = isDesk ? Button : IconButton;
   const hasNone = found.data?.length === 0 && !found.isPlaceholderData && !typed && !search && !stage;
   const list = (
     <>
@@ -101,7 +91,7 @@ export function InterventionsScreen(): ReactNode {
 
   return (
     <Screen width="full" scroll={false}>
-      <ScreenHeader>{!hasNone && <CreateButton variant="onDark" {...create} />}</ScreenHeader>
+      <ScreenHeader>{!hasNone && <ToolButton variant="onDark" {...create} />}</ScreenHeader>
       {hasNone ? (
         <EmptyState icon="assignment" title={t('list.empty')} hint={t('list.emptyHint')} action={create} />
       ) : (

@@ -1,4 +1,3 @@
-import type { ApiReply } from '@roundbook/contract';
 import type { LocalDate, TimeOfDay } from '@roundbook/domain';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import type { WorkBrief } from '../work/work-brief';
 import type { Choice } from './candidate-card';
 import { CandidateList } from './candidate-list';
 import { OverrideSheet } from './override-sheet';
+import { useChosenTechnician } from './use-chosen-technician';
 import { WorkToAssign } from './work-to-assign';
 import { Banner, Button, ClockInput, DateStepper, QueryView, Text } from '@/components/kit';
 import { useIsOnline, useToday } from '@/hooks';
@@ -26,29 +26,29 @@ interface AssignFlowProps {
   /** What is already known of the work, which is enough to assign it offline. */
   known?: WorkBrief;
   date?: LocalDate;
+  /** Whether it leads to the intervention's own page. */
+  linksToWork?: boolean;
   Frame: ComponentType<AssignFrameProps>;
   onClose(): void;
 }
 
-/** Whoever has the work already, unless they are away, and otherwise the best placed. */
-function suggestionOf({ intervention, candidates }: ApiReply<'listCandidates'>): string | undefined {
-  const holder = candidates.find(
-    ({ technician, warnings }) =>
-      technician.id === intervention.technicianId && !warnings.some(({ kind }) => kind === 'absenceApproved'),
-  );
-  return (holder ?? candidates[0])?.technician.id;
-}
-
-export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: AssignFlowProps): ReactNode {
+export function AssignFlow({
+  id,
+  known,
+  date: firstDate,
+  linksToWork,
+  Frame,
+  onClose,
+}: AssignFlowProps): ReactNode {
   const { t } = useTranslation(['board', 'dispatch']);
   const [date, setDate] = useState(firstDate);
   const [notBefore, setNotBefore] = useState<TimeOfDay | null>(null);
-  const [chosenId, setChosenId] = useState<string>();
   const assigner = useAssign(onClose);
   const isPending = usePendingInterventionIds().has(id);
   const query = useCandidates(id, date);
-  const ranking = query.data;
-  const isUnranked = !useIsOnline() && !ranking && known !== undefined;
+  const isUnranked = !useIsOnline() && (!query.data || query.isPlaceholderData) && known !== undefined;
+  const ranking = isUnranked ? undefined : query.data;
+  const isForAnotherDay = query.isPlaceholderData && !isUnranked;
   const roster = useKnownTechnicians();
   const today = useToday();
   const day = date ?? ranking?.date ?? today;
@@ -57,9 +57,7 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
   const choices: Choice[] | undefined = isUnranked
     ? roster.map((technician) => ({ technician, warnings: [] }))
     : ranking?.candidates;
-  // Chosen once, so that a live change of ranking cannot swap the person under the button.
-  const suggestedId = ranking && suggestionOf(ranking);
-  if (!chosenId && suggestedId) setChosenId(suggestedId);
+  const [chosenId, setChosenId] = useChosenTechnician(ranking);
   const chosen = choices?.find(({ technician }) => technician.id === chosenId);
 
   async function place(mode: Assignment['mode']): Promise<void> {
@@ -77,7 +75,7 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
     else await assigner.send(assignment);
   }
 
-  const disabled = !chosen || isPending;
+  const disabled = !chosen || isPending || isForAnotherDay;
   return (
     <Frame
       title={
@@ -108,7 +106,7 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
         </>
       }
     >
-      {ranking && <WorkToAssign work={ranking.intervention} onLeave={known && onClose} />}
+      {ranking && <WorkToAssign work={ranking.intervention} onLeave={linksToWork ? onClose : undefined} />}
       {isUnranked && (
         <Banner
           tone="amber"
@@ -116,7 +114,7 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
           message={t(isPending ? 'dispatch:detail.pendingAssignment' : 'assign.unranked')}
         />
       )}
-      {choices && (
+      {(choices || date) && (
         <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
           <DateStepper className="grow" value={day} onChange={setDate} />
           <View className="grow basis-48 flex-row items-center gap-2">
@@ -134,12 +132,14 @@ export function AssignFlow({ id, known, date: firstDate, Frame, onClose }: Assig
       )}
       <QueryView query={{ data: choices, error: query.error, refetch: query.refetch }}>
         {(loaded) => (
-          <CandidateList
-            choices={loaded}
-            rankedFor={ranking?.intervention}
-            chosen={chosen}
-            onChoose={setChosenId}
-          />
+          <View aria-busy={isForAnotherDay} className="gap-4" style={{ opacity: isForAnotherDay ? 0.5 : 1 }}>
+            <CandidateList
+              choices={loaded}
+              rankedFor={ranking?.intervention}
+              chosen={chosen}
+              onChoose={setChosenId}
+            />
+          </View>
         )}
       </QueryView>
       <OverrideSheet assigner={assigner} />

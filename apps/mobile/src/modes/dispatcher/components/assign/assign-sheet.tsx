@@ -13,5 +13,5 @@ export function AssignSheet({
   date?: LocalDate;
   onClose(): void;
 }): ReactNode {
-  return <AssignFlow id={work.id} known={work} date={date} Frame={Sheet} onClose={onClose} />;
+  return <AssignFlow linksToWork id={work.id} known={work} date={date} Frame={Sheet} onClose={onClose} />;
 }

@@ -7,6 +7,7 @@ import { WarningList } from '../assignment-warnings/warning-list';
 import { LateRiskTags } from '../work/late-risk-tags';
 import { Workload } from '../work/workload';
 import { Avatar, Icon, Tag, Text, Touchable } from '@/components/kit';
+import { arrowKeyRadio } from '@/device/keyboard';
 import { useFormat } from '@/hooks';
 import { colors } from '@/theme';
 
@@ -18,6 +19,7 @@ interface CandidateCardProps {
   badge?: string;
   needsSkills: boolean;
   selected: boolean;
+  isTabStop: boolean;
   onPress(): void;
 }
 
@@ -61,6 +63,7 @@ export function CandidateCard({
   badge,
   needsSkills,
   selected,
+  isTabStop,
   onPress,
 }: CandidateCardProps): ReactNode {
   const { t } = useTranslation(['board', 'common']);
@@ -75,6 +78,7 @@ export function CandidateCard({
     <Touchable
       role="radio"
       aria-checked={selected}
+      {...arrowKeyRadio(isTabStop)}
       onPress={onPress}
       className={clsx(
         'gap-2 rounded-card border p-3 active:opacity-80',

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nameMatches } from '../work/name-matches';
 import { CandidateCard, type Choice } from './candidate-card';
+import { suggestionOf } from './suggestion';
 import { Button, EmptyState, SearchBox } from '@/components/kit';
 
 const PAGE = 12;
@@ -21,7 +22,13 @@ export function CandidateList({ choices, rankedFor, chosen, onChoose }: Candidat
   const { t } = useTranslation(['board', 'common']);
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(PAGE);
-  const found = choices.filter(({ technician }) => nameMatches(technician, search));
+  const suggestedId = rankedFor && suggestionOf(choices, rankedFor.technicianId);
+  const place = ({ technician }: Choice): number => Number(technician.id !== suggestedId);
+  const found = choices
+    .filter(({ technician }) => nameMatches(technician, search))
+    .sort((a, b) => place(a) - place(b));
+  const shown = found.filter((choice, index) => index < limit || choice === chosen);
+  const tabStop = shown.find((choice) => choice === chosen) ?? shown[0];
 
   function badgeOf(choice: Choice): string | undefined {
     if (choice.technician.id === rankedFor?.technicianId) return t('assign.current');
@@ -35,18 +42,19 @@ export function CandidateList({ choices, rankedFor, chosen, onChoose }: Candidat
         <EmptyState icon="engineering" title={t(search ? 'board.noMatch' : 'board.noTechnicians')} />
       )}
       <View role="radiogroup" aria-label={t('assign.technicians')} className="gap-2">
-        {found.slice(0, limit).map((choice) => (
+        {shown.map((choice) => (
           <CandidateCard
             key={choice.technician.id}
             choice={choice}
             badge={badgeOf(choice)}
             needsSkills={Boolean(rankedFor?.requiredSkillIds.length)}
             selected={choice === chosen}
+            isTabStop={choice === tabStop}
             onPress={() => onChoose(choice.technician.id)}
           />
         ))}
       </View>
-      {found.length > limit && (
+      {found.length > shown.length && (
         <Button variant="link" label={t('common:actions.showMore')} onPress={() => setLimit(limit + PAGE)} />
       )}
     </>

@@ -1,42 +1,38 @@
-import { useState, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ToolButton } from '../work/tool-button';
 import { FilterSheet } from './filter-sheet';
 import type { BoardView } from './use-board-view';
-import {
-  Button,
-  DateStepper,
-  IconButton,
-  Segmented,
-  type ButtonProps,
-  type IconName,
-} from '@/components/kit';
-import { useIsDesk } from '@/hooks';
+import { DateStepper, Segmented } from '@/components/kit';
 import { ScreenHeader, useAppNavigation } from '@/navigation';
 
-function Tool(props: ButtonProps & { icon: IconName }): ReactNode {
-  return useIsDesk() ? <Button compact {...props} /> : <IconButton {...props} />;
-}
+const NewInterventionButton = memo(function NewInterventionButton({
+  date,
+}: Pick<BoardView, 'date'>): ReactNode {
+  const { t } = useTranslation('dispatch');
+  const navigation = useAppNavigation();
+  return (
+    <ScreenHeader>
+      <ToolButton
+        variant="onDark"
+        icon="add"
+        label={t('editor.new')}
+        onPress={() => navigation.navigate('InterventionEditor', { date })}
+      />
+    </ScreenHeader>
+  );
+});
 
 export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: number }): ReactNode {
-  const { t } = useTranslation(['board', 'dispatch', 'common']);
+  const { t } = useTranslation(['board', 'common']);
   const navigation = useAppNavigation();
-  const isDesk = useIsDesk();
   const [isFiltering, setIsFiltering] = useState(false);
   const { date, layout, from, to, filterCount } = view;
-  const create = {
-    icon: 'add',
-    label: t('dispatch:editor.new'),
-    onPress: () => navigation.navigate('InterventionEditor', { date }),
-  } as const;
 
   return (
     <View className="flex-row flex-wrap items-center gap-2 border-b border-line bg-card px-3 py-2 desk:px-4 desk:py-2.5">
-      {!isDesk && (
-        <ScreenHeader>
-          <IconButton variant="onDark" {...create} />
-        </ScreenHeader>
-      )}
+      <NewInterventionButton date={date} />
       <DateStepper
         value={date}
         step={layout === 'week' ? 'week' : 'day'}
@@ -50,27 +46,26 @@ export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: 
         onChange={(chosen) => view.change({ view: chosen })}
       />
       <View className="ml-auto max-w-full flex-row flex-wrap gap-2">
-        <Tool
+        <ToolButton
           icon="filter-list"
           variant={filterCount > 0 ? 'primary' : 'neutral'}
           label={filterCount > 0 ? t('filters.active', { count: filterCount }) : t('common:actions.filters')}
           onPress={() => setIsFiltering(true)}
         />
-        <Tool
-          icon="auto-awesome"
+        <ToolButton
+          icon="auto-fix-high"
           variant="secondary"
           label={t('board.autoPlan')}
           onPress={() => navigation.navigate('AutoPlan', { from, to })}
         />
         {pencilled > 0 && (
-          <Tool
+          <ToolButton
             icon="send"
             variant="secondary"
             label={t('board.deploy', { count: pencilled })}
             onPress={() => navigation.navigate('Deploy', { from, to })}
           />
         )}
-        {isDesk && <Button compact {...create} />}
       </View>
       {isFiltering && <FilterSheet view={view} onClose={() => setIsFiltering(false)} />}
     </View>

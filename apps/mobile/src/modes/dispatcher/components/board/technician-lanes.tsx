@@ -1,5 +1,5 @@
 import type { BoardTechnician } from '@roundbook/contract';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDragState } from './board-context';
@@ -56,6 +56,7 @@ export function TechnicianLanes({
   const offset = useRef({ x: 0, y: 0 });
   const framesAtEdge = useRef(0);
   const [scrolledPast, setScrolledPast] = useState(0);
+  const isDragging = useDragState(({ point }) => point !== undefined);
   // On a phone, a gesture ends with the view that it began on.
   const draggedFromId = useDragState(({ carried }) => carried?.from?.technician.id);
 
@@ -80,7 +81,10 @@ export function TechnicianLanes({
 
   function onScroll(moved: Partial<Point>): void {
     offset.current = { ...offset.current, ...moved };
-    setScrolledPast(Math.floor(offset.current[axis] / size));
+    const drawLanes = (): void => setScrolledPast(Math.floor(offset.current[axis] / size));
+    // A transition draws in short slices, but each frame of a drag would start it again.
+    if (isDragging) drawLanes();
+    else startTransition(drawLanes);
   }
 
   const inView = Math.ceil((areColumns ? viewport.width : viewport.height) / size);

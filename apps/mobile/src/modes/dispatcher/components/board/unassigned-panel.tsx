@@ -10,6 +10,8 @@ import { UnassignedCard } from './unassigned-card';
 import { Checkbox, EmptyState, Icon, PagedList, Text, Touchable } from '@/components/kit';
 import { useFormat, useIsDesk } from '@/hooks';
 
+export const UNASSIGNED_ID = 'unassigned';
+
 const FOLDS = {
   desk: {
     open: { frame: 'w-[18.5rem] max-w-[45%] border-l', icon: 'chevron-right' },
@@ -64,6 +66,7 @@ export function UnassignedPanel({ filters, pencilsIn, onPencilsInChange }: Unass
   return (
     <View
       ref={zone}
+      id={UNASSIGNED_ID}
       collapsable={false}
       role="region"
       aria-label={t('unassigned.title')}

@@ -6,7 +6,7 @@ import { useDeployable } from '../../hooks/use-deploy';
 import { ReasonTag } from './readiness-tag';
 import { WorkName } from './work-name';
 import { Button, Card, IconDisc, PagedList, Screen, Tag, Text } from '@/components/kit';
-import { useAppNavigation } from '@/navigation';
+import { useAppNavigation, useParams } from '@/navigation';
 
 function Headline({ result }: { result: DeployResult }): ReactNode {
   const { t } = useTranslation('dispatch');
@@ -67,16 +67,30 @@ function FailureCard({ failure, mended }: { failure: DeployFailure; mended: bool
 
 export function DeploySummary({ result, onDone }: { result: DeployResult; onDone(): unknown }): ReactNode {
   const { t } = useTranslation(['dispatch', 'common']);
+  const navigation = useAppNavigation();
+  const { from } = useParams<'Deploy'>();
   const { data: waiting, refetch } = useDeployable({});
   const isMended = ({ id, reason }: DeployFailure): boolean =>
     reason !== 'changed' &&
     waiting?.more === false &&
     !waiting.items.some((work) => work.id === id && work.obstacle);
 
+  function leaveForBoard(): unknown {
+    navigation.navigate('Board', from ? { date: from } : undefined);
+    return onDone();
+  }
+
   return (
     <Screen
       scroll={false}
-      footer={<Button label={t('common:actions.done')} className="tablet:min-w-28" onPress={onDone} />}
+      footer={
+        <>
+          {result.failed.length === 0 && (
+            <Button variant="secondary" label={t('deploy.openBoard')} onPress={leaveForBoard} />
+          )}
+          <Button label={t('common:actions.done')} className="tablet:min-w-28" onPress={onDone} />
+        </>
+      }
     >
       <PagedList
         query={{ data: result.failed, error: null, refetch }}

@@ -27,6 +27,8 @@ export function UnassignedNotice({
     <Banner
       message={t('deploy.unassigned', { count: waiting.length })}
       action={{
+        variant: 'link',
+        icon: 'auto-fix-high',
         label: plansSelection ? t('deploy.planSelection', { total: chosen.length }) : t('deploy.autoPlan'),
         onPress: () => navigation.navigate('AutoPlan', { from, to, ...scope }),
       }}

@@ -19,14 +19,14 @@ export function StepTrail({ step }: { step: (typeof STEPS)[number] }): ReactNode
         total: STEPS.length,
         name: t(`import.steps.${step}`),
       })}
-      className="w-full max-w-md flex-row flex-wrap items-center gap-2 self-center py-1"
+      className="w-full max-w-md flex-row flex-wrap items-center gap-1.5 self-center py-1"
     >
       {STEPS.map((name, index) => (
         <Fragment key={name}>
           {index > 0 && (
             <View className={clsx('h-0.5 grow rounded-full', index <= current ? 'bg-primary' : 'bg-line')} />
           )}
-          <View className="flex-row items-center gap-2">
+          <View className="flex-row items-center gap-1.5">
             <View
               className={clsx(
                 'min-h-7 min-w-7 items-center justify-center rounded-full',

@@ -74,7 +74,7 @@ export function InterventionActions({ work }: { work: Intervention }): ReactNode
       <Button variant="secondary" icon="content-copy" label={t('detail.duplicate')} onPress={duplicate} />
     );
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="max-w-full flex-row flex-wrap gap-2">
       <IconButton
         variant="neutral"
         icon="more-horiz"

@@ -2,6 +2,7 @@ import type { LiveJob, LiveStop, LiveTechnician } from '@roundbook/contract';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 import { DueTag } from '../work/due-tag';
 import { LateRiskTags } from '../work/late-risk-tags';
 import type { LiveRow } from './live-rows';
@@ -13,7 +14,7 @@ interface LiveCardProps {
   rows: LiveRow[];
   today: string;
   isFollowed: boolean;
-  onFollow(): void;
+  onFollow(technicianId: string): void;
   onOpen(job: LiveJob): void;
 }
 
@@ -33,13 +34,13 @@ const JobRow = memo(function JobRow({
       onPress={() => onOpen(job)}
       className="gap-1.5 border-t border-muted px-3.5 py-2 -outline-offset-2 hover:bg-page active:bg-muted"
     >
-      <View className="flex-row items-center gap-2.5">
+      <View className="flex-row flex-wrap items-center gap-x-2.5 gap-y-1">
         {stop && (
           <Text variant="caption" tabular className="font-semibold">
             {format.time(stop.expectedStart)}
           </Text>
         )}
-        <View className="flex-1">
+        <View className="shrink grow basis-24">
           <Text variant="label" numberOfLines={1} className="text-ink">
             {job.siteLabel}
           </Text>
@@ -73,7 +74,24 @@ function LastEvent({ event, today }: { event: LiveTechnician['lastEvent']; today
   );
 }
 
-export function LiveCard({ rows, today, isFollowed, onFollow, onOpen }: LiveCardProps): ReactNode {
+function isUnchanged(
+  { rows, ...props }: LiveCardProps,
+  { rows: nextRows, ...nextProps }: LiveCardProps,
+): boolean {
+  return (
+    shallow(props, nextProps) &&
+    rows.length === nextRows.length &&
+    rows.every((row, index) => shallow(row, nextRows[index]))
+  );
+}
+
+export const LiveCard = memo(function LiveCard({
+  rows,
+  today,
+  isFollowed,
+  onFollow,
+  onOpen,
+}: LiveCardProps): ReactNode {
   const { t } = useTranslation('board');
   const [{ technician }] = rows;
   const name = technician?.displayName ?? t('unassigned.title');
@@ -92,7 +110,7 @@ export function LiveCard({ rows, today, isFollowed, onFollow, onOpen }: LiveCard
               icon="my-location"
               variant={isFollowed ? 'secondary' : 'plain'}
               label={t('live.locate', { name })}
-              onPress={onFollow}
+              onPress={() => onFollow(technician.id)}
             />
           )}
         </View>
@@ -102,4 +120,4 @@ export function LiveCard({ rows, today, isFollowed, onFollow, onOpen }: LiveCard
       </Card>
     </View>
   );
-}
+}, isUnchanged);

@@ -1,6 +1,6 @@
 import type { ApiReply, LiveJob } from '@roundbook/contract';
 import { groupBy } from '@roundbook/domain';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nameMatches } from '../work/name-matches';
@@ -38,8 +38,13 @@ export function LiveDay({
       ),
     [rows, group, search],
   );
-  // The list shows a new status first, and the map catches up.
-  const mapped = useDeferredValue(shown);
+  const follow = useCallback(
+    (technicianId: string) => {
+      setFollowedId((followed) => (isDesk && technicianId === followed ? undefined : technicianId));
+      setPane('map');
+    },
+    [isDesk],
+  );
 
   if (rows.length === 0) {
     return (
@@ -52,11 +57,6 @@ export function LiveDay({
     );
   }
 
-  function follow(technicianId: string | undefined): void {
-    setFollowedId(isDesk && technicianId === followedId ? undefined : technicianId);
-    setPane('map');
-  }
-
   function showGroup(chosen: LiveGroup): void {
     setGroup(chosen);
     setFollowedId(undefined);
@@ -64,7 +64,7 @@ export function LiveDay({
 
   const map = (
     <LiveMap
-      rows={followedId ? rows.filter(({ technician }) => technician?.id === followedId) : mapped}
+      rows={followedId ? rows.filter(({ technician }) => technician?.id === followedId) : shown}
       followedId={followedId}
       frameKey={day.date}
       onUnfollow={() => setFollowedId(undefined)}
@@ -77,7 +77,7 @@ export function LiveDay({
       <View className="flex-1 flex-row">
         <View className={isDesk ? 'w-[26rem] max-w-[60%] border-r border-line' : 'flex-1'}>
           <View className="flex-row flex-wrap items-center gap-2 border-b border-line bg-card px-4 py-2">
-            <View className="flex-1 basis-40">
+            <View className="flex-1 basis-44">
               <SearchBox label={t('filters.name')} value={search} onChange={setSearch} />
             </View>
             {!isDesk && (
@@ -103,7 +103,7 @@ export function LiveDay({
                   rows={theirs}
                   today={day.date}
                   isFollowed={Boolean(followedId) && technicianId === followedId}
-                  onFollow={() => follow(technicianId)}
+                  onFollow={follow}
                   onOpen={setOpened}
                 />
               )}

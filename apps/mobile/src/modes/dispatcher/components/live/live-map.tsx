@@ -1,6 +1,6 @@
 import type { LiveJob } from '@roundbook/contract';
 import { isUnderWay } from '@roundbook/domain';
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRouteLines } from '../../hooks/use-round';
@@ -28,8 +28,11 @@ function prominence({ job }: LiveRow): number {
   );
 }
 
-export function LiveMap({ rows, followedId, frameKey, onUnfollow, onOpen }: LiveMapProps): ReactNode {
+export function LiveMap({ frameKey, onUnfollow, onOpen, ...latest }: LiveMapProps): ReactNode {
   const { t } = useTranslation('board');
+  // The list shows a new status first, and the map catches up.
+  const rows = useDeferredValue(latest.rows);
+  const followedId = useDeferredValue(latest.followedId);
   const pins = useMemo(
     () =>
       [...rows]

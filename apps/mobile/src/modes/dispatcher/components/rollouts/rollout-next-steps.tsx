@@ -16,7 +16,7 @@ export function RolloutNextSteps({ rollout }: { rollout: Rollout }): ReactNode {
       {unassigned > 0 && (
         <Button
           variant={pencilled > 0 ? 'secondary' : 'primary'}
-          icon="auto-awesome"
+          icon="auto-fix-high"
           label={t('rollout.autoPlan', { total: unassigned })}
           onPress={() => navigation.navigate('AutoPlan', { rolloutId, from, to })}
         />

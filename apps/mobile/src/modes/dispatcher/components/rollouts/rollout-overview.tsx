@@ -13,7 +13,9 @@ export function RolloutOverview({ rollout }: { rollout: Rollout }): ReactNode {
     <Card className="gap-4">
       <View className="gap-4 tablet:flex-row tablet:items-center">
         <View className="flex-row items-center gap-3 tablet:flex-1">
-          <IconDisc name="rocket-launch" size={44} />
+          <View className="hidden tablet:flex">
+            <IconDisc name="rocket-launch" size={44} />
+          </View>
           <View className="flex-1">
             <Text variant="heading" role="heading">
               {name}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { AssignFlow, type AssignFrameProps } from '../../components/assign/assign-flow';
+import { useIntervention } from '../../hooks/use-interventions';
 import { Screen } from '@/components/kit';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
@@ -15,7 +16,14 @@ function Page({ title, footer, children }: AssignFrameProps): ReactNode {
 export function AssignScreen(): ReactNode {
   const { interventionId } = useParams<'Assign'>();
   const navigation = useAppNavigation();
+  const work = useIntervention(interventionId).data;
   return (
-    <AssignFlow key={interventionId} id={interventionId} Frame={Page} onClose={() => navigation.goBack()} />
+    <AssignFlow
+      key={interventionId}
+      id={interventionId}
+      known={work}
+      Frame={Page}
+      onClose={() => navigation.goBack()}
+    />
   );
 }

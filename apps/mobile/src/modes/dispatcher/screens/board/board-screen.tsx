@@ -1,5 +1,6 @@
 import { daysBetween } from '@roundbook/domain';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BoardEditing } from '../../components/board/board-editing';
 import { BoardSkeleton } from '../../components/board/board-skeleton';
@@ -7,14 +8,16 @@ import { BoardToolbar } from '../../components/board/board-toolbar';
 import { Legend } from '../../components/board/legend';
 import { NoTechnicians } from '../../components/board/no-technicians';
 import { Schedule } from '../../components/board/schedule';
-import { UnassignedPanel } from '../../components/board/unassigned-panel';
+import { UNASSIGNED_ID, UnassignedPanel } from '../../components/board/unassigned-panel';
 import { useBoardView } from '../../components/board/use-board-view';
 import { nameMatches } from '../../components/work/name-matches';
 import { useBoard } from '../../hooks/use-board';
 import { QueryView, Screen } from '@/components/kit';
+import { SkipLink } from '@/device/keyboard';
 import { useIsDesk } from '@/hooks';
 
 export function BoardScreen(): ReactNode {
+  const { t } = useTranslation('board');
   const isDesk = useIsDesk();
   const view = useBoardView();
   const query = useBoard(view.from, daysBetween(view.from, view.to) + 1, view.filters);
@@ -39,6 +42,7 @@ export function BoardScreen(): ReactNode {
             className="flex-1"
             style={{ opacity: query.isPlaceholderData ? 0.5 : 1 }}
           >
+            <SkipLink label={t('unassigned.skip')} to={UNASSIGNED_ID} />
             <QueryView query={query} loading={<BoardSkeleton />}>
               {() =>
                 technicians.length === 0 ? (

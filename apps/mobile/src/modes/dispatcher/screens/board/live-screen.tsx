@@ -1,5 +1,5 @@
 import { toInstant } from '@roundbook/domain';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LiveDay } from '../../components/live/live-day';
@@ -12,6 +12,21 @@ import { ScreenHeader } from '@/navigation';
 // Connecting takes a moment, which is not worth a warning.
 const GRACE_MS = 1500;
 
+// Setting the header redraws the navigator, which a new status has no need to do.
+const ConnectionChip = memo(function ConnectionChip({ isConnected }: { isConnected: boolean }): ReactNode {
+  const { t } = useTranslation('board');
+  return (
+    <ScreenHeader>
+      <View className="pr-2">
+        <Chip
+          tone={isConnected ? 'success' : 'amber'}
+          label={t(isConnected ? 'live.connected' : 'live.disconnected')}
+        />
+      </View>
+    </ScreenHeader>
+  );
+});
+
 export function LiveScreen(): ReactNode {
   const { t } = useTranslation('board');
   const format = useFormat();
@@ -20,14 +35,7 @@ export function LiveScreen(): ReactNode {
   const isStale = useDebounced(!isConnected && query.data !== undefined, GRACE_MS) && !isConnected;
   return (
     <Screen width="full" scroll={false}>
-      <ScreenHeader>
-        <View className="pr-2">
-          <Chip
-            tone={isConnected ? 'success' : 'amber'}
-            label={t(isConnected ? 'live.connected' : 'live.disconnected')}
-          />
-        </View>
-      </ScreenHeader>
+      <ConnectionChip isConnected={isConnected} />
       {isStale && (
         <Strip
           icon="sync-problem"

@@ -5,10 +5,11 @@ import { View } from 'react-native';
 import { BestOrderButton } from '../../components/planning/best-order-button';
 import { RoundMap } from '../../components/round/round-map';
 import { RoundPlan } from '../../components/round/round-plan';
+import { ToolButton } from '../../components/work/tool-button';
 import { WorkSheet } from '../../components/work/work-sheet';
 import { useRecalculate, useRound } from '../../hooks/use-round';
 import { RecordAbsenceSheet } from '@/components/absences/record-absence-sheet';
-import { Button, DateStepper, IconButton, QueryView, Screen } from '@/components/kit';
+import { Button, DateStepper, QueryView, Screen } from '@/components/kit';
 import { TechnicianPicker } from '@/components/pickers/technician-picker';
 import { useIsDesk, useToday } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
@@ -29,7 +30,7 @@ export function RoundScreen(): ReactNode {
   return (
     <View className="flex-1 flex-row bg-page">
       <ScreenHeader>
-        <IconButton
+        <ToolButton
           variant="onDark"
           icon="event-busy"
           label={t('round.recordAbsence')}

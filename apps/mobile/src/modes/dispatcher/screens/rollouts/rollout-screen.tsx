@@ -8,6 +8,7 @@ import { RolloutBulkBar } from '../../components/rollouts/rollout-bulk-bar';
 import { RolloutOverview } from '../../components/rollouts/rollout-overview';
 import { STAGE_TONES } from '../../components/rollouts/rollout-progress';
 import { RolloutRow } from '../../components/rollouts/rollout-row';
+import { ToolButton } from '../../components/work/tool-button';
 import { useRolloutSelection } from '../../hooks/use-rollout-selection';
 import { useRollout, useRolloutInterventions } from '../../hooks/use-rollouts';
 import {
@@ -42,7 +43,7 @@ function RolloutView({ rollout }: { rollout: Rollout }): ReactNode {
       footer={<RolloutBulkBar rollout={rollout} selection={selection} total={total} />}
     >
       <ScreenHeader>
-        <IconButton
+        <ToolButton
           variant="onDark"
           icon="upload-file"
           label={t('rollout.update')}

@@ -38,7 +38,7 @@ export function RowHeader({ technician, day, ...size }: Slot & { width: number; 
           <AwayTag reason={reason} technician={technician} day={day} />
         </View>
       ) : (
-        <View className="w-[36%] justify-center pr-2">
+        <View className="w-[41%] justify-center pr-2">
           <Workload brief loadMin={day.loadMin} capacityMin={technician.capacityMin} />
         </View>
       )}

@@ -54,7 +54,7 @@ export const TeamRow = memo(function TeamRow({
                   stop={stop}
                   slot={{ technician, day, minute: start }}
                   height={height - 1}
-                  lines={1}
+                  lines={tracks > 1 ? 1 : 2}
                 />
               </View>
             );

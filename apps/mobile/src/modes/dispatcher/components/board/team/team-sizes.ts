@@ -2,7 +2,7 @@ type Size = 'widestName' | 'rulerHeight' | 'rowHeight' | 'minuteWidth';
 
 export function teamSizes(textScale: number): Record<Size, number> {
   return {
-    widestName: 228 * textScale,
+    widestName: 244 * textScale,
     rulerHeight: 28 * textScale,
     rowHeight: 42 * textScale,
     minuteWidth: 1.4 * textScale,

@@ -1,7 +1,7 @@
 import { fromRounds } from './from-rounds';
 import { Model } from './model';
 import type { Plan, Problem } from './problem';
-import { measureProximity } from './proximity';
+import { measureProximity, type Proximity } from './proximity';
 import { Random } from './random';
 import { Search } from './search';
 import type { Solution } from './solution';

@@ -1,4 +1,5 @@
 import { suiteServer } from '@roundbook/test/support/suite-server';
+import { isOutage } from '../database/explain-failure';
 
 const server = suiteServer();
 const ADD_CLIENT = 'insert into clients (name) values (:name)';
@@ -54,4 +55,15 @@ it.each([0, 1000, 2001])('streams all of %i rows', async (count) => {
       numbers.push(row.rowNumber);
   });
   expect(numbers).toEqual(Array.from({ length: count }, (_, index) => index + 1));
+});
+
+it('keeps nothing, and carries on, when the connection is cut with statements under way', async () => {
+  const attempt = inCompany(async (db) => {
+    const [{ pid }] = await db.rows('select pg_backend_pid() as pid');
+    db.write('select pg_sleep(:seconds)', { seconds: 30 });
+    db.write(ADD_CLIENT, { name: 'Acme' });
+    await server.services.pool.raw('select pg_terminate_backend(?)', [pid]);
+  });
+  expect(await attempt.catch(isOutage)).toBe(true);
+  expect(await clients()).toEqual([]);
 });

@@ -20,6 +20,8 @@ export interface HintListener {
 const CHANNEL = 'roundbook_live';
 const GATHER_MS = 20;
 const RECONNECT_MS = 1000;
+// By the system's default, a connection that a firewall dropped would go unnoticed for two hours.
+const PROBE_AFTER_MS = 10_000;
 // NOTIFY carries at most 8,000 bytes.
 const IDS_PER_NOTICE = 150;
 
@@ -51,11 +53,15 @@ export class HintBus {
       connectionString: this.databaseUrl,
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: PROBE_AFTER_MS,
     });
     client.on('error', (err) => this.log.warn({ err }, 'live updates lost their database connection'));
     client.on('notification', ({ payload }) => listener.onHint(JSON.parse(payload!)));
     await client.connect();
-    await client.query(`listen ${CHANNEL}`);
+    await client.query(`listen ${CHANNEL}`).catch(async (error: unknown) => {
+      await client.end();
+      throw error;
+    });
     if (this.closed) return client.end();
     client.once('end', () => this.reconnect(listener));
     this.client = client;
@@ -77,10 +83,11 @@ export class HintBus {
   }
 
   private async sendOutbox(): Promise<void> {
+    if (!this.client) return;
     const notices = toNotices(this.outbox.splice(0));
     if (notices.length === 0) return;
     await this.client
-      ?.query('select pg_notify($1, notice) from unnest($2::text[]) notice', [CHANNEL, notices])
+      .query('select pg_notify($1, notice) from unnest($2::text[]) notice', [CHANNEL, notices])
       .catch((err: unknown) => this.log.warn({ err }, 'live updates were not sent'));
   }
 
@@ -93,5 +100,7 @@ export class HintBus {
         (err: unknown) => this.log.debug({ err }, 'the database is still away'),
       );
     }
+    // The other processes noticed no gap, so they still need what was announced meanwhile.
+    await this.flush();
   }
 }

@@ -1,4 +1,4 @@
-import type { Position } from '@roundbook/domain';
+import { LIMITS, type Position } from '@roundbook/domain';
 import { type Engine, toLocation } from './engine';
 import { snapToRoads } from './snap';
 
@@ -18,6 +18,9 @@ interface Table {
 
 // Small enough to parse without holding up requests, and to stop soon when asked.
 const SEARCHES_PER_CALL = 45;
+const TOO_FAR = 154;
+// A little over Valhalla's figure, so that it accepts whatever passes here.
+const EARTH_RADIUS_KM = 6400;
 
 /** In shared memory, so that worker threads read it without a copy. */
 export function emptyMatrix(pairs: number): RoadMatrix {
@@ -29,6 +32,12 @@ export function emptyMatrix(pairs: number): RoadMatrix {
 /** One point off the roads would fail a whole call, so those are left out. */
 async function indexesOnRoads(engine: Engine, positions: readonly Position[]): Promise<number[]> {
   return (await snapToRoads(engine, positions)).flatMap((snapped, index) => (snapped ? [index] : []));
+}
+
+function isWithinReach(from: Position, to: Position): boolean {
+  const [a, b, across] = [from.lat, to.lat, to.lng - from.lng].map((degrees) => (degrees * Math.PI) / 180);
+  const cosine = Math.sin(a) * Math.sin(b) + Math.cos(a) * Math.cos(b) * Math.cos(across);
+  return cosine > Math.cos(LIMITS.legKm / EARTH_RADIUS_KM);
 }
 
 function slices(indexes: number[], size: number): number[][] {
@@ -76,7 +85,19 @@ export async function findMatrix(
     onPairs?.(rows.length * columns.length);
   }
 
+  /** One pair too far apart fails a whole call, so each source then asks for its own targets. */
+  async function fillWithinReach(
+    [rows, columns]: [number[], number[]],
+    error: { code?: number },
+  ): Promise<void> {
+    if (error.code !== TOO_FAR) throw error;
+    for (const row of rows) {
+      const near = columns.filter((column) => isWithinReach(sources[row], targets[column]));
+      if (near.length > 0) await fill([[row], near]);
+    }
+  }
+
   const blocks = blocksOf(await indexesOnRoads(engine, sources), await indexesOnRoads(engine, targets));
-  await Promise.all(blocks.map(fill));
+  await Promise.all(blocks.map((block) => fill(block).catch((error) => fillWithinReach(block, error))));
   return matrix;
 }

@@ -14,8 +14,17 @@ const SETTINGS = [
   'set random_page_cost = 1.1',
   // Every cursor is read to its end.
   'set cursor_tuple_fraction = 1',
+  // Frees the locks of a server whose host has vanished within a minute, not after two hours.
+  'set tcp_keepalives_idle = 10',
+  'set tcp_keepalives_interval = 5',
 ].join(';');
-export const CONNECT_TIMEOUT_MS = 5000;
+
+/** Notices a database that has gone away in seconds. */
+export const IMPATIENT: ClientConfig = {
+  connectionTimeoutMillis: 5000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
+};
 
 /** From `2027-03-27 09:00:00.5+00`. Going through a Date takes several times as long. */
 function readInstant(text: string): string {
@@ -59,8 +68,7 @@ export async function connectDatabase(url: string, poolSize: number, log: Logger
   const connection: ClientConfig = {
     connectionString: url,
     application_name: 'roundbook',
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
+    ...IMPATIENT,
     pipeline: true,
     types: columnParsers(),
   };

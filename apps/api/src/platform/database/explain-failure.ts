@@ -8,8 +8,8 @@ const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
 const IN_FAILED_TRANSACTION = '25P02';
 
-// PostgreSQL's classes for a lost connection, a lack of resources and a shutdown, then Node's codes.
-const OUTAGE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
+// PostgreSQL's codes for a lost connection, a lack of resources, a shutdown and a standby, then Node's.
+const OUTAGE_CODE = /^(08|53|57P|25006|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH)/;
 // pg and Knex give these no code.
 const OUTAGE_MESSAGE = /Connection terminated|not queryable|timeout expired|Timeout acquiring a connection/;
 

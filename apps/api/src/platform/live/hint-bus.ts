@@ -3,7 +3,7 @@ import type { Topic } from '@roundbook/contract';
 import { groupBy, unique } from '@roundbook/domain';
 import { Client } from 'pg';
 import type { Logger } from 'pino';
-import { CONNECT_TIMEOUT_MS } from '../database/connect';
+import { IMPATIENT } from '../database/connect';
 
 export interface Hint {
   companyId: string;
@@ -20,8 +20,6 @@ export interface HintListener {
 const CHANNEL = 'roundbook_live';
 const GATHER_MS = 20;
 const RECONNECT_MS = 1000;
-// By the system's default, a connection that a firewall dropped would go unnoticed for two hours.
-const PROBE_AFTER_MS = 10_000;
 // NOTIFY carries at most 8,000 bytes.
 const IDS_PER_NOTICE = 150;
 
@@ -51,9 +49,7 @@ export class HintBus {
   async listen(listener: HintListener): Promise<void> {
     const client = new Client({
       connectionString: this.databaseUrl,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: PROBE_AFTER_MS,
+      ...IMPATIENT,
     });
     client.on('error', (err) => this.log.warn({ err }, 'live updates lost their database connection'));
     client.on('notification', ({ payload }) => listener.onHint(JSON.parse(payload!)));

@@ -3,9 +3,9 @@ import { unique } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Tag } from '@/components/kit';
 import { AbsenceHeading } from './absence-heading';
 import { DecisionButtons } from './decision-buttons';
+import { Card, Tag } from '@/components/kit';
 
 const NAMES_SHOWN = 3;
 

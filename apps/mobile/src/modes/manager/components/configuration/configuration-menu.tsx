@@ -2,9 +2,6 @@ import type { SetupProgress } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Columns, ListGroup, ListRow } from '@/components/kit';
-import { useAppNavigation } from '@/navigation';
-import { useIdentity } from '@/stores/session';
 import { accounts } from '../accounts/accounts';
 import { clients } from '../clients/clients';
 import { contracts } from '../contracts/contracts';
@@ -14,6 +11,9 @@ import { sites } from '../sites/sites';
 import { skills } from '../skills/skills';
 import { technicians } from '../technicians/technicians';
 import { templates } from '../templates/templates';
+import { Columns, ListGroup, ListRow } from '@/components/kit';
+import { useAppNavigation } from '@/navigation';
+import { useIdentity } from '@/stores/session';
 
 export function ConfigurationMenu({
   progress,

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, FieldError, Text } from '@/components/kit';
 import { FieldCard } from './field-card';
 import { FIELD_ICONS } from './field-icons';
 import type { TemplateForm } from './template-form';
+import { Button, FieldError, Text } from '@/components/kit';
 
 /** Owes nothing to the label, so that labels can repeat and change. */
 function newFieldKey(): string {

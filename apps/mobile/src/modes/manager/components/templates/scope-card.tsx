@@ -2,10 +2,10 @@ import { templateLevel, type TemplateScope } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Banner, SectionCard, Tag, Text } from '@/components/kit';
 import { ScopePickers } from './scope-pickers';
 import type { TemplateForm } from './template-form';
 import { useTemplateMatches } from './use-template-matches';
+import { Banner, SectionCard, Tag, Text } from '@/components/kit';
 
 const PARTS = ['clientId', 'contractId', 'serviceId'] as const;
 

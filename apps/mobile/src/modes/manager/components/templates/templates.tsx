@@ -2,12 +2,12 @@ import type { Template } from '@roundbook/contract';
 import { MANAGERS } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ListGroup, ListRow, Tag } from '@/components/kit';
-import { useAppNavigation } from '@/navigation';
 import { ArchiveButtons } from '../records/archive-buttons';
 import type { Collection, LifecycleProps } from '../records/collection';
 import { SummaryLine } from '../records/summary-line';
 import { FIELD_ICONS } from './field-icons';
+import { Button, ListGroup, ListRow, Tag } from '@/components/kit';
+import { useAppNavigation } from '@/navigation';
 
 function TemplateLine({ record }: { record: Template }): ReactNode {
   const { t } = useTranslation('setup');

@@ -37,6 +37,21 @@ async function recordTap(
   return { after, at };
 }
 
+async function wasEnteredByManager({ db }: Context, visit: Visit, status: FieldStep): Promise<boolean> {
+  const event = { interventionId: visit.interventionId, visitId: visit.id, status };
+  const authors: string[] = await db.table('status_events').where(event).pluck('by_user_id');
+  return authors.length > 0 && !authors.includes(visit.technicianId);
+}
+
+/** A manager may have taken silence for a forgotten Finish. Only the technician knows that the work was not done. */
+async function visitToFail(context: Context, visitId: string): Promise<Visit> {
+  const visit = await lockOwnVisit(context, visitId);
+  if (!endedByTechnician(visit)) return visit;
+  if (visit.outcome !== 'done' || !(await wasEnteredByManager(context, visit, 'done')))
+    throw new AppError('visitAlreadyEnded');
+  return { ...visit, status: 'working', outcome: null, endedAt: null };
+}
+
 /**
  * A manager who finished the visit may have taken this step already. Their times stand, and the tap joins
  * the timeline: refusing it would hold back the report behind it.
@@ -46,12 +61,12 @@ async function recordLateTap(
   visit: Visit,
   tap: PhoneClockReading & { status: FieldStep },
 ): Promise<Instant> {
-  const event = { interventionId: visit.interventionId, visitId: visit.id, status: tap.status };
-  const authors: string[] = await context.db.table('status_events').where(event).pluck('by_user_id');
-  if (authors.length === 0 || authors.includes(visit.technicianId))
+  if (!(await wasEnteredByManager(context, visit, tap.status)))
     throw new AppError(endedByTechnician(visit) ? 'visitAlreadyEnded' : 'statusOutOfOrder');
   const { at } = correctTapTime(tap, { previous: visit.assignedAt, now: context.now });
-  recordStatusEvents(context, [{ ...event, at }]);
+  recordStatusEvents(context, [
+    { interventionId: visit.interventionId, visitId: visit.id, status: tap.status, at },
+  ]);
   return at;
 }
 
@@ -71,8 +86,7 @@ export const visitHandlers: Handlers<typeof visitEndpoints> = {
 
   async failVisit(context, { body }) {
     const { reason, note, photoId } = body.failure;
-    const visit = await lockOwnVisit(context, body.visitId);
-    if (endedByTechnician(visit)) throw new AppError('visitAlreadyEnded');
+    const visit = await visitToFail(context, body.visitId);
     if (photoId) await attachFailurePhoto(context, visit.id, photoId);
     const { at } = await recordTap(context, visit, { ...body, status: 'failed' }, (at) =>
       afterFailure({ ...visit, failureNote: note }, reason, at),

@@ -22,6 +22,7 @@ export async function returnToDispatch(
     .update({
       ...OFF_ITS_ROUND,
       status: 'planned',
+      doneAt: null,
       returnReason: reason,
       returnNote: note,
       version: db.raw('version + 1'),

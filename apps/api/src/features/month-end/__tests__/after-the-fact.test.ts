@@ -108,6 +108,41 @@ describe('taps that arrive for a cancelled visit', () => {
   });
 });
 
+it('takes back a manager’s Finish when the phone reports that the work could not be completed', async () => {
+  const visit = await work('03-15 08:00', { until: 'onsite' });
+  await server.setClock(paris('03-16 09:00'));
+  await correct(visit, { workingAt: paris('03-15 08:30'), endedAt: paris('03-15 09:30') });
+  await cantComplete(
+    technician,
+    { visitId: visit.visitId },
+    { reason: 'partMissing', at: paris('03-15 09:30') },
+  );
+
+  expect(await admin.api.getIntervention({ params: { id: visit.id } })).toMatchObject({
+    status: 'planned',
+    technicianId: null,
+    returnReason: 'partMissing',
+  });
+  expect((await reviewOf(visit)).flags).toEqual(['failedVisit']);
+  expect(await figuresOf(MARCH)).toMatchObject({ done: 0, billable: '0.00' });
+});
+
+it('counts a failed visit in its month, and the intervention as done only in the next', async () => {
+  const sam = await addSubcontractor(admin);
+  const first = await work('03-31 16:00', { by: sam, until: 'onsite' });
+  await cantComplete(sam, first);
+  await server.setClock(paris('04-02 08:00'));
+  await driveVisit(server, technician, await assign(admin, first, technician));
+
+  expect(await figuresOf(MARCH)).toMatchObject({ done: 0, billable: '0.00', subcontractCost: '17.50' });
+  expect(await figuresOf(APRIL)).toMatchObject({
+    done: 1,
+    slaMet: 0,
+    billable: '61.00',
+    subcontractCost: '0.00',
+  });
+});
+
 it('bills the leg that starts at a site once that site is placed', async () => {
   const site = await addSite(admin, catalogue.client.id, { label: 'Mast', lat: null, lng: null });
   await correct(await work('03-15 08:00', { details: { siteId: site.id } }), { km: 5 });

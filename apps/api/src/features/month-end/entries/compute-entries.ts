@@ -41,7 +41,8 @@ export async function computeEntries(
     const known = stored.get(id);
     const durations = visitDurations(visit);
     // A decision was about the times as they then were, so new times put it to the manager again.
-    const sameTimes = known?.endedAt === endedAt && isDeepStrictEqual(known, { ...known, ...durations });
+    const sameTimes =
+      known?.endedAt === endedAt && isDeepStrictEqual(known, { ...known, ...durations, outcome });
     const copiedRates = known?.endedAt === endedAt ? [{ ...known, effectiveFrom: endedAt }] : undefined;
     return {
       id,

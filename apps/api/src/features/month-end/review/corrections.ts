@@ -80,7 +80,7 @@ async function retime(context: Context, visit: VisitReview, moments: EndedVisitM
   const { db, company } = context;
   const added = (['onsite', 'working'] as const).flatMap((status) => {
     const at = moments[`${status}At`];
-    return at && !visit[`${status}At`] ? { ...visit, status, at } : [];
+    return visit.outcome && at && !visit[`${status}At`] ? { ...visit, status, at } : [];
   });
   recordStatusEvents(context, added);
   await db.updateMany('visits', [

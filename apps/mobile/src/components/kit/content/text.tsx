@@ -6,12 +6,17 @@ import { colors, fonts, type Tone } from '@/theme';
 // The two largest grow less than the rest when text is enlarged, or a phone would break their words.
 const VARIANTS = {
   display: [
-    'text-3xl web:text-[length:min(1.75rem,11vw)]/[1.215]',
+    'text-3xl web:text-[length:min(1.75rem,11vw)] web:leading-[1.215]',
     'font-bold',
     'text-ink',
     'tracking-tight',
   ],
-  title: ['text-2xl web:text-[length:min(1.375rem,8vw)]/[1.273]', 'font-bold', 'text-ink', 'tracking-tight'],
+  title: [
+    'text-2xl web:text-[length:min(1.375rem,8.5vw)] web:leading-[1.273]',
+    'font-bold',
+    'text-ink',
+    'tracking-tight',
+  ],
   heading: ['text-lg', 'font-bold', 'text-ink'],
   strong: ['text-base', 'font-semibold', 'text-ink'],
   body: ['text-base', 'font-normal', 'text-ink-body'],

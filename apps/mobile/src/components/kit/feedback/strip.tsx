@@ -25,7 +25,7 @@ export function Strip({
         variant="label"
         tone={tone}
         maxFontSizeMultiplier={1.5}
-        className="shrink web:text-[length:min(0.875rem,5.5vw)]/[1.43]"
+        className="shrink web:text-[length:min(0.875rem,5.5vw)] web:leading-[1.43]"
       >
         {message}
       </Text>

@@ -39,12 +39,14 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconDisc name={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <Text variant="strong">{title}</Text>
-        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
-        {children}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-20">
+          <Text variant="strong">{title}</Text>
+          {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+          {children}
+        </View>
+        {trailing}
       </View>
-      {trailing}
     </>
   );
   return (

@@ -33,7 +33,7 @@ export function AbsenceRow({ absence }: { absence: OwnAbsence }): ReactNode {
         trailing={<StatusChip status={status} />}
       />
       {status === 'requested' && (
-        <View className="flex-row flex-wrap items-center justify-between gap-2 pb-3 pl-16 pr-4">
+        <View className="flex-row flex-wrap items-center justify-between gap-2 pb-3 pl-[64px] pr-4">
           <Button compact variant="neutral" label={t('absences.withdraw')} onPress={withdraw} />
           {pending && <Tag tone="amber" icon="cloud-upload" label={t('sync.notSent')} />}
         </View>

@@ -43,8 +43,8 @@ export const EndedJobRow = memo(function EndedJobRow({
     >
       <Icon name={icon} size={22} color={colors[alarm ?? toneOf(job)].DEFAULT} />
       <View className="flex-1">
-        <View className="flex-row items-baseline gap-2">
-          <Text variant="label" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text variant="label" numberOfLines={1} className="shrink grow basis-28">
             #{job.number} · {job.site.label}
           </Text>
           <Text variant="caption" tabular>

@@ -61,7 +61,7 @@ export function Rail({
       className="w-60 border-r border-night-raised bg-night"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <View className="min-h-14 justify-center px-[18px]">
+      <View className="min-h-[56px] justify-center px-[18px]">
         <Brand size={32} />
         <SkipLink label={t('skipMenu')} to={MAIN_ID} />
       </View>

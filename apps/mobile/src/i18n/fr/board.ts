@@ -31,7 +31,7 @@ export const board: typeof en = {
   },
   filters: {
     active: 'Filtres ({{count}})',
-    name: 'Nom du technicien',
+    name: 'Chercher un nom',
     skill: 'Compétence',
     client: 'Client',
     employment: 'Statut',
@@ -124,7 +124,7 @@ export const board: typeof en = {
     recordAbsence: 'Saisir une absence',
   },
   live: {
-    title: 'Suivi du jour',
+    title: 'Suivi',
     label: 'Direct',
     hint: 'Le travail du jour sur une carte, en temps réel',
     map: 'Carte du travail du jour',

@@ -51,7 +51,7 @@ export const rollouts: typeof en = {
     autoPlan: 'Planification auto ({{total, number}})',
     deploy: 'Déployer ({{total, number}})',
     rename: 'Renommer la campagne',
-    update: 'Importer une nouvelle version de la feuille',
+    update: 'Importer une nouvelle version',
     search: 'Site, référence ou numéro',
     noWork: 'Aucune intervention ne correspond',
     numbered: 'N°\u00a0{{number}} {{siteLabel}}',

@@ -32,6 +32,7 @@ export function useDeployColumns(pendingIds: ReadonlySet<string>): Column<Deploy
     { title: t('deploy.when'), render: when },
     {
       title: t('fields.technicianId'),
+      flex: 1.4,
       render: ({ technicianName }) =>
         technicianName && (
           <View className="flex-row items-center gap-2">

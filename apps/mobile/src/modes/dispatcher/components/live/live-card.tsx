@@ -103,8 +103,12 @@ export const LiveCard = memo(function LiveCard({
           <View className="flex-1">
             <Text variant="strong">{name}</Text>
             {technician && <LastEvent event={technician.lastEvent} today={today} />}
+            {technician?.absence && (
+              <View className="flex-row py-1">
+                <Tag tone="amber" label={t(`day.${technician.absence}`)} />
+              </View>
+            )}
           </View>
-          {technician?.absence && <Tag tone="amber" label={t(`day.${technician.absence}`)} />}
           {technician && (
             <IconButton
               icon="my-location"

@@ -6,8 +6,7 @@ import type { Cast } from '../cast';
 import { everything, on, search, type Samples } from './sample';
 import { newId } from './setup';
 
-export const planned = ({ admin, catalogue }: Cast): Promise<Intervention> =>
-  addIntervention(admin, catalogue);
+const planned = ({ admin, catalogue }: Cast): Promise<Intervention> => addIntervention(admin, catalogue);
 export const assigned = ({ admin, catalogue, technician }: Cast): Promise<Intervention> =>
   addAssigned(admin, catalogue, technician);
 

@@ -30,7 +30,7 @@ export function companyIdOf(token: string): string {
 }
 
 /** A session last used at or before this moment has expired. */
-export function idleCutoff(now: Instant): Instant {
+function idleCutoff(now: Instant): Instant {
   return addMinutes(now, -LIMITS.sessionIdleHours * 60);
 }
 

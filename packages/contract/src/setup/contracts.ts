@@ -18,7 +18,7 @@ import { ENDS_BEFORE_START } from './date-order';
 import { effectiveFrom } from './effective-from';
 import { recordEndpoints, recordQuery, storedRecord } from './record-endpoints';
 
-export const contractInput = z
+const contractInput = z
   .object({
     clientId: id,
     name: requiredText(),

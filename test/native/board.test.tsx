@@ -6,6 +6,7 @@ import { useSession } from '@/stores/session';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { sessionOf } from './sessions';
 
+jest.mock('expo-constants', () => ({ expoConfig: { extra: { hasMapKey: { ios: true, android: true } } } }));
 jest.mock('@/api/use-api-query', () => ({ useApiQuery: () => ({}) }));
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual('react-native');

@@ -65,14 +65,14 @@ export function visitsAround(
        ${positionJson('s.lat', 's.lng')} as site, ${positionJson('u.base_lat', 'u.base_lng')} as base,
        v.work_date between first_day and last_day as affected
      from days cross join lateral (
-       -- The offset keeps this a look-up: as a join, it reads the whole history of the technician.
+       -- Each offset keeps a look-up from becoming a join, which reads a whole history or every site.
        select * from visits
        where company_id = :companyId and technician_id = owner_id and ended_at >= since and travelling_at is not null
        offset 0
      ) v
-     join interventions i on i.company_id = v.company_id and i.id = v.intervention_id
-     join sites s on s.company_id = i.company_id and s.id = ${asVisited('site_id')}
-     join users u on u.company_id = v.company_id and u.id = v.technician_id`,
+     cross join lateral (select * from interventions where company_id = :companyId and id = v.intervention_id offset 0) i
+     cross join lateral (select * from sites where company_id = :companyId and id = ${asVisited('site_id')} offset 0) s
+     cross join lateral (select * from users where company_id = :companyId and id = owner_id offset 0) u`,
     { visitIds, timeZone: company.timeZone },
   );
 }

@@ -36,7 +36,7 @@ export function boardDay(
       if (clientId && stop.clientId !== clientId) return [];
       const { travelMinEst, pinned } = stop;
       const { expectedStart: scheduledStart, expectedEnd: scheduledEnd, lateRisks } = timings[index];
-      return { ...briefOf(stop), travelMinEst, pinned, scheduledStart, scheduledEnd, lateRisks };
+      return { travelMinEst, pinned, scheduledStart, scheduledEnd, lateRisks, ...briefOf(stop) };
     }),
   };
 }

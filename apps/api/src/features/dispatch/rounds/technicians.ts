@@ -47,9 +47,9 @@ export async function readTechnicians(
   return rows.map((row) => {
     const base = positionOf(row);
     return {
-      ...row,
       absences: absencesByUser.get(row.id) ?? [],
       start: base ? { kind: 'base', position: base } : depot,
+      ...row,
     };
   });
 }

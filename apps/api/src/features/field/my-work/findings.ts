@@ -39,9 +39,9 @@ export async function findingsAhead({ db, actor }: Context, today: LocalDate): P
     { userId: actor.id, lastDay: addDays(today, LIMITS.daysAheadOnPhone), perSite: LIMITS.findingsPerSite },
   );
   return rows.map(({ values, template, ...finding }) => ({
-    ...finding,
     answers: (template?.fields ?? [])
       .filter(({ key }) => key in values)
       .map(({ key, label }) => ({ label, value: values[key] })),
+    ...finding,
   }));
 }

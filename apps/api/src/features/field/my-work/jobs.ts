@@ -35,13 +35,14 @@ function markOf(row: JobRow, briefTag: string): FieldJob['mark'] {
 export function toFieldJob(row: JobRow, template: PinnedTemplate | null, timeZone: string): FieldJob {
   const briefTag = briefTagOf(row);
   const isNoLongerTheirs = row.outcome !== null && row.outcome !== 'done';
+  // New keys go first: added after a spread, they cost several times the copy.
   return {
-    ...row,
-    ...(isNoLongerTheirs && { instructions: '', site: { ...row.site, ...NO_LONGER_NEEDED } }),
-    scheduledDate: row.scheduledDate ?? dateIn(row.scheduledStart, timeZone),
     briefTag,
     mark: markOf(row, briefTag),
     template: template && { id: template.id, version: template.version },
+    ...row,
+    ...(isNoLongerTheirs && { instructions: '', site: { ...row.site, ...NO_LONGER_NEEDED } }),
+    scheduledDate: row.scheduledDate ?? dateIn(row.scheduledStart, timeZone),
     report: row.report && toJobReport(row.report),
   };
 }

@@ -91,7 +91,10 @@ test('rescheduling into a requested absence asks first, and the override joins t
   );
 });
 
-test('a finished intervention shows its SLA, its report and the visit that failed before', async ({ server, openAs }) => {
+test('a finished intervention shows its SLA, its report and the visit that failed before', async ({
+  server,
+  openAs,
+}) => {
   const { catalogue, dispatcher, tom } = await openCompany(server);
   const work = await addAssigned(dispatcher, catalogue, tom);
   await driveVisit(server, tom, work, { until: 'onsite' });

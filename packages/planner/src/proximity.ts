@@ -23,7 +23,9 @@ export function measureProximity(model: Model): Proximity {
   });
   const longestShift = Math.max(...model.problem.vehicles.map(({ from, until }) => until - from));
   return {
-    jobs: everyJob.map((job) => nearest(everyJob, NEIGHBOURS, (other) => separation(model, job, other, longestShift))),
+    jobs: everyJob.map((job) =>
+      nearest(everyJob, NEIGHBOURS, (other) => separation(model, job, other, longestShift)),
+    ),
     vehicles,
     remoteness: Int32Array.from(vehicles, (near, job) => (near.length ? soloCost(model, job, near[0]) : 0)),
   };
@@ -38,7 +40,8 @@ function soloCost(model: Model, job: number, vehicle: number): number {
 function separation(model: Model, job: number, other: number, longestShift: number): number {
   const { costs, costsInto, places, place, earliest, latest } = model;
   if (job === other) return 0;
-  if (Math.max(earliest[other] - latest[job], earliest[job] - latest[other]) > longestShift) return UNREACHABLE;
+  if (Math.max(earliest[other] - latest[job], earliest[job] - latest[other]) > longestShift)
+    return UNREACHABLE;
   const leg = place[job] * places + place[other];
   return 1 + Math.min(costs[leg], costsInto[leg]);
 }

@@ -3,7 +3,12 @@ import { bestOrder } from '..';
 import { anyStop, anyTravel, jobAt, straightRoad } from './problems';
 
 const anyTour = (minLength, maxLength) =>
-  fc.record({ travel: anyTravel, start: fc.nat(7), from: fc.nat(100), stops: fc.array(anyStop, { minLength, maxLength }) });
+  fc.record({
+    travel: anyTravel,
+    start: fc.nat(7),
+    from: fc.nat(100),
+    stops: fc.array(anyStop, { minLength, maxLength }),
+  });
 
 /** The lowest penalty over every order, or that of one given order. */
 function bruteForce({ travel, start, from, stops }, order?) {
@@ -14,7 +19,10 @@ function bruteForce({ travel, start, from, stops }, order?) {
       const { place, earliest, latest, duration, due } = stops[next];
       const arrival = time + travel.times[at * travel.places + place];
       const begin = arrival > earliest ? arrival : earliest;
-      const here = (begin > latest ? 1e6 : 0) + (begin + duration >= due ? 1e4 : 0) + travel.costs[at * travel.places + place];
+      const here =
+        (begin > latest ? 1e6 : 0) +
+        (begin + duration >= due ? 1e4 : 0) +
+        travel.costs[at * travel.places + place];
       const total = here + visit(place, begin + duration, visited | (1 << next), depth + 1);
       if (total < lowest) lowest = total;
     }

@@ -53,14 +53,12 @@ export async function resetAdminPassword(
         fr: 'Aucun administrateur actif n’a cet identifiant',
       });
     await db.table('sessions').where({ userId: user.id }).delete();
-    await db
-      .table('audit_entries')
-      .insert({
-        at: new Date(),
-        byUserId: user.id,
-        action: 'user.passwordResetByOperator',
-        subjectId: user.id,
-      });
+    await db.table('audit_entries').insert({
+      at: new Date(),
+      byUserId: user.id,
+      action: 'user.passwordResetByOperator',
+      subjectId: user.id,
+    });
   });
   return password;
 }

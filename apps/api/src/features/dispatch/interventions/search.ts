@@ -78,7 +78,8 @@ async function matchingNumbers(db: CompanyDb, query: Query, count: number): Prom
 /** One more than the page holds, to tell whether another follows. */
 async function numbersOnPage(db: CompanyDb, query: Query): Promise<number[]> {
   const { search, offset, limit } = query;
-  if (search) return (await matchingNumbers(db, query, Math.min(offset + limit + 1, LIMITS.batchSize))).slice(offset);
+  if (search)
+    return (await matchingNumbers(db, query, Math.min(offset + limit + 1, LIMITS.batchSize))).slice(offset);
   const rows = await db.rows<{ number: number }>(
     `select number from interventions i where ${filtersOf(query)} order by number desc limit :limit + 1 offset :offset`,
     query,

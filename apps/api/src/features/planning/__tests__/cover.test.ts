@@ -52,7 +52,14 @@ test('what nobody can take returns to the unassigned list', async () => {
 test('in a large company, only the nearest people with time to spare are considered', async () => {
   const work = { ...(await desk.add()), travelMinEst: 0 };
   const day = roundDay(MONDAY, '08:00', 'Europe/Paris');
-  const profile = { active: true, employment: 'employee', skillIds: [], dailyHours: 8, workingWeekdays: [1], absences: [] };
+  const profile = {
+    active: true,
+    employment: 'employee',
+    skillIds: [],
+    dailyHours: 8,
+    workingWeekdays: [1],
+    absences: [],
+  };
   const farthestFirst = Array.from({ length: 300 }, (_, index) => {
     const distance = 299 - index;
     const stops = Array(distance % 2 ? 8 : 5).fill({ ...work, position: gridPosition(4, distance) });

@@ -13,10 +13,7 @@ export interface Diagnosis {
   qualified: number;
 }
 
-export function diagnoser(
-  situation: Situation,
-  roads: RoadTable,
-): (work: Work) => Diagnosis {
+export function diagnoser(situation: Situation, roads: RoadTable): (work: Work) => Diagnosis {
   const { now, request, skillNames, passedOver = [] } = situation;
   const rounds = [...situation.rounds, ...passedOver];
   const shifts = rounds.map(({ technician, day }) => ({

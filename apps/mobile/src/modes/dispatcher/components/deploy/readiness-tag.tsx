@@ -10,7 +10,10 @@ export function ReasonTag({
 }: Pick<DeployFailure, 'reason' | 'missingSkillNames'>): ReactNode {
   const { t } = useTranslation('dispatch');
   const textOf = useWarningText();
-  const label = reason === 'missingSkills' ? textOf({ kind: reason, skillNames: missingSkillNames }) : t(`deploy.reasons.${reason}`);
+  const label =
+    reason === 'missingSkills'
+      ? textOf({ kind: reason, skillNames: missingSkillNames })
+      : t(`deploy.reasons.${reason}`);
   return <Tag tone="danger" icon="block" label={label} />;
 }
 

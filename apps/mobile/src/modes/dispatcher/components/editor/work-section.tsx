@@ -33,14 +33,14 @@ export function WorkSection({ form, underWay }: { form: EditorForm; underWay: bo
           whole
         />
       </Columns>
-        <SkillsField
-          form={form}
-          name="requiredSkillIds"
-          label={t('fields.requiredSkillIds')}
-          disabled={underWay}
-          optional
-        />
-        <TextField form={form} name="reference" label={t('fields.reference')} optional />
+      <SkillsField
+        form={form}
+        name="requiredSkillIds"
+        label={t('fields.requiredSkillIds')}
+        disabled={underWay}
+        optional
+      />
+      <TextField form={form} name="reference" label={t('fields.reference')} optional />
       <TextField form={form} name="instructions" label={t('fields.instructions')} multiline optional />
     </SectionCard>
   );

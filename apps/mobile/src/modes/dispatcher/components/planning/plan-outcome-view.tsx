@@ -87,12 +87,15 @@ export function PlanOutcomeView({
 
   const footer = (
     <>
-      <View className="flex-row flex-wrap gap-2"><Button variant="neutral" className="grow" label={t('outcome.planAgain')} onPress={onPlanAgain} />
-      <Button
-        variant={pencilled > 0 ? 'secondary' : 'primary'}
-        label={t('outcome.openBoard')}
-        onPress={() => navigation.navigate('Board', { date: from })}
- className="grow"     /></View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="neutral" className="grow" label={t('outcome.planAgain')} onPress={onPlanAgain} />
+        <Button
+          variant={pencilled > 0 ? 'secondary' : 'primary'}
+          label={t('outcome.openBoard')}
+          onPress={() => navigation.navigate('Board', { date: from })}
+          className="grow"
+        />
+      </View>
       {pencilled > 0 && (
         <Button
           icon="send"

@@ -39,7 +39,9 @@ export function MoveCard({ move }: { move: PlanMove }): ReactNode {
       </View>
       {from && (
         <Text variant="caption">
-          {kind === 'retimed' ? t('proposal.wasAt', { time: format.time(from.start) }) : t('proposal.was', { name: from.technicianName, time: format.dateTime(from.start) })}
+          {kind === 'retimed'
+            ? t('proposal.wasAt', { time: format.time(from.start) })
+            : t('proposal.was', { name: from.technicianName, time: format.dateTime(from.start) })}
         </Text>
       )}
       {missesSla && <Tag tone="danger" icon="schedule" label={t('proposal.missesSla')} />}

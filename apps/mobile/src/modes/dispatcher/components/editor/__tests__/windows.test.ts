@@ -15,5 +15,8 @@ test.each([
 
 test('a night window moved onto a change of clocks keeps its times of day', () => {
   const night = { plannedStart: at('2027-03-01', '22:00'), plannedEnd: at('2027-03-02', '06:00') };
-  expect(movedToDay(night, '2027-03-27', PARIS)).toEqual({ plannedStart: at('2027-03-27', '22:00'), plannedEnd: at('2027-03-28', '06:00') });
+  expect(movedToDay(night, '2027-03-27', PARIS)).toEqual({
+    plannedStart: at('2027-03-27', '22:00'),
+    plannedEnd: at('2027-03-28', '06:00'),
+  });
 });

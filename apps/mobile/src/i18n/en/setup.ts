@@ -48,7 +48,7 @@ export const setup = {
     timeZone: 'Time zone',
     timeZoneHint: 'Days and overtime follow it.',
     currency: 'Currency',
-    currencyHint: 'Amounts are not converted.',
+    currencyHint: 'Fixed once a rate has been entered.',
     depot: 'Depot',
     depotHint: 'Rounds start here, unless a technician has a base of their own.',
   },

@@ -49,7 +49,7 @@ export const setup: typeof en = {
     timeZone: 'Fuseau horaire',
     timeZoneHint: 'Il détermine les journées et les heures supplémentaires.',
     currency: 'Devise',
-    currencyHint: 'Les montants ne sont pas convertis.',
+    currencyHint: 'Définitive dès qu’un tarif est saisi.',
     depot: 'Dépôt',
     depotHint: 'Les tournées partent d’ici, sauf si le technicien a son propre point de départ.',
   },

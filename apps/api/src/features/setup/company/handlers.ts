@@ -18,6 +18,10 @@ const FROZEN_BY_CLOSING: Wording = {
   en: 'This cannot change once a month is closed',
   fr: 'Ce réglage ne peut plus changer après la clôture d’un mois',
 };
+const CURRENCY_IN_USE: Wording = {
+  en: 'Rates are already entered in {{currency}} and cannot be converted, so the currency must stay {{currency}}',
+  fr: 'Des tarifs sont déjà saisis en {{currency}} et ne peuvent pas être convertis\u00a0: la devise doit rester {{currency}}',
+};
 
 async function loadSettings(db: CompanyDb): Promise<CompanySettings> {
   const { depotLat, depotLng, ...company } = await db.table('companies').first();
@@ -34,6 +38,13 @@ async function hasScheduledWork(db: CompanyDb): Promise<boolean> {
   );
 }
 
+/** Every stored amount is a contract's or a subcontractor's rate, or is computed from one. */
+async function hasStoredAmounts(db: CompanyDb): Promise<boolean> {
+  const contract = await db.table('contracts').first('id');
+  const subcontractor = await db.table('technician_rates').whereNotNull('subcontractRate').first('userId');
+  return Boolean(contract ?? subcontractor);
+}
+
 export const companyHandlers: Handlers<typeof companyEndpoints> = {
   getCompany: ({ db }) => loadSettings(db),
 
@@ -44,11 +55,13 @@ export const companyHandlers: Handlers<typeof companyEndpoints> = {
     await lockRecord(db, 'companies', db.companyId);
     const before = await loadSettings(db);
     checkVersion(before, settings.version);
-    if (settings.timeZone !== before.timeZone && (await hasScheduledWork(db))) {
-      throw invalidField('timeZone', ZONE_IN_USE);
+    if (settings.timeZone !== before.timeZone) {
+      if (await hasScheduledWork(db)) throw invalidField('timeZone', ZONE_IN_USE);
+      if (await db.table('closed_months').first()) throw invalidField('timeZone', FROZEN_BY_CLOSING);
     }
-    const frozen = (['timeZone', 'currency'] as const).find((key) => settings[key] !== before[key]);
-    if (frozen && (await db.table('closed_months').first())) throw invalidField(frozen, FROZEN_BY_CLOSING);
+    if (settings.currency !== before.currency && (await hasStoredAmounts(db))) {
+      throw invalidField('currency', CURRENCY_IN_USE, { currency: before.currency });
+    }
 
     await saveNextVersion(db, 'companies', before.id, {
       ...settings,

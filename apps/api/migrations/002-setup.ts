@@ -117,6 +117,31 @@ export const setup = `
     foreign key (company_id, template_id) references report_templates on delete cascade
   );
 
+  -- Every state that a template has had, from which a report's template is verified.
+  create table template_changes (
+    ${COMPANY_ID},
+    sequence bigint generated always as identity,
+    template_id uuid not null,
+    version integer not null,
+    client_id uuid,
+    contract_id uuid,
+    service_id uuid,
+    archived boolean not null,
+    primary key (company_id, sequence),
+    foreign key (company_id, template_id) references report_templates on delete cascade
+  );
+
+  -- The lock makes a company's changes commit in the order of their sequence numbers.
+  create function log_template_change() returns trigger language plpgsql as $$
+  begin
+    perform pg_advisory_xact_lock(hashtextextended(new.company_id || ' template changes', 0));
+    insert into public.template_changes (company_id, template_id, version, client_id, contract_id, service_id, archived)
+    values (new.company_id, new.id, new.version, new.client_id, new.contract_id, new.service_id, new.archived);
+    return null;
+  end $$;
+  create trigger change_logged after insert or update on report_templates
+    for each row execute function log_template_change();
+
   create table absences (
     ${ID},
     user_id uuid not null,
@@ -133,5 +158,5 @@ export const setup = `
   create index on absences (company_id, end_date);
 
   ${isolate('clients', 'contracts', 'contract_rates', 'technician_rates', 'services', 'sites')}
-  ${isolate('report_templates', 'template_versions', 'absences')}
+  ${isolate('report_templates', 'template_versions', 'template_changes', 'absences')}
 `;

@@ -24,6 +24,10 @@ export const fieldWork = `
     former_site_id uuid,
     former_contract_id uuid,
     former_service_id uuid,
+    -- The latest row of template_changes when the visit was opened, and the scopes that edits replaced
+    -- while it was open. They determine the templates that its phone can have been sent.
+    template_sequence bigint not null default 0,
+    previous_scopes jsonb not null default '[]',
     -- Copied from the report, so that one small index finds whatever a technician has left to do.
     report_status text,
     unfinished boolean not null generated always as (outcome is null
@@ -44,12 +48,25 @@ export const fieldWork = `
   create index on visits (company_id, technician_id, work_date);
   create index on visits (company_id, former_site_id) where former_site_id is not null;
 
+  create function set_template_sequence() returns trigger language plpgsql as $$
+  begin
+    select coalesce(max(sequence), 0) into new.template_sequence
+    from public.template_changes where company_id = new.company_id;
+    return new;
+  end $$;
+  create trigger template_sequence_set before insert on visits
+    for each row when (new.outcome is null) execute function set_template_sequence();
+
   create function keep_former_terms() returns trigger language plpgsql as $$
   begin
     update public.visits
     set former_site_id = old.site_id, former_contract_id = old.contract_id, former_service_id = old.service_id
     where company_id = old.company_id and intervention_id = old.id
       and outcome is not null and former_site_id is null;
+    update public.visits
+    set previous_scopes = previous_scopes
+      || jsonb_build_object('clientId', old.client_id, 'contractId', old.contract_id, 'serviceId', old.service_id)
+    where company_id = old.company_id and intervention_id = old.id and outcome is null;
     return null;
   end $$;
   create trigger terms_kept after update of site_id, contract_id, service_id on interventions for each row

@@ -88,6 +88,7 @@ export const monthEnd = `
   );
 
   -- A closed month's unfinished interventions as they stood, on each date that ties them to it.
+  -- A row with the status 'done' is not open: it only keeps the details, in case the Finish is reverted.
   create table frozen_open_work (
     ${COMPANY_ID},
     month date not null,
@@ -97,9 +98,18 @@ export const monthEnd = `
     contract_id uuid not null,
     status text not null,
     overdue boolean not null,
+    reference text not null,
+    service_id uuid not null,
+    site_id uuid not null,
+    technician_id uuid,
+    planned_start timestamptz not null,
+    sla_due_at timestamptz not null,
     primary key (company_id, date, intervention_id),
     foreign key (company_id, month) references closed_months on delete cascade,
     foreign key (company_id, intervention_id) references interventions,
+    foreign key (company_id, service_id) references services,
+    foreign key (company_id, site_id) references sites,
+    foreign key (company_id, technician_id) references users,
     foreign key (company_id, client_id, contract_id) references contracts (company_id, client_id, id)
   );
 

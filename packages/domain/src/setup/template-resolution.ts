@@ -44,3 +44,28 @@ export function resolveTemplate<Template extends TemplateScope>(
 ): Template | null {
   return rankTemplates(templates, work)[0] ?? null;
 }
+
+/** A template's state after it was created, saved, archived or restored. */
+export interface TemplateChange extends TemplateScope {
+  sequence: number;
+  templateId: string;
+  version: number;
+  archived: boolean;
+}
+
+/** What `resolveTemplate` returned for `work` at `firstSequence`, and after each later change. */
+export function listResolvedTemplates(
+  changes: readonly TemplateChange[],
+  work: TemplateScope,
+  firstSequence: number,
+): (TemplateChange | null)[] {
+  const active = new Map<string, TemplateChange>();
+  const resolveActive = (): TemplateChange | null => resolveTemplate([...active.values()], work);
+  const superseded: (TemplateChange | null)[] = [];
+  for (const change of [...changes].sort((a, b) => a.sequence - b.sequence)) {
+    if (change.sequence > firstSequence) superseded.push(resolveActive());
+    if (change.archived) active.delete(change.templateId);
+    else active.set(change.templateId, change);
+  }
+  return [...superseded, resolveActive()];
+}

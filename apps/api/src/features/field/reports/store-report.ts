@@ -9,15 +9,16 @@ import {
   type Withdrawal,
 } from '@roundbook/domain';
 import { z } from 'zod';
-import { AppError, invalidField } from '../../../platform/app-error';
+import { AppError, found, invalidField } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
 import { validate } from '../../../platform/validate';
+import { isTemplateAllowed } from '../../setup/templates/history';
 import { replaceReportAttachments } from '../files/attachments';
 import { lockOwnVisit } from '../visits/queries';
 
-const UNKNOWN_TEMPLATE: Wording = {
-  en: 'This version of the template does not exist',
-  fr: 'Cette version du modèle n’existe pas',
+const WRONG_TEMPLATE: Wording = {
+  en: 'Use the report template that applies to this visit',
+  fr: 'Utilisez le modèle de rapport qui s’applique à cette visite',
 };
 
 interface SentReport {
@@ -26,14 +27,17 @@ interface SentReport {
   content: ReportContent;
 }
 
-async function pinnedFields({ db }: Context, pin: TemplatePin | null): Promise<TemplateField[]> {
+async function loadPinnedFields(
+  { db }: Context,
+  visitId: string,
+  pin: TemplatePin | null,
+): Promise<TemplateField[]> {
+  if (!(await isTemplateAllowed(db, visitId, pin))) throw invalidField('template', WRONG_TEMPLATE);
   if (!pin) return [];
-  const pinned: { fields: TemplateField[] } | undefined = await db
-    .table('template_versions')
-    .where({ templateId: pin.id, version: pin.version })
-    .first('fields');
-  if (!pinned) throw invalidField('template', UNKNOWN_TEMPLATE);
-  return pinned.fields;
+  const { fields } = found<{ fields: TemplateField[] }>(
+    await db.table('template_versions').where({ templateId: pin.id, version: pin.version }).first('fields'),
+  );
+  return fields;
 }
 
 /** A visit has one report, which each sending replaces until a manager validates it. */
@@ -43,7 +47,7 @@ export async function storeReport(
   wanted: 'draft' | 'submitted',
 ): Promise<{ status: ReportStatus; revision: number; withdrawn: Withdrawal | null }> {
   const visit = await lockOwnVisit(context, visitId);
-  const fields = await pinnedFields(context, template);
+  const fields = await loadPinnedFields(context, visitId, template);
   const status = reportStatusOn(visit, wanted);
   if (status === 'submitted') validate(z.object({ content: completeReport(fields) }), { content });
 

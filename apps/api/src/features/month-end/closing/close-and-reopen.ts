@@ -1,11 +1,11 @@
-import { dateIn, monthPeriod, type LocalDate } from '@roundbook/domain';
+import { dateIn, type LocalDate } from '@roundbook/domain';
 import { AppError } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
 import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { settleVisits } from '../entries/settle-visits';
-import { LIVE_OPEN_WORK, periodBindings } from '../figures/period-sql';
 import { holdClosedMonths } from './closed-months';
+import { freezeEditableWork } from './frozen-work';
 
 export async function closeMonth(context: Context, month: LocalDate): Promise<void> {
   const { db, company, actor, now } = context;
@@ -13,11 +13,7 @@ export async function closeMonth(context: Context, month: LocalDate): Promise<vo
   if ((await holdClosedMonths(db, 'exclusive')).has(month)) return;
 
   await db.insertMany('closed_months', [{ month, closedAt: now, closedBy: actor.id }]);
-  await db.rows(
-    `insert into frozen_open_work (month, date, intervention_id, client_id, contract_id, status, overdue)
-     select :from, * from (${LIVE_OPEN_WORK}) live`,
-    periodBindings(context, monthPeriod(month)),
-  );
+  await freezeEditableWork(context, month);
   await audit(context, [{ action: 'month.closed', subjectId: company.id, details: { month } }]);
 }
 

@@ -4,6 +4,7 @@ import type { CompanyContext } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
 import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { holdClosedMonths, recordLateArrivals, type LateVisit } from '../closing/closed-months';
+import { freezeFinishedWork } from '../closing/frozen-work';
 import { computeEntries } from './compute-entries';
 import { entriesOf, visitsAround } from './queries';
 import { haveSameFigures, type StoredEntry } from './stored-entry';
@@ -83,5 +84,9 @@ export async function settleVisits(
     kept.filter((entry) => stored.has(entry.id) && !isDeepStrictEqual(stored.get(entry.id), entry)),
   );
   await recordLateArrivals(context, late);
+  await freezeFinishedWork(
+    db,
+    late.map(({ visitId }) => visitId),
+  );
   context.announce(['billing']);
 }

@@ -1,6 +1,5 @@
 import type { Page, PageQuery, PeriodFilter, PeriodRow, RowSelection } from '@roundbook/contract';
 import type { CompanyContext } from '../../../platform/context';
-import { asVisited } from '../../field/visits/as-visited';
 import { IN_REVIEW } from '../entries/stored-entry';
 import { fetchSqlPage } from '../sql-page';
 import { ENDED_IN_PERIOD, OPEN_WORK, periodBindings } from './period-sql';
@@ -10,13 +9,18 @@ function either(column: string, otherwise: string): string {
   return `case when ${column} is null then ${otherwise} else ${column} end`;
 }
 
+/** A column of `interventions i`, or its value at closing if the row is from a closed month. */
+function selectDetail(column: string): string {
+  return either(`o.${column}`, either(`f.${column}`, `i.${column}`));
+}
+
 /** One `PeriodRow` for each intervention that meets `condition`, with its moments as `moment` writes them. */
 function periodRowsSql(condition: string, moment: (column: string) => string): string {
   // The visits are sorted once, which is far quicker than an order inside each aggregate.
   const ofLastVisit = (column: string): string => `(array_agg(e.${column}))[1]`;
   return `
     with worked as (
-      select e.intervention_id, count(*) as visits,
+      select e.intervention_id, count(*) as visits, max(e.ended_date) as ended_date,
         ${ofLastVisit('id')} as last_visit_id, ${ofLastVisit('user_id')} as user_id,
         ${ofLastVisit('contract_id')} as contract_id, ${ofLastVisit('outcome')} as outcome,
         max(e.ended_at) filter (where e.outcome = 'done') as done_at, bool_or(e.sla_met) as sla_met,
@@ -31,11 +35,11 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
         order by e.intervention_id, e.ended_at desc, e.id
       ) e group by e.intervention_id
     ), unfinished as (select * from (${OPEN_WORK}) work where ${condition})
-    select intervention_id, w.last_visit_id, i.number, i.reference,
+    select i.id as intervention_id, w.last_visit_id, i.number, ${selectDetail('reference')} as reference,
       cl.name as client_name, cl.billing_ref, co.name as contract_name, se.name as service_name,
       si.label as site_label, si.address as site_address, u.display_name as technician_name,
       case when w.done_at is null then coalesce(o.status, w.outcome) else 'done' end as status,
-      ${moment('i.planned_start')} as planned_start, ${moment('i.sla_due_at')} as sla_due_at,
+      ${moment(selectDetail('planned_start'))} as planned_start, ${moment(selectDetail('sla_due_at'))} as sla_due_at,
       ${moment('w.done_at')} as done_at, w.sla_met, coalesce(o.overdue, false) as open_overdue,
       coalesce(w.visits, 0) as visits, coalesce(w.travel_min, 0) as travel_min, coalesce(w.work_min, 0) as work_min,
       w.onsite_min, coalesce(w.overtime_min, 0) as overtime_min, w.km,
@@ -52,11 +56,13 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
       select former_site_id, former_service_id from visits
       where company_id = :companyId and id = w.last_visit_id and w.outcome <> 'done' offset 0
     ) v on true
+    left join frozen_open_work f on f.company_id = :companyId and f.date between :from and :to
+      and (f.date, f.intervention_id) = (w.ended_date, w.intervention_id)
     join contracts co on co.company_id = :companyId and co.id = ${either('w.contract_id', 'o.contract_id')}
     join clients cl on cl.company_id = :companyId and cl.id = co.client_id
-    join services se on se.company_id = :companyId and se.id = ${asVisited('service_id')}
-    join sites si on si.company_id = :companyId and si.id = ${asVisited('site_id')}
-    left join users u on u.company_id = :companyId and u.id = ${either('w.user_id', 'i.technician_id')}`;
+    join services se on se.company_id = :companyId and se.id = ${either('v.former_service_id', selectDetail('service_id'))}
+    join sites si on si.company_id = :companyId and si.id = ${either('v.former_site_id', selectDetail('site_id'))}
+    left join users u on u.company_id = :companyId and u.id = ${either('w.user_id', 'o.technician_id')}`;
 }
 
 /** Every row of the period, its moments as the company's wall clock in a form that spreadsheets read. */
@@ -105,7 +111,7 @@ export async function listPeriodRows(
     query,
   );
   const items = await context.db.rows<PeriodRow>(
-    `${periodRowsSql('intervention_id = any(:ids)', (column) => column)} order by array_position(:ids, intervention_id)`,
+    `${periodRowsSql('intervention_id = any(:ids)', (column) => column)} order by array_position(:ids, i.id)`,
     { ...bindings, ids: selected.items.map(({ interventionId }) => interventionId) },
   );
   return { items, nextOffset: selected.nextOffset };

@@ -12,8 +12,12 @@ function ofChosenParty(alias: string): string {
 export const ENDED_IN_PERIOD = `e.company_id = :companyId and e.ended_date between :from and :to and ${ofChosenParty('e')}`;
 
 const UNFINISHED = `i.company_id = :companyId and i.status not in ('draft', 'done', 'cancelled') and ${ofChosenParty('i')}`;
-const OPEN_WORK_COLUMNS =
-  'i.id as intervention_id, i.client_id, i.contract_id, i.status, i.sla_due_at <= :now as overdue';
+const OPEN_WORK_COLUMNS = `i.id as intervention_id, i.client_id, i.contract_id, i.status, i.sla_due_at <= :now as overdue,
+  i.reference, i.service_id, i.site_id, i.technician_id, i.planned_start, i.sla_due_at`;
+
+/** The columns that `LIVE_OPEN_WORK` and the table `frozen_open_work` share. */
+export const OPEN_WORK_FIELDS = `date, intervention_id, client_id, contract_id, status, overdue,
+  reference, service_id, site_id, technician_id, planned_start, sla_due_at`;
 
 /** Unfinished interventions as they are now, once for each date on which they were planned or attempted. */
 export const LIVE_OPEN_WORK = `
@@ -22,16 +26,16 @@ export const LIVE_OPEN_WORK = `
   union
   select e.ended_date, ${OPEN_WORK_COLUMNS}
   from time_entries e join interventions i on i.id = e.intervention_id
-  where ${ENDED_IN_PERIOD} and e.outcome <> 'done' and ${UNFINISHED}`;
+  where e.company_id = :companyId and e.ended_date between :from and :to and e.outcome <> 'done' and ${UNFINISHED}`;
 
 /** The period's unfinished interventions, once each. A closed month gives them as they stood. */
 export const OPEN_WORK = `
   select distinct on (intervention_id) * from (
-    select * from (${LIVE_OPEN_WORK}) live
+    select ${OPEN_WORK_FIELDS} from (${LIVE_OPEN_WORK}) live
     where date(date_trunc('month', date)) not in (select month from closed_months where company_id = :companyId)
     union all
-    select date, intervention_id, client_id, contract_id, status, overdue from frozen_open_work f
-    where f.company_id = :companyId and f.date between :from and :to and ${ofChosenParty('f')}
+    select ${OPEN_WORK_FIELDS} from frozen_open_work f
+    where f.company_id = :companyId and f.date between :from and :to and f.status <> 'done' and ${ofChosenParty('f')}
       and not exists (
         select from time_entries e
         where ${ENDED_IN_PERIOD} and e.intervention_id = f.intervention_id and e.outcome = 'done')

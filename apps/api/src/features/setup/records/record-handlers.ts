@@ -36,6 +36,7 @@ interface RecordDefinition<Kind extends RecordKind> {
   afterUpdate?(context: Context, before: Stored<Kind>, change: Change<Kind>): Promise<unknown>;
   afterArchive?(context: Context, id: string): Promise<void>;
   beforeRestore?(db: CompanyDb, record: Stored<Kind>): Promise<void>;
+  beforeDelete?(context: Context, id: string): Promise<void>;
   /** Follows every write, archiving and deleting included. */
   afterWrite?(context: Context): Promise<void>;
 }
@@ -100,7 +101,10 @@ export function recordHandlers<Kind extends RecordKind>(
     [`archive${kind}`]: setArchived(true),
     [`restore${kind}`]: setArchived(false),
     [`delete${kind}`]: (context: Context, { params }: OnOne) =>
-      write(context, params.id, () => context.db.table(table).where(params).delete()),
+      write(context, params.id, async () => {
+        await definition.beforeDelete?.(context, params.id);
+        await context.db.table(table).where(params).delete();
+      }),
   };
   return handlers as Handlers<EndpointsOf<Kind>>;
 }

@@ -5,6 +5,7 @@ import type { CompanyDb } from '../../../platform/database/company-db';
 import type { Handlers } from '../../../platform/http/handlers';
 import { recordHandlers } from '../records/record-handlers';
 import { announceToTechnicians } from '../technicians/queries';
+import { requireNoPossibleDraft } from './history';
 import { activeTemplates, templateHolding, templateListing } from './queries';
 
 const NOT_THE_CLIENTS: Wording = {
@@ -52,6 +53,7 @@ export const templateHandlers: Handlers<typeof templateEndpoints> = {
       const holder = await templateHolding(db, template);
       if (holder && holder.id !== template.id) throw new AppError('restoreClashes', holder);
     },
+    beforeDelete: requireNoPossibleDraft,
     afterWrite: (context) => announceToTechnicians(context, 'templates'),
   }),
 

@@ -53,3 +53,27 @@ it('prints a period’s KPIs and missed SLAs, and no subcontract cost', async ()
   );
   expect(readPdf(file).lines.join()).not.toMatch(/subcontract|52\.50|105\.00/i);
 });
+
+describe('text in a PDF', () => {
+  async function printNotes(notes) {
+    const visit = await work('03-15 08:00');
+    await submitReport(technician, visit, { notes });
+    return readPdf(await admin.api.exportReportPdf({ params: { id: visit.visitId } })).lines.join('');
+  }
+
+  it.each([
+    ['Latin', 'Zoë Łukasz Nguyễn'],
+    ['Greek', 'Αντικατάσταση βαλβίδας'],
+    ['Cyrillic', 'Замена клапана, ґ'],
+    ['Chinese', '更换阀门 2.5 bar 維修'],
+    ['Japanese', 'バルブを交換しました'],
+    ['Korean', '밸브를 교체했습니다'],
+    ['emoji', 'Tested 👍 🔧'],
+  ])('includes %s characters', async (_, notes) => {
+    expect(await printNotes(notes)).toContain(notes);
+  });
+
+  it('marks characters that no font has, and explains the mark', async () => {
+    expect(await printNotes('Signed שלום')).toMatch(/Signed □□□□.*□ replaces a character/);
+  });
+});

@@ -1,11 +1,18 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { MISSING_GLYPH, splitIntoRuns } from './font-fallback';
 import { printFormat, type Issuer, type PrintFormat } from './print-format';
 import { FONT_FILES, INK, PAGE, STYLES, type TextStyle } from './print-theme';
 
 const ISSUED = { en: 'Issued on {{moment}} by {{company}}', fr: 'Édité le {{moment}} par {{company}}' };
 const PAGE_NUMBER = { en: 'Page {{page}} of {{pages}}', fr: 'Page {{page}} sur {{pages}}' };
+const MISSING_GLYPH_NOTE = {
+  en: '{{symbol}} replaces a character that this document cannot print.',
+  fr: '{{symbol}} remplace un caractère que ce document ne peut pas imprimer.',
+};
 const ROOM_UNDER_HEADING = 60;
+/** Inter's metrics as fractions of the font size, applied to fallback fonts too. `gap` is in points. */
+const LINE = { ascent: 0.969, height: 1.21, gap: 2 };
 
 interface Box {
   x: number;
@@ -13,15 +20,13 @@ interface Box {
   width: number;
 }
 
-/** The typeface would draw a box for a tab, a carriage return or an emoji. */
-function printable(text: string): string {
-  return text.replaceAll('\t', ' ').replace(/\r|\u200d|\ufe0f|\p{Emoji_Presentation}/gu, '');
-}
-
 /** One document, written from top to bottom. */
 export class Printer {
   readonly pdf: PDFKit.PDFDocument;
   readonly format: PrintFormat;
+  /** Text is measured by writing it here, because `heightOfString` takes a single font. */
+  private readonly scratchPdf = new PDFDocument({ font: FONT_FILES.regular });
+  private hasMissingGlyphs = false;
 
   constructor(private readonly issuer: Issuer) {
     const { margin, size, footer } = PAGE;
@@ -34,8 +39,6 @@ export class Printer {
       lang: issuer.language,
       info: { Author: issuer.company.name, Creator: 'Roundbook' },
     });
-    for (const [name, file] of Object.entries(FONT_FILES)) this.pdf.registerFont(name, file);
-    this.pdf.lineGap(2);
   }
 
   banner(title: string, subtitle: string): void {
@@ -59,11 +62,15 @@ export class Printer {
     style: TextStyle,
     { x = PAGE.margin, y = this.pdf.y, ...options }: Partial<Box> & PDFKit.Mixins.TextOptions = {},
   ): void {
-    this.styled(style).text(printable(text), x, y, { width: PAGE.contentWidth, ...options });
+    this.pdf.x = x;
+    this.pdf.y = y;
+    this.writeText(this.pdf, text, style, { width: PAGE.contentWidth, ...options });
   }
 
   heightOf(text: string, style: TextStyle, width: number = PAGE.contentWidth): number {
-    return this.styled(style).heightOfString(printable(text), { width });
+    this.scratchPdf.y = 0;
+    this.writeText(this.scratchPdf, text, style, { width, height: Infinity });
+    return this.scratchPdf.y;
   }
 
   /** Turns the page unless this much is left on it, and says whether it did. */
@@ -117,12 +124,36 @@ export class Printer {
       const line = { y: pdf.page.height - PAGE.margin, height: PAGE.footer, ellipsis: true };
       this.write(issued, STYLES.caption, { ...line, width: PAGE.contentWidth * 0.8 });
       this.write(format.say(PAGE_NUMBER, { page, pages }), STYLES.caption, { ...line, align: 'right' });
+      if (this.hasMissingGlyphs) {
+        const note = format.say(MISSING_GLYPH_NOTE, { symbol: MISSING_GLYPH });
+        this.write(note, STYLES.caption, { ...line, y: pdf.y });
+      }
     }
     pdf.end();
     return buffer(pdf);
   }
 
-  private styled({ font, size, color }: TextStyle): PDFKit.PDFDocument {
-    return this.pdf.font(font).fontSize(size).fillColor(color);
+  private writeText(
+    pdf: PDFKit.PDFDocument,
+    text: string,
+    { font, size, color }: TextStyle,
+    options: PDFKit.Mixins.TextOptions,
+  ): void {
+    pdf.fontSize(size).fillColor(color);
+    for (const paragraph of text.replaceAll('\t', ' ').split('\n')) {
+      // pdfkit advances no line for an empty string.
+      const runs = splitIntoRuns(paragraph.trimEnd() || ' ', font);
+      runs.forEach((run, index) => {
+        this.hasMissingGlyphs ||= run.isPlaceholder;
+        // pdfkit accepts a fontkit font, which its type declarations omit.
+        pdf.font(run.font as unknown as PDFKit.Mixins.PDFFontSource);
+        pdf.text(run.text, {
+          ...options,
+          continued: index < runs.length - 1,
+          baseline: -LINE.ascent * size,
+          lineGap: LINE.height * size + LINE.gap - pdf.currentLineHeight(true),
+        });
+      });
+    }
   }
 }

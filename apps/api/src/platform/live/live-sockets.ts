@@ -14,6 +14,7 @@ import type { Services } from '../context';
 import { inCompanyTransaction } from '../database/company-db';
 import { isOutage } from '../database/explain-failure';
 import { authenticate, companyIdOf, liveSessions } from '../sessions';
+import { declineUpgrade } from './decline-upgrade';
 import type { Hint, HintListener } from './hint-bus';
 
 interface Subscriber {
@@ -45,9 +46,11 @@ export class LiveSockets implements HintListener {
     server: Server,
     private readonly services: Services,
   ) {
-    server.on('upgrade', (request, stream, head) =>
-      this.sockets.handleUpgrade(request, stream, head, (socket) => this.welcome(socket)),
-    );
+    server.on('upgrade', (request, stream, head) => {
+      if (request.headers.upgrade?.toLowerCase() !== 'websocket')
+        declineUpgrade(server, request, stream, head);
+      else this.sockets.handleUpgrade(request, stream, head, (socket) => this.welcome(socket));
+    });
   }
 
   onHint({ companyId, topics, technicianIds }: Hint): void {

@@ -16,9 +16,6 @@ const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
   fr: { delimiter: ';', decimalMark: ',' },
 };
 
-// Each chunk costs a turn of the compressor and of the socket.
-const ROWS_A_CHUNK = 200;
-
 function optionsFor(language: Language): Options {
   const { delimiter, decimalMark } = DIALECTS[language];
   // Options returned with a cell are slow to apply, and only a minus sign needs any.
@@ -41,17 +38,14 @@ function optionsFor(language: Language): Options {
 /** CSV as Excel expects it in that language. Text that starts like a formula stays text. */
 export function csvStream(
   language: Language,
-  rows: Iterable<CsvCell[]> | AsyncIterable<CsvCell[]>,
+  rowBatches: Iterable<CsvCell[][]> | AsyncIterable<CsvCell[][]>,
 ): Readable {
-  async function* chunks(): AsyncGenerator<string> {
+  async function* stringifyBatches(): AsyncGenerator<string> {
     const options = { ...optionsFor(language), bom: true };
-    const waiting: CsvCell[][] = [];
-    for await (const row of rows) {
-      if (waiting.push(row) < ROWS_A_CHUNK) continue;
-      yield stringify(waiting.splice(0), options);
+    for await (const rows of rowBatches) {
+      yield stringify(rows, options);
       options.bom = false;
     }
-    yield stringify(waiting, options);
   }
-  return Readable.from(chunks(), { objectMode: false });
+  return Readable.from(stringifyBatches(), { objectMode: false });
 }

@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { csvStream } from '../csv';
 
-const written = async (language, rows) => (await buffer(csvStream(language, rows))).toString();
+const written = async (language, ...batches) => (await buffer(csvStream(language, batches))).toString();
 
 it('writes commas and points in English, semicolons and commas in French, after a byte-order mark', async () => {
   const rows = [['Café; bar', 1.5, { decimal: '-43.80' }, null]];
@@ -19,5 +19,5 @@ it('keeps a line break inside its cell', async () => {
 
 it('writes a long file whole, with one byte-order mark', async () => {
   const rows = Array.from({ length: 1000 }, (_, index) => [index]);
-  expect(await written('en', rows)).toBe(`\uFEFF${rows.join('\r\n')}\r\n`);
+  expect(await written('en', rows.slice(0, 600), rows.slice(600))).toBe(`\uFEFF${rows.join('\r\n')}\r\n`);
 });

@@ -51,8 +51,8 @@ it('refuses an undefined binding', async () => {
 it.each([0, 1000, 2001])('streams all of %i rows', async (count) => {
   const numbers: number[] = [];
   await inCompany(async (db) => {
-    for await (const row of db.stream('select generate_series(1, :count) as row_number', { count }))
-      numbers.push(row.rowNumber);
+    for await (const rows of db.streamBatches('select generate_series(1, :count) as row_number', { count }))
+      numbers.push(...rows.map((row) => row.rowNumber));
   });
   expect(numbers).toEqual(Array.from({ length: count }, (_, index) => index + 1));
 });

@@ -51,15 +51,19 @@ export class CompanyDb {
     void this.send(sql, bindings);
   }
 
-  /** Like `rows`, through a cursor, for results too large to hold. */
-  async *stream<Row>(sql: string, bindings: Bindings = {}): AsyncIterable<Row> {
+  /** Like `rows`, in batches from a cursor, for results too large to hold. */
+  async *streamBatches<Row>(sql: string, bindings: Bindings = {}): AsyncIterable<Row[]> {
     const cursor = `rows_${++this.cursors}`;
     await this.rows(`declare ${cursor} no scroll cursor for ${sql}`, bindings);
-    let batch: Row[];
-    do {
-      batch = toRows(await this.transaction.send({ text: `fetch ${CURSOR_ROWS} from ${cursor}` }));
-      yield* batch;
-    } while (batch.length === CURSOR_ROWS);
+    const fetchBatch = (): Promise<QueryArrayResult> =>
+      this.transaction.send({ text: `fetch ${CURSOR_ROWS} from ${cursor}` });
+    let batch = await fetchBatch();
+    while (batch.rows.length > 0) {
+      // PostgreSQL produces the next batch while the caller processes this one.
+      const nextBatch = fetchBatch();
+      yield toRows(batch);
+      batch = await nextBatch;
+    }
   }
 
   /** Any number of rows in one statement. The first row's keys name the columns. */

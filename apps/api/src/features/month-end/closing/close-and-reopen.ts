@@ -4,12 +4,13 @@ import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
 import { lockTechniciansOfVisits } from '../../../platform/database/technician-locks';
 import { settleVisits } from '../entries/settle-visits';
-import { holdClosedMonths } from './closed-months';
+import { holdClosedMonths, lockRepricing } from './closed-months';
 import { freezeEditableWork } from './frozen-work';
 
 export async function closeMonth(context: Context, month: LocalDate): Promise<void> {
   const { db, company, actor, now } = context;
   if (month > dateIn(now, company.timeZone)) throw new AppError('monthNotStarted');
+  await lockRepricing(db);
   if ((await holdClosedMonths(db, 'exclusive')).has(month)) return;
 
   await db.insertMany('closed_months', [{ month, closedAt: now, closedBy: actor.id }]);
@@ -20,6 +21,7 @@ export async function closeMonth(context: Context, month: LocalDate): Promise<vo
 export async function reopenMonth(context: Context, month: LocalDate): Promise<void> {
   const { db, company } = context;
   const lateVisitIds = (): Promise<string[]> => db.table('late_arrivals').where({ month }).pluck('visit_id');
+  await lockRepricing(db);
   await lockTechniciansOfVisits(db, await lateVisitIds());
   if (!(await holdClosedMonths(db, 'exclusive')).has(month)) return;
 

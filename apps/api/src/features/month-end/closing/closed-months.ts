@@ -19,6 +19,11 @@ export async function holdClosedMonths(db: CompanyDb, mode: 'shared' | 'exclusiv
   return months;
 }
 
+/** Serialises repricing with closing and reopening months, without blocking a Finish. */
+export function lockRepricing(db: CompanyDb): Promise<void> {
+  return db.lock('repricing');
+}
+
 export function recordLateArrivals({ db, now }: CompanyContext, visits: LateVisit[]): Promise<void> {
   return db.insertMany(
     'late_arrivals',

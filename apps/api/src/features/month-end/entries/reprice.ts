@@ -1,88 +1,23 @@
 import type { Repricing } from '@roundbook/contract';
-import {
-  billingRatesAt,
-  dateIn,
-  groupBy,
-  indexById,
-  priceVisit,
-  priceWorkDay,
-  startOfMonth,
-  sumBy,
-  sumMoney,
-  workingTermsAt,
-  type Instant,
-} from '@roundbook/domain';
+import { indexById, startOfMonth, sumBy, sumMoney, type Instant } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
-import { holdClosedMonths } from '../closing/closed-months';
-import { contractHistories, entriesWhere, technicianHistories } from './queries';
-import { haveSameFigures, type StoredEntry } from './stored-entry';
+import type { CompanyDb } from '../../../platform/database/company-db';
+import { closedMonths, lockRepricing } from '../closing/closed-months';
+import { listTechnicianChanges, streamContractChanges, type EntryChange } from './rate-changes';
 
 const LISTED_VISITS = 50;
 
-interface Change {
-  before: StoredEntry;
-  after: StoredEntry;
-}
+type Totals = Repricing['before'];
 
-async function contractChanges(
-  { db, company }: CompanyContext,
-  contractId: string,
-  from: Instant,
-): Promise<Change[]> {
-  const history = (await contractHistories(db, [contractId])).get(contractId)!;
-  const entries = await entriesWhere(
-    db,
-    'e.contract_id = :contractId and e.ended_date >= :firstDay and e.ended_at >= :from',
-    {
-      contractId,
-      from,
-      firstDay: dateIn(from, company.timeZone),
-    },
-  );
-  return entries.map((before) => {
-    const rated = { ...before, ...billingRatesAt(history, before.endedAt) };
-    return { before, after: { ...rated, ...priceVisit(rated) } };
-  });
-}
-
-/** Reads whole days, since new daily hours move overtime from one visit to another. */
-async function technicianChanges(
-  { db, company }: CompanyContext,
-  technicianId: string,
-  from: Instant,
-): Promise<Change[]> {
-  const history = (await technicianHistories(db, [technicianId])).get(technicianId)!;
-  const entries = await entriesWhere(
-    db,
-    `e.user_id = :technicianId and e.ended_date >= (
-       select min(work_date) from time_entries
-       where company_id = :companyId and user_id = :technicianId and ended_date >= :firstDay)`,
-    { technicianId, firstDay: dateIn(from, company.timeZone) },
-  );
-  const stored = indexById(entries);
-  const rated = entries.map((entry) => ({ ...entry, ...workingTermsAt(history, entry.endedAt) }));
-  return [...groupBy(rated, ({ workDate }) => workDate).values()]
-    .flatMap(priceWorkDay)
-    .filter(({ endedAt }) => endedAt >= from)
-    .map((after) => ({ before: stored.get(after.id)!, after }));
-}
-
-function totalsOf(entries: StoredEntry[]): Repricing['before'] {
+function sumTotals(parts: Totals[]): Totals {
   return {
-    billable: sumMoney(entries.map(({ billable }) => billable)),
-    subcontractCost: sumMoney(entries.map(({ subcontractCost }) => subcontractCost)),
-    overtimeMin: sumBy(entries, ({ overtimeMin }) => overtimeMin),
+    billable: sumMoney(parts.map(({ billable }) => billable)),
+    subcontractCost: sumMoney(parts.map(({ subcontractCost }) => subcontractCost)),
+    overtimeMin: sumBy(parts, ({ overtimeMin }) => overtimeMin),
   };
 }
 
-function beforeAndAfter(changes: Change[]): Pick<Repricing, 'before' | 'after'> {
-  return {
-    before: totalsOf(changes.map(({ before }) => before)),
-    after: totalsOf(changes.map(({ after }) => after)),
-  };
-}
-
-function movesTotals({ before, after }: Change): boolean {
+function changesTotals({ before, after }: EntryChange): boolean {
   return (
     before.billable !== after.billable ||
     before.subcontractCost !== after.subcontractCost ||
@@ -90,45 +25,57 @@ function movesTotals({ before, after }: Change): boolean {
   );
 }
 
-/** Gives visits that ended since `from`, outside closed months, the rates that the history now holds. */
-export async function reprice(
+async function describeChanges(db: CompanyDb, changes: EntryChange[]): Promise<Repricing['items']> {
+  const interventionIds = changes.map(({ before }) => before.interventionId);
+  const interventions = indexById<{ id: string; number: number }>(
+    await db.table('interventions').whereIn('id', interventionIds).select('id', 'number'),
+  );
+  return changes.map(({ before, after }) => ({
+    before: sumTotals([before]),
+    after: sumTotals([after]),
+    visitId: before.id,
+    number: interventions.get(before.interventionId)!.number,
+    date: before.endedDate,
+  }));
+}
+
+/**
+ * Gives visits that ended since `from`, outside closed months, the rates that the history now holds.
+ * With `isPreview`, it returns the same summary but locks and writes nothing.
+ */
+export async function repriceEntries(
   context: CompanyContext,
   owner: { contractId: string } | { technicianId: string },
   from: Instant,
+  { isPreview }: { isPreview: boolean },
 ): Promise<Repricing> {
-  // Exclusive, so that no visit is being priced at the old rates meanwhile.
-  const closed = await holdClosedMonths(context.db, 'exclusive');
-  const candidates = await ('contractId' in owner
-    ? contractChanges(context, owner.contractId, from)
-    : technicianChanges(context, owner.technicianId, from));
-  const changes = candidates.filter(({ before, after }) => !haveSameFigures(before, after));
-  const open = changes.filter(({ before }) => !closed.has(startOfMonth(before.endedDate)));
-  await context.db.updateMany(
-    'time_entries',
-    open.map(({ after }) => after),
-  );
-  if (open.length > 0) context.announce(['billing']);
+  const { db } = context;
+  if (!isPreview) await lockRepricing(db);
+  const closed = await closedMonths(db);
+  const batches =
+    'contractId' in owner
+      ? streamContractChanges(context, owner.contractId, from, isPreview)
+      : [await listTechnicianChanges(context, owner.technicianId, from)];
 
-  const moved = open.filter(movesTotals).sort((a, b) => b.before.endedAt.localeCompare(a.before.endedAt));
-  const listed = moved.slice(0, LISTED_VISITS);
-  const interventions = indexById<{ id: string; number: number }>(
-    await context.db
-      .table('interventions')
-      .whereIn(
-        'id',
-        listed.map(({ before }) => before.interventionId),
-      )
-      .select('id', 'number'),
-  );
-  return {
-    ...beforeAndAfter(moved),
-    visits: moved.length,
-    closedVisits: changes.filter(movesTotals).length - moved.length,
-    items: listed.map((change) => ({
-      ...beforeAndAfter([change]),
-      visitId: change.before.id,
-      number: interventions.get(change.before.interventionId)!.number,
-      date: change.before.endedDate,
-    })),
-  };
+  const summary = { before: sumTotals([]), after: sumTotals([]), visits: 0, closedVisits: 0 };
+  let latestChanges: EntryChange[] = [];
+  for await (const changes of batches) {
+    const openChanges = changes.filter(({ before }) => !closed.has(startOfMonth(before.endedDate)));
+    if (!isPreview)
+      await db.updateMany(
+        'time_entries',
+        openChanges.map(({ after }) => after),
+      );
+
+    const counted = openChanges.filter(changesTotals);
+    summary.visits += counted.length;
+    summary.closedVisits += changes.filter(changesTotals).length - counted.length;
+    summary.before = sumTotals([summary.before, ...counted.map(({ before }) => before)]);
+    summary.after = sumTotals([summary.after, ...counted.map(({ after }) => after)]);
+    latestChanges = [...latestChanges, ...counted]
+      .sort((a, b) => b.before.endedAt.localeCompare(a.before.endedAt))
+      .slice(0, LISTED_VISITS);
+  }
+  if (!isPreview) context.announce(['billing']);
+  return { ...summary, items: await describeChanges(db, latestChanges) };
 }

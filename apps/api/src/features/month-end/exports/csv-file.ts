@@ -13,23 +13,23 @@ export type CsvColumns<Row> = {
 interface CsvContent<Row> {
   name: Wording;
   columns: CsvColumns<Row>;
-  rows(): AsyncIterable<Row> | Promise<Row[]>;
+  rowBatches: Iterable<Row[]> | AsyncIterable<Row[]>;
 }
 
 export async function csvFile<Row>(
   context: CompanyContext,
   filter: PeriodFilter,
-  { name, columns, rows }: CsvContent<Row>,
+  { name, columns, rowBatches }: CsvContent<Row>,
 ): Promise<FileReply> {
   const cells = Object.values(columns);
-  async function* lines(): AsyncGenerator<CsvCell[]> {
-    yield Object.keys(columns).map((heading) => LABELS[heading as keyof typeof LABELS][context.language]);
-    for await (const row of await rows()) yield cells.map((cell) => cell(row, context));
+  async function* generateCellBatches(): AsyncGenerator<CsvCell[][]> {
+    yield [Object.keys(columns).map((heading) => LABELS[heading as keyof typeof LABELS][context.language])];
+    for await (const rows of rowBatches) yield rows.map((row) => cells.map((cell) => cell(row, context)));
   }
   return {
     filename: `${await periodFileName(context, filter, name)}.csv`,
     contentType: CSV_TYPE,
-    body: csvStream(context.language, lines()),
+    body: csvStream(context.language, generateCellBatches()),
   };
 }
 

@@ -41,6 +41,6 @@ export async function interventionsCsv(
   return csvFile<PeriodRow>(context, query, {
     name: { en: 'interventions', fr: 'interventions' },
     columns: { ...COLUMNS, ...(query.includeInternalCosts && COST_COLUMN), ...CURRENCY_COLUMN },
-    rows: () => streamPeriodRows(context, query),
+    rowBatches: streamPeriodRows(context, query),
   });
 }

@@ -55,7 +55,7 @@ const SUBCONTRACTING: CsvColumns<SubcontractLine> = {
   ...CURRENCY_COLUMN,
 };
 
-export function statementCsv(
+export async function statementCsv(
   context: CompanyContext,
   query: PeriodFilter & { statement: StatementKind },
 ): Promise<FileReply> {
@@ -64,19 +64,19 @@ export function statementCsv(
       return csvFile(context, query, {
         name: { en: 'billing', fr: 'facturation' },
         columns: BILLING,
-        rows: async () => (await billingStatement(context, query)).lines,
+        rowBatches: [(await billingStatement(context, query)).lines],
       });
     case 'hours':
       return csvFile(context, query, {
         name: { en: 'hours', fr: 'heures' },
         columns: HOURS,
-        rows: () => streamWorkedDays(context, query),
+        rowBatches: streamWorkedDays(context, query),
       });
     case 'subcontracting':
       return csvFile(context, query, {
         name: { en: 'subcontracting', fr: 'sous-traitance' },
         columns: SUBCONTRACTING,
-        rows: async () => (await subcontractStatement(context, query)).lines,
+        rowBatches: [(await subcontractStatement(context, query)).lines],
       });
   }
 }

@@ -66,9 +66,9 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
 }
 
 /** Every row of the period, its moments as the company's wall clock in a form that spreadsheets read. */
-export function streamPeriodRows(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PeriodRow> {
+export function streamPeriodRows(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PeriodRow[]> {
   const wallClock = (column: string): string => `to_char(${column} at time zone :timeZone, :pattern)`;
-  return context.db.stream(`${periodRowsSql('true', wallClock)} order by i.number`, {
+  return context.db.streamBatches(`${periodRowsSql('true', wallClock)} order by i.number`, {
     ...periodBindings(context, filter),
     pattern: 'YYYY-MM-DD HH24:MI',
   });

@@ -106,6 +106,6 @@ export function workedDaysOf(
   });
 }
 
-export function streamWorkedDays(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PayrollDay> {
-  return context.db.stream(workedDaysSql('true'), periodBindings(context, filter));
+export function streamWorkedDays(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PayrollDay[]> {
+  return context.db.streamBatches(workedDaysSql('true'), periodBindings(context, filter));
 }

@@ -63,7 +63,8 @@ const toTextRun = remembered((grapheme: string, fontName: FontName): TextRun => 
   const primaryFont = openFont(FONT_FILES[fontName]);
   const visibleText = grapheme.replace(INVISIBLE_CHARACTERS, '');
   const codePoints = [...visibleText].map((character) => character.codePointAt(0)!);
-  if (hasGlyphs(primaryFont, codePoints)) return { font: primaryFont, text: visibleText, isPlaceholder: false };
+  if (hasGlyphs(primaryFont, codePoints))
+    return { font: primaryFont, text: visibleText, isPlaceholder: false };
   const fallbackFont = findFallbackFont(codePoints);
   // The whole grapheme, since an emoji sequence needs its joiners.
   if (fallbackFont) return { font: fallbackFont, text: grapheme, isPlaceholder: false };
@@ -76,7 +77,8 @@ export function splitIntoRuns(paragraph: string, fontName: FontName): TextRun[] 
   for (const { segment } of graphemeSegmenter.segment(paragraph.normalize())) {
     const run = toTextRun(segment, fontName);
     const previous = runs.at(-1);
-    if (previous?.font === run.font && previous.isPlaceholder === run.isPlaceholder) previous.text += run.text;
+    if (previous?.font === run.font && previous.isPlaceholder === run.isPlaceholder)
+      previous.text += run.text;
     else runs.push({ ...run });
   }
   return runs;

@@ -44,7 +44,7 @@ const REFUSAL_HEADERS: Wording[] = [
 
 async function csvFile(language: Language, name: Wording, rows: CsvCell[][]): Promise<FileReply> {
   return {
-    body: await buffer(csvStream(language, rows)),
+    body: await buffer(csvStream(language, [rows])),
     filename: `${name[language]}.csv`,
     contentType: CSV_TYPE,
   };

@@ -36,8 +36,9 @@ export const contractHandlers: Handlers<typeof contractEndpoints> = {
     },
     afterCreate: ({ db }, id, contract) => contractRates.open(db, id, ratesOf(contract)),
     async afterUpdate(context, { id }, change) {
-      await contractRates.change(context, id, ratesOf(change), change.effectiveFrom);
       await withdrawRecurringVisitsOf('contract')(context, id);
+      // Last, because it ends by taking a lock that blocks every Finish until the commit.
+      await contractRates.change(context, id, ratesOf(change), change.effectiveFrom);
     },
     afterArchive: withdrawRecurringVisitsOf('contract'),
     beforeRestore: requireCurrentClient,

@@ -11,7 +11,7 @@ import { invalidField } from '../../../platform/app-error';
 import { audit } from '../../../platform/audit';
 import type { Context } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
-import { reprice } from '../../month-end/entries/reprice';
+import { repriceEntries } from '../../month-end/entries/reprice';
 
 const IN_THE_FUTURE: Wording = { en: 'Must not be in the future', fr: 'Ne doit pas être dans le futur' };
 
@@ -44,7 +44,7 @@ class RateBook<Rates extends object> {
       (key) => history[0]?.[key] === rates[key],
     );
     if (isAsBefore && !backdatedTo) return;
-    const { visits } = await this.rewrite(context, id, rates, backdatedTo);
+    const { visits } = await this.rewrite(context, id, rates, backdatedTo, { isPreview: false });
     await audit(context, [
       {
         action: 'rates.changed',
@@ -54,7 +54,7 @@ class RateBook<Rates extends object> {
     ]);
   }
 
-  /** Makes the change for real and takes it back, so that a preview cannot differ from the save. */
+  /** Changes the history and rolls it back, so that a preview cannot differ from the save. */
   async preview(
     context: Context,
     id: string,
@@ -62,8 +62,7 @@ class RateBook<Rates extends object> {
     backdatedTo: LocalDate | null,
   ): Promise<Repricing> {
     await context.db.rows('savepoint rate_preview');
-    const unannounced = { ...context, announce: () => {}, afterCommit: () => {} };
-    const repricing = await this.rewrite(unannounced, id, rates, backdatedTo);
+    const repricing = await this.rewrite(context, id, rates, backdatedTo, { isPreview: true });
     await context.db.rows('rollback to savepoint rate_preview');
     return repricing;
   }
@@ -73,13 +72,15 @@ class RateBook<Rates extends object> {
     id: string,
     rates: Rates,
     backdatedTo: LocalDate | null,
+    options: { isPreview: boolean },
   ): Promise<Repricing> {
     const { db, now, company } = context;
     const from = backdatedTo ? startOfDay(backdatedTo, company.timeZone) : now;
     if (from > now) throw invalidField('effectiveFrom', IN_THE_FUTURE);
     await db.table(this.table).where(this.owner, id).where('effectiveFrom', '>=', from).delete();
     await db.table(this.table).insert({ ...rates, [this.owner]: id, effectiveFrom: from });
-    return reprice(context, this.owner === 'userId' ? { technicianId: id } : { contractId: id }, from);
+    const owner = this.owner === 'userId' ? { technicianId: id } : { contractId: id };
+    return repriceEntries(context, owner, from, options);
   }
 }
 

@@ -27,15 +27,29 @@ export function minutesBetween(from: Instant, to: Instant): number {
 // Clocks only ever change on a quarter of an hour.
 const QUARTER_MS = 15 * MINUTE_MS;
 
-const offsetMs = remembered(
-  (quarter: number, timeZone: string) =>
-    Temporal.Instant.fromEpochMilliseconds(quarter * QUARTER_MS).toZonedDateTimeISO(timeZone)
-      .offsetNanoseconds / 1e6,
+const GMT_OFFSET = /GMT(?:([+-])(\d+)(?::(\d+))?(?::(\d+))?)?/;
+
+const getOffsetFormat = remembered(
+  (timeZone: string) => new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'longOffset' }),
 );
+
+// Temporal's polyfill reads offsets with `formatToParts` and the ISO calendar's era, which is empty in
+// CLDR 48. Hermes on iOS types parts by position, so an empty one shifts the others.
+const getQuarterOffsetMs = remembered((quarter: number, timeZone: string) => {
+  const text = getOffsetFormat(timeZone).format(quarter * QUARTER_MS);
+  const match = GMT_OFFSET.exec(text);
+  if (!match) throw new RangeError(`No GMT offset in "${text}" for timeZone ${timeZone}`);
+  const [hours, minutes, seconds] = match.slice(2).map((digits = '0') => Number(digits));
+  return (match[1] === '-' ? -1000 : 1000) * (hours * 3600 + minutes * 60 + seconds);
+});
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  return getQuarterOffsetMs(Math.floor(epochMs / QUARTER_MS), timeZone);
+}
 
 function wallClock(instant: Instant, timeZone: string): string {
   const ms = Date.parse(instant);
-  return toInstant(ms + offsetMs(Math.floor(ms / QUARTER_MS), timeZone));
+  return toInstant(ms + getOffsetMs(ms, timeZone));
 }
 
 export function dateIn(instant: Instant, timeZone: string): LocalDate {
@@ -47,9 +61,15 @@ export function timeIn(instant: Instant, timeZone: string): TimeOfDay {
 }
 
 /** A time that the clocks skip moves forward; one that they repeat means its first passing. */
-export const atTime = remembered((date: LocalDate, time: TimeOfDay, timeZone: string): Instant =>
-  toInstant(Temporal.PlainDateTime.from(`${date}T${time}`).toZonedDateTime(timeZone).epochMilliseconds),
-);
+export const atTime = remembered((date: LocalDate, time: TimeOfDay, timeZone: string): Instant => {
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const offsetBefore = getOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const offsetAfter = getOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const validOffset = [offsetBefore, offsetAfter].find(
+    (offset) => getOffsetMs(wallClockMs - offset, timeZone) === offset,
+  );
+  return toInstant(wallClockMs - (validOffset ?? offsetBefore));
+});
 
 export function startOfDay(date: LocalDate, timeZone: string): Instant {
   return atTime(date, '00:00', timeZone);

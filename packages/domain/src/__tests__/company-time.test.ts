@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { Temporal } from 'temporal-polyfill';
 import {
   addMonths,
   atTime,
@@ -40,6 +41,28 @@ it('keeps every moment inside its own day, in any zone', () => {
       expect(startOfDay(date, zone) <= moment && moment < endOfDay(date, zone)).toBe(true);
     }),
   );
+});
+
+it.each([PARIS, 'America/Santiago', 'America/St_Johns', 'Australia/Lord_Howe', 'Europe/London'])(
+  'resolves local times as Temporal does around the transitions of %s',
+  (zone) => {
+    for (const start of ['2027-01-01', '2027-07-01']) {
+      const transition = Temporal.PlainDate.from(start).toZonedDateTime(zone).getTimeZoneTransition('next');
+      for (let minutes = -150; minutes <= 150; minutes += 10) {
+        const local = transition.toPlainDateTime().add({ minutes });
+        const [date, time] = local.toString({ smallestUnit: 'minute' }).split('T');
+        expect(atTime(date, time, zone)).toBe(toInstant(local.toZonedDateTime(zone).epochMilliseconds));
+      }
+    }
+  },
+);
+
+it('converts times without formatToParts, which is unreliable in Hermes on iOS', () => {
+  const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
+  expect(atTime('2027-06-01', '12:00', 'Asia/Kathmandu')).toBe('2027-06-01T06:15:00.000Z');
+  expect(timeIn('2027-06-01T06:15:00.000Z', 'UTC')).toBe('06:15');
+  expect(formatToParts).not.toHaveBeenCalled();
+  formatToParts.mockRestore();
 });
 
 it('knows the calendar', () => {

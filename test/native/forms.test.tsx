@@ -1,10 +1,19 @@
 import { NoConnectionError } from '@/api/http-transport';
-import { FormSheet, MoneyField, TextField, toast, ToastHost, useAppForm } from '@/components/kit';
+import {
+  FormSheet,
+  MoneyField,
+  Sheet,
+  SplitView,
+  TextField,
+  toast,
+  ToastHost,
+  useAppForm,
+} from '@/components/kit';
 import { i18n } from '@/i18n';
 import { useSession } from '@/stores/session';
 import { ApiError, moneyInput, requiredText } from '@roundbook/contract';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { Modal, Platform, View } from 'react-native';
+import { Dimensions, Modal, Platform, View } from 'react-native';
 import { z } from 'zod';
 import { sessionOf } from './sessions';
 
@@ -109,6 +118,35 @@ it('asks before discarding what was typed', async () => {
   expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 0 : 1);
   await wait(100);
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+describe('rotation', () => {
+  const resizeWindow = (width, height) =>
+    act(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1 } }));
+
+  it.each([
+    [390, 844],
+    [844, 390],
+  ])('keeps the text of a form nested in a sheet, from %i by %i', async (width, height) => {
+    resizeWindow(width, height);
+    render(
+      <Sheet title="Client" onClose={jest.fn()}>
+        <ContractSheet />
+      </Sheet>,
+    );
+    await type('Name', 'Fridges');
+    resizeWindow(height, width);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fridges');
+  });
+
+  it('keeps the text of a form opened from a tablet’s detail pane', async () => {
+    resizeWindow(1180, 820);
+    render(<SplitView list={null} detail={<ContractSheet />} />);
+    await type('Name', 'Fridges');
+    resizeWindow(820, 1180);
+    resizeWindow(1180, 820);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Fridges');
+  });
 });
 
 it('shows a toast over an open sheet, and keeps it when the sheet closes', async () => {

@@ -36,6 +36,8 @@ export function Input({
         readOnly={disabled}
         placeholderTextColor={dark ? colors.night.subtle : colors.ink.subtle}
         textAlignVertical={props.multiline ? 'top' : 'center'}
+        // iOS scrolls a focused multiline input clear of the keyboard only if it does not scroll itself.
+        scrollEnabled={!props.multiline}
         {...props}
         onFocus={(event) => {
           setFocused(true);

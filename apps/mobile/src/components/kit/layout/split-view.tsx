@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsDesk } from '@/hooks';
 
@@ -11,6 +11,9 @@ interface SplitViewProps {
 
 export function SplitView({ list, detail, listWidth = 400 }: SplitViewProps): ReactNode {
   const isDesk = useIsDesk();
+  // Once shown, the detail stays mounted, so that rotating a tablet does not reset a form opened from it.
+  const [isDetailMounted, setDetailMounted] = useState(isDesk);
+  if (isDesk && !isDetailMounted) setDetailMounted(true);
   return (
     <View className="flex-1 flex-row bg-page">
       <View
@@ -19,7 +22,11 @@ export function SplitView({ list, detail, listWidth = 400 }: SplitViewProps): Re
       >
         {list}
       </View>
-      {isDesk && <View className="flex-1">{detail}</View>}
+      {isDetailMounted && (
+        <View aria-hidden={!isDesk} className={isDesk ? 'flex-1' : 'w-0 overflow-hidden web:hidden'}>
+          {detail}
+        </View>
+      )}
     </View>
   );
 }

@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../content/text';
 import { IconButton } from '../controls/button';
 import { Actions } from '../layout/action-bar';
-import { BottomSheet } from './bottom-sheet';
 import { ConfirmHost } from './confirm';
-import { Dialog } from './dialog';
-import { widths } from '@/theme';
+import { SheetFrame } from './sheet-frame';
 
 export interface SheetProps {
   title: string;
@@ -35,9 +33,8 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const Frame = useWindowDimensions().width < widths.tablet ? BottomSheet : Dialog;
   return (
-    <Frame
+    <SheetFrame
       title={title}
       size={wide ? 'wide' : 'regular'}
       tall={tall}
@@ -71,6 +68,6 @@ export function Sheet({
     >
       <View className="gap-4 px-5 pb-5 pt-2">{children}</View>
       <ConfirmHost />
-    </Frame>
+    </SheetFrame>
   );
 }

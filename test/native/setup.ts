@@ -1,5 +1,9 @@
 import 'react-native-gesture-handler/jestSetup';
 
+// Screens and React Native's components load lazily, so with a cold cache Babel compiles them during a file's
+// first test. A timeout there leaves `act` open, which fails the following tests too.
+jest.setTimeout(300_000);
+
 // Each library's own stand-in for its native half.
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),

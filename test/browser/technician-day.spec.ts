@@ -136,6 +136,37 @@ test('a technician reads what the last visit found, and hands back work that can
   expect(await jobFor(day.tom, work)).toMatchObject({ outcome: 'failed', failureReason: 'other' });
 });
 
+test('an unsent “Can’t complete” form survives a reload', async ({ day }) => {
+  const work = await day.assign();
+  const phone = await day.openPhone();
+  await openJob(phone);
+  await button(phone, 'Can’t complete').click();
+  await phone.getByRole('radio', { name: 'Other' }).click();
+  await phone.getByLabel('What happened').fill('Flooded cellar');
+  await addPhotos(phone, 'Photo');
+  await expect(button(phone, 'Photo, Photo 1 of 1')).toBeVisible();
+
+  await phone.reload();
+  await expect(phone.getByLabel('What happened')).toHaveValue('Flooded cellar');
+  await expect(button(phone, 'Photo, Photo 1 of 1')).toBeVisible();
+  await button(phone, 'End the visit').click();
+  await returnHomeSynced(phone);
+  expect(await jobFor(day.tom, work)).toMatchObject({ outcome: 'failed', failureReason: 'other' });
+});
+
+test('a rotation keeps the state of a sheet’s content', async ({ day }) => {
+  await day.assign();
+  const phone = await day.openPhone();
+  await openJob(phone);
+  await button(phone, 'Can’t complete').click();
+  await phone.getByLabel('What happened').fill('Flooded');
+
+  await phone.setViewportSize({ width: 844, height: 390 });
+  await expect.poll(async () => (await button(phone, 'Close').boundingBox()).x).toBeLessThan(700);
+  await phone.keyboard.type(' cellar');
+  await expect(phone.getByLabel('What happened')).toHaveValue('Flooded cellar');
+});
+
 test('an absence is requested with no signal, then withdrawn', async ({ day }) => {
   const absences = async () => (await day.tom.api.listMyAbsences({ query: {} })).items;
   const phone = await day.openPhone();

@@ -54,6 +54,20 @@ async function launch() {
   await wait(500);
 }
 
+/** Kills the app as the camera opens, and launches it offline. Only Android then returns the photo. */
+async function restartDuringCapture(cameraLabel) {
+  imagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await act(async () => fireEvent.press(screen.getByLabelText(cameraLabel)));
+  const storedAsCameraOpened = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+
+  await screen.unmountAsync();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(storedAsCameraOpened);
+  fake.offline = true;
+  imagePicker.getPendingResultAsync.mockResolvedValueOnce(Platform.select({ android: SHOT, ios: null }));
+  await launch();
+}
+
 beforeEach(async () => {
   jest.useFakeTimers();
   fake = new FakeApi();
@@ -87,21 +101,31 @@ it('takes a visit from Start travel to a signed report with a shrunk photo', asy
 
 it('keeps the draft and the photo when the app is killed behind the camera', async () => {
   await press(/^Report/);
-  imagePicker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
   fireEvent.changeText(screen.getByLabelText('Serial'), 'SN-204');
-  await act(async () => fireEvent.press(screen.getByLabelText('Plate, Camera')));
-  const storedAsCameraOpened = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-
-  await screen.unmountAsync();
-  await AsyncStorage.clear();
-  await AsyncStorage.multiSet(storedAsCameraOpened);
-  fake.offline = true;
-  imagePicker.getPendingResultAsync.mockResolvedValueOnce(Platform.select({ android: SHOT, ios: null }));
-  await launch();
+  await restartDuringCapture('Plate, Camera');
 
   if (Platform.OS === 'ios') await press(/Bakery/, /^Report/);
   else expect(screen.getByRole('button', { name: 'Plate, Photo 1 of 1' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Serial')).toHaveDisplayValue('SN-204');
+});
+
+it('restores an unsent “Can’t complete” form when the app is killed behind the camera', async () => {
+  await press('Can’t complete');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Other' })));
+  fireEvent.changeText(screen.getByLabelText('What happened'), 'Flooded cellar');
+  await restartDuringCapture('Photo, Camera');
+
+  if (Platform.OS === 'ios') await press(/Bakery/);
+  else expect(screen.getByRole('button', { name: 'Photo, Photo 1 of 1' })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Other' })).toBeChecked();
+  expect(screen.getByLabelText('What happened')).toHaveDisplayValue('Flooded cellar');
+});
+
+it('does not restore a discarded “Can’t complete” form', async () => {
+  await press('Can’t complete');
+  await act(async () => fireEvent.changeText(screen.getByLabelText('What happened'), 'Flooded cellar'));
+  await press('Close', 'Discard', 'Can’t complete');
+  expect(screen.getByLabelText('What happened')).toHaveDisplayValue('');
 });
 
 it('offers the settings when the camera is refused, and still opens the gallery', async () => {

@@ -8,6 +8,7 @@ import type { PendingOp } from './queue/pending-op';
 import { Queue } from './queue/queue';
 import { singleFlight } from './single-flight';
 import { LocalStore, type OfflineState } from './storage/local-store';
+import { createFailureDrafts, type FailureDrafts } from './work/failure-drafts';
 import { fetchSnapshot } from './work/fetch-snapshot';
 import { createFieldActions, type FieldActions } from './work/field-actions';
 import { createWorkParts } from './work/parts';
@@ -20,6 +21,7 @@ export interface Offline {
   queue: Pick<Queue, 'send' | 'retry' | 'discard'>;
   field: FieldActions;
   reports: ReportActions;
+  failureDrafts: FailureDrafts;
   photos: PhotoShelf;
   dispatch: DispatchActions;
   /** The server's time, as well as the device can tell it. */
@@ -58,12 +60,14 @@ export async function openOffline(
   });
   const parts = createWorkParts(store, queue, ports.clock);
   const reports = createReportActions(parts);
+  const failureDrafts = createFailureDrafts(store);
 
   const refresh = singleFlight(async () => {
     if (closed || user.role !== 'technician') return;
     try {
       await fetchSnapshot(store, ports, isClosed);
       if (closed) return;
+      await failureDrafts.removeObsolete();
       await photos.tidy();
       await reports.sendStrandedDrafts();
       store.mirror.setState({ refreshError: null });
@@ -77,6 +81,7 @@ export async function openOffline(
     queue,
     field: createFieldActions(parts),
     reports,
+    failureDrafts,
     photos,
     dispatch: createDispatchActions(store, queue, ports.clock),
     now: () => toInstant(ports.clock.now() + store.clockOffsetMs),

@@ -6,6 +6,7 @@ import { decodeRecord, encodeRecord, type RecordKind, type StoredRecord } from '
 interface Records {
   ops: Record<string, StoredRecord<'ops'>>;
   drafts: Record<string, StoredRecord<'drafts'>>;
+  failureDrafts: Record<string, StoredRecord<'failureDrafts'>>;
   photos: Record<string, StoredRecord<'photos'>>;
   snapshot: { latest?: StoredRecord<'snapshot'> };
   clock: { latest?: StoredRecord<'clock'> };
@@ -22,6 +23,7 @@ export class LocalStore {
   readonly mirror = createStore<OfflineState>(() => ({
     ops: {},
     drafts: {},
+    failureDrafts: {},
     photos: {},
     snapshot: {},
     clock: {},

@@ -1,5 +1,5 @@
 import { errorReply, myWork, pinnedTemplate } from '@roundbook/contract';
-import type { ReportContent } from '@roundbook/domain';
+import { FAILURE_REASONS, type ReportContent } from '@roundbook/domain';
 import { z } from 'zod';
 import { ENTITIES, type PendingOp } from '../queue/pending-op';
 
@@ -30,6 +30,11 @@ const schemas = {
     subject: z.string(),
     template: pinnedTemplate.nullable(),
     content: z.custom<ReportContent>((content) => entered.safeParse(content).success),
+  }),
+  failureDrafts: z.object({
+    reason: z.enum(FAILURE_REASONS).optional(),
+    note: z.string(),
+    photoId: z.string().nullable(),
   }),
   photos: z.object({ keptAtMs: z.number() }),
   snapshot: z.object({ tag: z.string(), work: myWork }),

@@ -16,7 +16,7 @@ export interface PhotoShelf {
   tidy(): Promise<void>;
 }
 
-function photosInUse({ drafts, ops, snapshot }: OfflineState): Set<string> {
+function photosInUse({ drafts, failureDrafts, ops, snapshot }: OfflineState): Set<string> {
   const queued = Object.values(ops);
   const reports = [
     ...Object.values(drafts),
@@ -25,6 +25,7 @@ function photosInUse({ drafts, ops, snapshot }: OfflineState): Set<string> {
   ];
   return new Set([
     ...reports.flatMap(({ content }) => reportPhotoIds(content)),
+    ...Object.values(failureDrafts).flatMap(({ photoId }) => photoId ?? []),
     ...queued.filter(isUpload).map(({ payload }) => payload.id),
   ]);
 }

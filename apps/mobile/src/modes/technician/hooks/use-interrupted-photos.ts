@@ -4,32 +4,45 @@ import { toast } from '@/components/kit';
 import { interruptedPick } from '@/device/photo-picker';
 import { shrinkPhoto } from '@/device/shrink-photo';
 import { useAppNavigation } from '@/navigation';
-import { useJobs, useOffline } from '@/offline';
+import { EMPTY_FAILURE_DRAFT, useJobs, useOffline, type Job } from '@/offline';
 
-export function photoPurpose(visitId: string, { key }: TemplateField): string {
-  return `${visitId}/${key}`;
+/** Identifies a photo's destination: a `field` of the visit's report or, without one, its "Can't complete" form. */
+export function encodePhotoPurpose(visitId: string, field?: TemplateField): string {
+  return field ? `${visitId}/${field.key}` : visitId;
 }
 
-/** If Android closed the app behind the camera, puts the photo in its draft and reopens the report. */
+/** If Android killed the app while the picker was open, adds the photos to their draft and reopens its form. */
 export function useInterruptedPhotos(): void {
-  const { photos, reports } = useOffline();
+  const { photos, reports, failureDrafts } = useOffline();
   const navigation = useAppNavigation();
   const jobs = useJobs();
 
-  const recover = useEffectEvent(async () => {
-    const { purpose = '', uris = [] } = (await interruptedPick()) ?? {};
-    const [visitId, key] = purpose.split('/');
-    const job = jobs?.find((each) => each.visitId === visitId);
-    if (!job?.template) return;
-    const content = withBlankAnswers(job.template.fields, job.draft ?? job.report?.content);
+  async function restoreReport(job: Job, fieldKey: string, uris: string[]): Promise<void> {
+    const { visitId, template } = job;
+    if (!template) return;
+    const content = withBlankAnswers(template.fields, job.draft ?? job.report?.content);
     for (const uri of uris.slice(0, LIMITS.photosPerReport - reportPhotoIds(content).length))
-      content.photos[key] = [...content.photos[key], await photos.keep(await shrinkPhoto(uri))];
-    await reports.saveDraft(visitId, job.template, content);
+      content.photos[fieldKey] = [...content.photos[fieldKey], await photos.keep(await shrinkPhoto(uri))];
+    await reports.saveDraft(visitId, template, content);
     navigation.navigate('JobReport', { visitId });
+  }
+
+  async function restoreFailure({ visitId }: Job, uri: string): Promise<void> {
+    const photoId = await photos.keep(await shrinkPhoto(uri));
+    await failureDrafts.save(visitId, { ...EMPTY_FAILURE_DRAFT, ...failureDrafts.get(visitId), photoId });
+    navigation.navigate('Job', { visitId });
+  }
+
+  const restorePhotos = useEffectEvent(async () => {
+    const { purpose = '', uris = [] } = (await interruptedPick()) ?? {};
+    const [visitId, fieldKey] = purpose.split('/');
+    const job = jobs?.find((each) => each.visitId === visitId);
+    if (!job || uris.length === 0) return;
+    await (fieldKey ? restoreReport(job, fieldKey, uris) : restoreFailure(job, uris[0]));
   });
 
   const hasJobs = jobs !== undefined;
   useEffect(() => {
-    if (hasJobs) recover().catch(toast.error);
+    if (hasJobs) restorePhotos().catch(toast.error);
   }, [hasJobs]);
 }

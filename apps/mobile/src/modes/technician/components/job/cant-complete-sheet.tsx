@@ -1,23 +1,15 @@
-import { visitFailure } from '@roundbook/contract';
 import { FAILURE_REASONS } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useVisitActions } from '../../hooks/use-visit-actions';
-import { Field, FormSheet, RadioTiles, TextField, useAppForm, useField } from '@/components/kit';
+import { useFailureForm } from '../../hooks/use-failure-form';
+import { encodePhotoPurpose } from '../../hooks/use-interrupted-photos';
+import { Field, FormSheet, RadioTiles, TextField, useField } from '@/components/kit';
 import { PhotoInput } from '@/components/report-form/photos/photo-input';
 import { usePhotoWait } from '@/components/report-form/photos/use-photo-wait';
 
 export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClose(): void }): ReactNode {
   const { t } = useTranslation(['technician', 'common']);
-  const { cantComplete } = useVisitActions(visitId);
-  const form = useAppForm({
-    schema: visitFailure,
-    defaultValues: { note: '', photoId: null },
-    async onSubmit(failure) {
-      await cantComplete(failure);
-      onClose();
-    },
-  });
+  const { form, saveDraft, closeForm } = useFailureForm(visitId, onClose);
   const { isWaiting, waitFor } = usePhotoWait();
   const reason = useField({ form, name: 'reason', label: t('failure.reason') });
   const photo = useField({ form, name: 'photoId', label: t('common:fieldTypes.photo'), optional: true });
@@ -30,7 +22,7 @@ export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClo
       subtitle={t('failure.hint')}
       submitLabel={t('failure.submit')}
       destructive
-      onClose={onClose}
+      onClose={closeForm}
     >
       <Field {...reason.frame}>
         <RadioTiles
@@ -50,6 +42,8 @@ export function CantCompleteSheet({ visitId, onClose }: { visitId: string; onClo
           label={photo.control.label}
           ids={photoIds}
           room={1 - photoIds.length}
+          purpose={encodePhotoPurpose(visitId)}
+          beforePicking={saveDraft}
           whileAdding={waitFor}
           onAdd={photo.control.onChange}
           onRemove={() => photo.control.onChange(null)}

@@ -7,7 +7,7 @@ import { ReportLink } from './report-link';
 import { SiteCard } from './site-card';
 import { Button, SectionCard, Text } from '@/components/kit';
 import { SlaCountdown } from '@/components/sla-countdown';
-import type { Job } from '@/offline';
+import { useOffline, type Job } from '@/offline';
 
 const CantComplete = memo(function CantComplete({
   visitId,
@@ -17,7 +17,8 @@ const CantComplete = memo(function CantComplete({
   isOffered: boolean;
 }) {
   const { t } = useTranslation('technician');
-  const [isOpen, setOpen] = useState(false);
+  const { failureDrafts } = useOffline();
+  const [isOpen, setOpen] = useState(() => failureDrafts.get(visitId) !== undefined);
   return (
     <>
       {isOffered && (

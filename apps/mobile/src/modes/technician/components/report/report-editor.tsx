@@ -2,7 +2,7 @@ import { withdrawalOf } from '@roundbook/domain';
 import { useMemo, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
-import { photoPurpose } from '../../hooks/use-interrupted-photos';
+import { encodePhotoPurpose } from '../../hooks/use-interrupted-photos';
 import { useReportForm } from '../../hooks/use-report-form';
 import { JobNotices } from '../job/job-notices';
 import { ReportProgress } from './report-progress';
@@ -27,7 +27,7 @@ export function ReportEditor({ job }: { job: Job }): ReactNode {
       getValues,
       beforePicking: flushDraft,
       whileAdding: waitForPhotos,
-      photoPurpose: (field) => photoPurpose(visitId, field),
+      photoPurpose: (field) => encodePhotoPurpose(visitId, field),
       reveal(field) {
         focusWithin(field);
         if (page.current) field.measureLayout(page.current, (_, y) => scroller.current?.scrollTo({ y }));

@@ -1,19 +1,11 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { remembered } from '@roundbook/domain';
-import { openSync, type Font } from 'fontkit';
+import { create as createFont, type Font } from 'fontkit';
 import { FONT_FILES, type TextStyle } from './print-theme';
 
 /** Printed in place of a character that no font has. */
 export const MISSING_GLYPH = '□';
-
-/** In order of preference. Each family is split into subset files, whose Unicode ranges its index lists. */
-const FALLBACK_INDEX_FILES = [
-  require.resolve('@fontsource-variable/noto-emoji/unicode.json'),
-  require.resolve('@fontsource-variable/noto-sans-sc/unicode.json'),
-  require.resolve('@fontsource-variable/noto-sans-tc/unicode.json'),
-  require.resolve('@fontsource-variable/noto-sans-kr/unicode.json'),
-];
 
 const INVISIBLE_CHARACTERS = /[\p{Default_Ignorable_Code_Point}\p{Control}]/gu;
 const graphemeSegmenter = new Intl.Segmenter();
@@ -43,8 +35,17 @@ function readSubsets(indexFile: string): FontSubset[] {
   }));
 }
 
-const getSubsets = remembered(readSubsets);
-const openFont = remembered((file: string) => openSync(file) as Font);
+/** In order of preference. Each family is split into subset files, whose Unicode ranges its index lists. */
+const listFallbackSubsets = remembered(() =>
+  [
+    require.resolve('@fontsource-variable/noto-emoji/unicode.json'),
+    require.resolve('@fontsource-variable/noto-sans-sc/unicode.json'),
+    require.resolve('@fontsource-variable/noto-sans-tc/unicode.json'),
+    require.resolve('@fontsource-variable/noto-sans-kr/unicode.json'),
+  ].flatMap(readSubsets),
+);
+
+const openFont = remembered((file: string) => createFont(readFileSync(file)) as Font);
 // One weight only: pdfkit treats two variations of a file as the same font.
 const openRegularVariation = remembered((file: string) => openFont(file).getVariation({ wght: 400 }));
 
@@ -53,7 +54,7 @@ function hasGlyphs(font: Font, codePoints: number[]): boolean {
 }
 
 function findFallbackFont(codePoints: number[]): Font | undefined {
-  return FALLBACK_INDEX_FILES.flatMap((indexFile) => getSubsets(indexFile))
+  return listFallbackSubsets()
     .filter(({ ranges }) => ranges.some(({ first, last }) => first <= codePoints[0] && codePoints[0] <= last))
     .map(({ file }) => openRegularVariation(file))
     .find((font) => hasGlyphs(font, codePoints));

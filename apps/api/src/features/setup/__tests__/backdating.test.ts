@@ -1,8 +1,8 @@
 import { tap } from '@roundbook/test/support/field';
+import { runWhileBlocked } from '@roundbook/test/support/locks';
 import { APRIL, MARCH, openBooks, paris } from '@roundbook/test/support/month-end';
 import { changeContract } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
-import { runWhileBlocked } from '@roundbook/test/support/locks';
 
 const server = suiteServer();
 const BACKDATED_RATE = { hourlyRate: '70.00', effectiveFrom: MARCH.from };

@@ -1,8 +1,8 @@
 import type { Page, PageQuery, PeriodFilter, PeriodRow, RowSelection } from '@roundbook/contract';
 import type { CompanyContext } from '../../../platform/context';
-import { IN_REVIEW } from '../entries/stored-entry';
 import { fetchSqlPage } from '../sql-page';
 import { ENDED_IN_PERIOD, OPEN_WORK, periodBindings } from './period-sql';
+import { buildVisitTotalsSql } from './visit-totals-sql';
 
 /** Under row-level security a join on `coalesce` cannot use an index, but one on `case` can. */
 function either(column: string, otherwise: string): string {
@@ -16,25 +16,9 @@ function selectDetail(column: string): string {
 
 /** One `PeriodRow` for each intervention that meets `condition`, with its moments as `moment` writes them. */
 function periodRowsSql(condition: string, moment: (column: string) => string): string {
-  // The visits are sorted once, which is far quicker than an order inside each aggregate.
-  const ofLastVisit = (column: string): string => `(array_agg(e.${column}))[1]`;
+  // Left joins throughout: an inner join on `case` makes the planner expect almost no rows, and choose nested loops.
   return `
-    with worked as (
-      select e.intervention_id, count(*) as visits, max(e.ended_date) as ended_date,
-        ${ofLastVisit('id')} as last_visit_id, ${ofLastVisit('user_id')} as user_id,
-        ${ofLastVisit('contract_id')} as contract_id, ${ofLastVisit('outcome')} as outcome,
-        max(e.ended_at) filter (where e.outcome = 'done') as done_at, bool_or(e.sla_met) as sla_met,
-        sum(e.onsite_min) filter (where e.outcome = 'done') as onsite_min,
-        sum(e.travel_min) as travel_min, sum(e.work_min) as work_min, sum(e.overtime_min) as overtime_min,
-        cast(sum(cast(e.km as numeric)) as float) as km,
-        sum(e.labour) as labour, sum(e.overtime_premium) as overtime_premium, sum(e.travel) as travel,
-        sum(e.billable) as billable, sum(e.subcontract_cost) as subcontract_cost,
-        bool_or(${IN_REVIEW}) as in_review
-      from (
-        select * from time_entries e where ${ENDED_IN_PERIOD} and ${condition}
-        order by e.intervention_id, e.ended_at desc, e.id
-      ) e group by e.intervention_id
-    ), unfinished as (select * from (${OPEN_WORK}) work where ${condition})
+    with worked as (${buildVisitTotalsSql(condition)}), unfinished as (select * from (${OPEN_WORK}) work where ${condition})
     select i.id as intervention_id, w.last_visit_id, i.number, ${selectDetail('reference')} as reference,
       cl.name as client_name, cl.billing_ref, co.name as contract_name, se.name as service_name,
       si.label as site_label, si.address as site_address, u.display_name as technician_name,
@@ -58,10 +42,10 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
     ) v on true
     left join frozen_open_work f on f.company_id = :companyId and f.date between :from and :to
       and (f.date, f.intervention_id) = (w.ended_date, w.intervention_id)
-    join contracts co on co.company_id = :companyId and co.id = ${either('w.contract_id', 'o.contract_id')}
-    join clients cl on cl.company_id = :companyId and cl.id = co.client_id
-    join services se on se.company_id = :companyId and se.id = ${either('v.former_service_id', selectDetail('service_id'))}
-    join sites si on si.company_id = :companyId and si.id = ${either('v.former_site_id', selectDetail('site_id'))}
+    left join contracts co on co.company_id = :companyId and co.id = ${either('w.contract_id', 'o.contract_id')}
+    left join clients cl on cl.company_id = :companyId and cl.id = co.client_id
+    left join services se on se.company_id = :companyId and se.id = ${either('v.former_service_id', selectDetail('service_id'))}
+    left join sites si on si.company_id = :companyId and si.id = ${either('v.former_site_id', selectDetail('site_id'))}
     left join users u on u.company_id = :companyId and u.id = ${either('w.user_id', 'o.technician_id')}`;
 }
 

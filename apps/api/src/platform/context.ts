@@ -14,6 +14,8 @@ import type { Workers } from './workers';
 export interface Services {
   /** Not confined to a company: for the platform's own use. */
   pool: Knex;
+  /** One connection for short transactions opened during another, which could otherwise exhaust `pool`. */
+  nestedPool: Knex;
   roads: Roads;
   files: FileStore;
   workers: Workers;

@@ -34,12 +34,14 @@ export async function openServices(config: Config, adapters: Adapters): Promise<
   const log = adapters.log ?? createLogger(config.logLevel);
   const pool = await connectDatabase(config.databaseUrl, config.poolSize, log);
   await migrate(pool);
+  const nestedPool = await connectDatabase(config.databaseUrl, 1, log);
 
   const hints = new HintBus(config.databaseUrl, log);
   const stop = new AbortController();
   const running = new Set<Promise<unknown>>();
   const services: Services = {
     pool,
+    nestedPool,
     log,
     roads: adapters.roads ?? openRoads(config.roadsDir),
     files: databaseFileStore,
@@ -61,7 +63,7 @@ export async function openServices(config: Config, adapters: Adapters): Promise<
     stop.abort();
     while (running.size > 0) await Promise.all(running);
     await Promise.all([services.workers.close(), services.roads.close(), hints.close()]);
-    await pool.destroy();
+    await Promise.all([pool.destroy(), nestedPool.destroy()]);
   }
   return { services, hints, close };
 }

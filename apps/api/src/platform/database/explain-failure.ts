@@ -6,6 +6,7 @@ import { toCamelCase } from './naming';
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 const DEADLOCK = '40P01';
+const LOCK_NOT_AVAILABLE = '55P03';
 const IN_FAILED_TRANSACTION = '25P02';
 
 // PostgreSQL's codes for a lost connection, a lack of resources, a shutdown and a standby, then Node's.
@@ -18,6 +19,10 @@ const TAKEN: Wording = { en: 'This is already in use', fr: 'Cette valeur est dé
 
 export function isDeadlock(error: unknown): boolean {
   return error instanceof DatabaseError && error.code === DEADLOCK;
+}
+
+export function isLockTimeout(error: unknown): boolean {
+  return error instanceof DatabaseError && error.code === LOCK_NOT_AVAILABLE;
 }
 
 /** The statement was refused only because an earlier one had failed. */

@@ -26,7 +26,7 @@ export interface NewIntervention {
 }
 
 /** The first of `count` numbers in a row. The counter stays locked until commit, so none is skipped. */
-async function takeNumbers(db: CompanyDb, count: number): Promise<number> {
+export async function takeNumbers(db: CompanyDb, count: number): Promise<number> {
   const [{ lastNumber }] = await db.rows<{ lastNumber: number }>(
     `insert into intervention_counters as counter (last_number) values (:count)
      on conflict (company_id) do update set last_number = counter.last_number + :count
@@ -40,11 +40,12 @@ async function takeNumbers(db: CompanyDb, count: number): Promise<number> {
 export async function insertInterventions(
   context: CompanyContext,
   inputs: readonly NewIntervention[],
+  firstReservedNumber?: number,
 ): Promise<{ id: string; number: number }[]> {
   if (inputs.length === 0) return [];
   const { db, now } = context;
   const termsOf = await readTerms(db, inputs);
-  const firstNumber = await takeNumbers(db, inputs.length);
+  const firstNumber = firstReservedNumber ?? (await takeNumbers(db, inputs.length));
   const rows = inputs.map((input, index) => {
     const { contract, service } = termsOf(input);
     const { plannedStart, plannedEnd, bookedAhead = false } = input;

@@ -14,7 +14,7 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 // Indoors: allowed, but no fix ever comes.
 jest.mock('expo-location', () => ({
   Accuracy: {},
-  requestForegroundPermissionsAsync: async () => ({ granted: true }),
+  getForegroundPermissionsAsync: async () => ({ granted: true }),
   getCurrentPositionAsync: () => new Promise(() => {}),
 }));
 jest.mock('@/device/kept-files', () => ({

@@ -1,7 +1,12 @@
 import type { Position } from '@roundbook/domain';
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+} from 'expo-location';
 
-const PATIENCE_MS = 5000;
+const TIMEOUT_MS = 5000;
 
 const ONE_FIX = {
   accuracy: Accuracy.Balanced,
@@ -10,8 +15,15 @@ const ONE_FIX = {
   maximumAge: 0,
 };
 
-async function locate(): Promise<Position | null> {
-  if (!(await requestForegroundPermissionsAsync()).granted) return null;
+/** On Android every request pauses the app, and asks whoever allowed an approximate position for a precise one. */
+async function ensurePermission(): Promise<boolean> {
+  return (
+    (await getForegroundPermissionsAsync()).granted || (await requestForegroundPermissionsAsync()).granted
+  );
+}
+
+async function readPosition(): Promise<Position | null> {
+  if (!(await ensurePermission())) return null;
   const { coords } = await getCurrentPositionAsync(ONE_FIX);
   return { lat: coords.latitude, lng: coords.longitude };
 }
@@ -19,8 +31,8 @@ async function locate(): Promise<Position | null> {
 /** Null when location is refused, switched off or slow: indoors, expo-location would wait for ever. */
 export function currentPosition(): Promise<Position | null> {
   return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(null), PATIENCE_MS);
-    void locate()
+    const timer = setTimeout(() => resolve(null), TIMEOUT_MS);
+    void readPosition()
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });

@@ -3,7 +3,7 @@ import { noop } from '@tanstack/react-query';
 import { useCallback, useEffect, useState } from 'react';
 import type { z } from 'zod';
 import { useVisitActions } from './use-visit-actions';
-import { useAppForm, type AppForm } from '@/components/kit';
+import { toast, useAppForm, type AppForm } from '@/components/kit';
 import { EMPTY_FAILURE_DRAFT, useOffline } from '@/offline';
 
 interface FailureForm {
@@ -20,7 +20,7 @@ export function useFailureForm(visitId: string, onClose: () => void): FailureFor
   const [restoredDraft] = useState(() => failureDrafts.get(visitId));
 
   async function closeForm(): Promise<void> {
-    await failureDrafts.remove(visitId);
+    await failureDrafts.remove(visitId).catch(toast.error);
     onClose();
   }
 

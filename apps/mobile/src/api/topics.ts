@@ -1,7 +1,7 @@
 import { endpoints, type Endpoint, type Topic } from '@roundbook/contract';
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
-const PAUSE_BETWEEN_REFRESHES_MS = 250;
+const PAUSE_BETWEEN_REFRESHES_MS = 100;
 
 export const endpointsByName: Partial<Record<string, Endpoint>> = endpoints;
 

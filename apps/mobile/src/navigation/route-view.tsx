@@ -1,5 +1,5 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
-import { Suspense, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LazyScreen } from './screen-loader';
@@ -9,6 +9,12 @@ import { InView } from '@/api/in-view';
 import { BottomInset, ErrorBoundary, Screen, SkeletonCards } from '@/components/kit';
 import { useIsDesk } from '@/hooks';
 import { useIdentity } from '@/stores/session';
+
+const SKELETON = (
+  <Screen>
+    <SkeletonCards />
+  </Screen>
+);
 
 /** Any route's screen, with what surrounds them all. */
 export function RouteView(): ReactNode {
@@ -27,15 +33,7 @@ export function RouteView(): ReactNode {
       {isFocused && <slots.OfflineStrip />}
       <BottomInset value={tab && !isDesk ? 0 : insets.bottom}>
         <ErrorBoundary>
-          <Suspense
-            fallback={
-              <Screen>
-                <SkeletonCards />
-              </Screen>
-            }
-          >
-            <InView value={isFocused}>{route && <LazyScreen load={route.load} />}</InView>
-          </Suspense>
+          <InView value={isFocused}>{route && <LazyScreen load={route.load} fallback={SKELETON} />}</InView>
         </ErrorBoundary>
       </BottomInset>
     </View>

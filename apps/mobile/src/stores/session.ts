@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { SessionCompany, SessionUser } from '@roundbook/contract';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
 import { onStoredElsewhere } from '@/device/other-tabs';
 import { tokenStorage } from '@/device/token-storage';
@@ -65,7 +66,8 @@ export async function startSession({ token, ...identity }: Session): Promise<voi
 export async function updateIdentity(identity: Identity): Promise<void> {
   const { session } = useSession.getState();
   if (session?.user.id !== identity.user.id) return;
-  useSession.setState({ session: { ...identity, token: session.token } });
+  // An unchanged session keeps its reference, since nearly every component subscribes to it.
+  useSession.setState({ session: replaceEqualDeep(session, { ...identity, token: session.token }) });
   await AsyncStorage.setItem(IDENTITY_KEY, JSON.stringify(identity));
 }
 

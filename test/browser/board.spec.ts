@@ -161,6 +161,24 @@ test('a round is reordered by button or drag, and names the stop that cannot be 
   await expect(page.getByTestId('leg')).toHaveCount(2);
 });
 
+test('a round scrolls while a stop is dragged past its bottom edge', async ({
+  monday: { tom, plan, open },
+}) => {
+  for (const site of ['Bakery', ...Array<string>(7).fill('School')])
+    await plan(site, { technicianId: tom.id, estimatedDurationMin: 15 });
+  const page = await open();
+  await openRound(page, 'Tom Leroy');
+  const stops = page.getByRole('list', { name: 'Stops' }).getByRole('listitem');
+  const [draggedNumber] = /#\d+/.exec(await stops.first().innerText())!;
+  await expect(stops.last()).not.toBeInViewport();
+
+  await carry(stops.first(), page.getByRole('button', { name: 'Recalculate' }));
+  await expect(page.getByText('Times are estimates, without traffic')).toBeInViewport();
+  await page.mouse.up();
+
+  await expect(stops.last()).toContainText(draggedNumber);
+});
+
 test('live operations follow the field on a map that calls no outside host', async ({
   monday: { admin, tom, plan, open },
   server,

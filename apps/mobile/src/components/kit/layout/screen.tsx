@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { use, type ReactNode, type Ref } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { ActionBar } from './action-bar';
 import { BottomInset } from './bottom-inset';
 import { PAGE_WIDTHS, type PageWidth } from './page-width';
@@ -14,6 +14,7 @@ export interface ScreenFrameProps {
   footer?: ReactNode;
   onRefresh?(): Promise<unknown>;
   scrollRef?: Ref<ScrollView>;
+  onScroll?: ScrollViewProps['onScroll'];
   children: ReactNode;
 }
 
@@ -23,6 +24,7 @@ export function Screen({
   footer,
   onRefresh,
   scrollRef,
+  onScroll,
   children,
 }: ScreenFrameProps): ReactNode {
   const refreshControl = usePullToRefresh(onRefresh);
@@ -32,6 +34,8 @@ export function Screen({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          onScroll={onScroll}
+          scrollEventThrottle={onScroll && 1}
           tabIndex={0}
           className="web:-outline-offset-2"
           keyboardShouldPersistTaps="handled"

@@ -1,3 +1,8 @@
+import { sumBy } from '@roundbook/domain';
+
+const SCROLL_ZONE_PX = 56;
+const SCROLL_STEP_PX = 10;
+
 export interface ListDrag {
   from: number;
   to: number;
@@ -20,4 +25,23 @@ export function shiftDuringDrag({ from, to, distance, height }: ListDrag, index:
   if (index === from) return distance;
   if (index > from && index <= to) return -height;
   return index < from && index >= to ? height : 0;
+}
+
+/** Keeps row `from` inside the list. Past its end, the row would extend a browser's scrollable area. */
+export function clampDragDistance(heights: readonly number[], from: number, distance: number): number {
+  const heightAbove = sumBy(heights.slice(0, from), (height) => height);
+  const heightBelow = sumBy(heights.slice(from + 1), (height) => height);
+  return Math.min(Math.max(distance, -heightAbove), heightBelow);
+}
+
+export interface VerticalBounds {
+  top: number;
+  bottom: number;
+}
+
+/** Pixels to scroll in one frame. Zero unless the pointer has moved from `startY` towards a nearby edge. */
+export function getScrollStep(viewport: VerticalBounds, startY: number, pointerY: number): number {
+  if (pointerY < Math.min(startY, viewport.top + SCROLL_ZONE_PX)) return -SCROLL_STEP_PX;
+  if (pointerY > Math.max(startY, viewport.bottom - SCROLL_ZONE_PX)) return SCROLL_STEP_PX;
+  return 0;
 }

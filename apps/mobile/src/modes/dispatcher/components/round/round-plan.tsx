@@ -4,16 +4,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RoundTimeline } from './round-timeline';
 import { RoundTotals } from './round-totals';
+import type { AutoScroll } from './use-auto-scroll';
 import { Banner, EmptyState, Text } from '@/components/kit';
 import { useAppNavigation } from '@/navigation';
 
 interface RoundPlanProps {
   round: Round;
   map: ReactNode;
+  autoScroll: AutoScroll;
   onOpen(stop: RoundStop): void;
 }
 
-export function RoundPlan({ round, map, onOpen }: RoundPlanProps): ReactNode {
+export function RoundPlan({ round, map, autoScroll, onOpen }: RoundPlanProps): ReactNode {
   const { t } = useTranslation(['board', 'dispatch']);
   const navigation = useAppNavigation();
   const { technician, date, absence, stops } = round;
@@ -51,7 +53,7 @@ export function RoundPlan({ round, map, onOpen }: RoundPlanProps): ReactNode {
         <>
           <RoundTotals round={round} />
           {map}
-          <RoundTimeline round={round} onOpen={onOpen} />
+          <RoundTimeline round={round} autoScroll={autoScroll} onOpen={onOpen} />
           <Text variant="caption" className="text-center font-normal">
             {t('round.estimates')}
           </Text>

@@ -1,34 +1,34 @@
 import type { Round, RoundStop } from '@roundbook/contract';
 import { hasSetOut } from '@roundbook/domain';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReordering } from '../../hooks/use-round';
 import { LegConnector } from './leg-connector';
-import { placeAfterDrag, shiftDuringDrag, type ListDrag } from './list-drag';
+import { shiftDuringDrag } from './list-drag';
 import { StopCard } from './stop-card';
+import type { AutoScroll } from './use-auto-scroll';
+import { useListDrag } from './use-list-drag';
 import { Text } from '@/components/kit';
 import { Draggable } from '@/device/draggable';
 import { PinFace } from '@/device/map';
 
-export function RoundTimeline({ round, onOpen }: { round: Round; onOpen(stop: RoundStop): void }): ReactNode {
+interface RoundTimelineProps {
+  round: Round;
+  autoScroll: AutoScroll;
+  onOpen(stop: RoundStop): void;
+}
+
+export function RoundTimeline({ round, autoScroll, onOpen }: RoundTimelineProps): ReactNode {
   const { t } = useTranslation('board');
   const { stops, isSaving, move } = useReordering(round);
-  const heights = useRef(new Map<string, number>());
-  const liftedAt = useRef(0);
-  const [drag, setDrag] = useState<ListDrag>();
   const firstMovable = stops.filter(({ status }) => hasSetOut(status)).length;
-
-  function dragTo(from: number, y: number): ListDrag {
-    const rows = stops.map(({ id }) => heights.current.get(id) ?? 0);
-    const distance = y - liftedAt.current;
-    return {
-      from,
-      to: Math.max(firstMovable, placeAfterDrag(rows, from, distance)),
-      distance,
-      height: rows[from],
-    };
-  }
+  const { drag, setRowHeight, getDragHandlers } = useListDrag({
+    rowIds: stops.map(({ id }) => id),
+    minIndex: firstMovable,
+    autoScroll,
+    onReorder: move,
+  });
 
   return (
     <View>
@@ -43,7 +43,7 @@ export function RoundTimeline({ round, onOpen }: { round: Round; onOpen(stop: Ro
           <View
             key={stop.id}
             role="listitem"
-            onLayout={({ nativeEvent }) => heights.current.set(stop.id, nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => setRowHeight(stop.id, nativeEvent.layout.height)}
             style={{
               zIndex: Number(drag?.from === index),
               transform: [{ translateY: drag ? shiftDuringDrag(drag, index) : 0 }],
@@ -52,16 +52,7 @@ export function RoundTimeline({ round, onOpen }: { round: Round; onOpen(stop: Ro
             <View style={{ opacity: drag || isSaving ? 0.25 : 1 }}>
               <LegConnector stop={stop} />
             </View>
-            <Draggable
-              disabled={index < firstMovable || isSaving}
-              onLift={({ y }) => (liftedAt.current = y)}
-              onMove={({ y }) => setDrag(dragTo(index, y))}
-              onCancel={() => setDrag(undefined)}
-              onDrop={({ y }) => {
-                setDrag(undefined);
-                move(index, dragTo(index, y).to);
-              }}
-            >
+            <Draggable disabled={index < firstMovable || isSaving} {...getDragHandlers(index)}>
               <StopCard
                 stop={stop}
                 number={index + 1}

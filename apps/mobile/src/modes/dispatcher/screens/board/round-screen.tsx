@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { BestOrderButton } from '../../components/planning/best-order-button';
 import { RoundMap } from '../../components/round/round-map';
 import { RoundPlan } from '../../components/round/round-plan';
+import { useAutoScroll } from '../../components/round/use-auto-scroll';
 import { ToolButton } from '../../components/work/tool-button';
 import { WorkSheet } from '../../components/work/work-sheet';
 import { useRecalculate, useRound } from '../../hooks/use-round';
@@ -25,6 +26,7 @@ export function RoundScreen(): ReactNode {
   const recalculate = useRecalculate(key);
   const [opened, setOpened] = useState<RoundStop>();
   const [isRecordingAbsence, setIsRecordingAbsence] = useState(false);
+  const { scrollRef, onScroll, autoScroll } = useAutoScroll();
   const round = query.data;
 
   return (
@@ -39,6 +41,8 @@ export function RoundScreen(): ReactNode {
       </ScreenHeader>
       <View className={isDesk ? 'w-[34rem] max-w-[65%] border-r border-line' : 'flex-1'}>
         <Screen
+          scrollRef={scrollRef}
+          onScroll={onScroll}
           onRefresh={query.refetch}
           footer={
             round &&
@@ -68,6 +72,7 @@ export function RoundScreen(): ReactNode {
             {(loaded) => (
               <RoundPlan
                 round={loaded}
+                autoScroll={autoScroll}
                 onOpen={setOpened}
                 map={!isDesk && <RoundMap round={loaded} className="h-56 rounded-card" onOpen={setOpened} />}
               />

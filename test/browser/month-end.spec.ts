@@ -109,3 +109,24 @@ test('a manager reads the statements, closes the month and reopens it for a late
   await march.getByRole('button', { name: 'Figures' }).click();
   await expect(kpiTile(page, 'Billable amount', '€602.00')).toBeVisible();
 });
+
+test('Select all in the review queue includes the pages that are not loaded yet', async ({
+  server,
+  openAs,
+}) => {
+  const { admin, technician, work } = await openBooks(server);
+  for (let day = 10; day < 30; day++) await submitReport(technician, await work(`03-${day} 08:00`));
+  const page = await openAs(admin, { viewport: { width: 390, height: 500 }, now: paris('03-29 12:00') });
+  // A smaller page size saves creating hundreds of visits.
+  await page.route('**/api/v1/review?*', (route) => {
+    const url = new URL(route.request().url());
+    url.searchParams.set('limit', '15');
+    return route.continue({ url: url.href });
+  });
+  await page.getByRole('tab', { name: 'Review' }).click();
+
+  await page.getByRole('checkbox', { name: 'Select all' }).click();
+  await page.getByRole('button', { name: 'Validate 20 reports' }).click();
+
+  await expect(page.getByText('Nothing to review')).toBeVisible();
+});

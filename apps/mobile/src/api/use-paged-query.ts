@@ -21,6 +21,8 @@ export interface PagedQuery<Item, FirstPage = unknown> {
   hasMore: boolean;
   isLoadingMore: boolean;
   loadMore(): void;
+  /** Fetches the remaining pages and resolves to every item. Rejects if a page fails. */
+  loadAll(): Promise<Item[]>;
   refetch(): Promise<unknown>;
 }
 
@@ -53,6 +55,12 @@ export function usePagedQuery<Name extends PagedEndpoint>(
     isLoadingMore: query.isFetchingNextPage,
     loadMore: () => {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+    },
+    async loadAll() {
+      let result = query;
+      while (result.hasNextPage)
+        result = await query.fetchNextPage({ cancelRefetch: false, throwOnError: true });
+      return result.data?.pages.flatMap((page) => page.items) ?? [];
     },
     refetch: query.refetch,
   };

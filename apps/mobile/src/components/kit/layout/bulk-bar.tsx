@@ -8,12 +8,14 @@ interface BulkBarProps {
   count: number;
   total: number;
   onSelectAll(all: boolean): void;
+  /** True while the rows to select are being fetched. */
+  busy?: boolean;
   /** The buttons that act on the selection. */
   children: ReactNode;
 }
 
 /** The content of a screen's footer while rows can be selected. */
-export function BulkBar({ count, total, onSelectAll, children }: BulkBarProps): ReactNode {
+export function BulkBar({ count, total, onSelectAll, busy, children }: BulkBarProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -25,7 +27,7 @@ export function BulkBar({ count, total, onSelectAll, children }: BulkBarProps): 
           onChange={onSelectAll}
         />
         <Text tabular variant="secondary" aria-live="polite">
-          {t('selected', { count })}
+          {busy ? t('words.loading') : t('selected', { count })}
         </Text>
       </View>
       {children}

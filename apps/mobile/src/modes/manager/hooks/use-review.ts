@@ -22,7 +22,11 @@ export function useValidateReports(): (reports: { visitId: string; revision: num
   const { t } = useTranslation('monthEnd');
   const validate = useApiMutation('validateReports');
   return async (reports) => {
-    const { results } = await validate.mutateAsync({ body: { reports } });
+    const results: ApiReply<'validateReports'>['results'] = [];
+    for (let offset = 0; offset < reports.length; offset += LIMITS.batchSize) {
+      const batch = reports.slice(offset, offset + LIMITS.batchSize);
+      results.push(...(await validate.mutateAsync({ body: { reports: batch } })).results);
+    }
     const summary = [...groupBy(results, ({ result }) => result)]
       .map(([result, { length: count }]) =>
         t(result === 'validated' ? 'review.validated' : `review.refused.${result}`, { count }),

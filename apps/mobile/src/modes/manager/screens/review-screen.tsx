@@ -13,6 +13,7 @@ import {
   Segmented,
   SplitView,
   toggled,
+  useAction,
 } from '@/components/kit';
 import { useFormat, useIsDesk } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
@@ -45,7 +46,12 @@ export function ReviewScreen(): ReactNode {
 
   const counts = queue.firstPage?.counts;
   const validatable = queue.data?.filter(canValidate) ?? [];
-  const ticked = validatable.filter((item) => ticks.includes(tickOf(item)));
+  const tickSet = new Set(ticks);
+  const ticked = validatable.filter((item) => tickSet.has(tickOf(item)));
+  const selectAll = useAction(async () => {
+    const items = await queue.loadAll();
+    setTicks(items.filter(canValidate).map(tickOf));
+  });
   const empty = (
     <EmptyState
       icon="task-alt"
@@ -63,8 +69,9 @@ export function ReviewScreen(): ReactNode {
   const bulkBar = validatable.length > 0 && (
     <BulkBar
       count={ticked.length}
-      total={validatable.length}
-      onSelectAll={(all) => setTicks(all ? validatable.map(tickOf) : [])}
+      total={counts && queue.hasMore ? counts[view] : validatable.length}
+      busy={selectAll.isRunning}
+      onSelectAll={(all) => (all ? selectAll.run() : setTicks([]))}
     >
       {ticked.length > 0 && (
         <Button

@@ -23,6 +23,7 @@ export const monthEndRoutes: Routes<MonthEndParams> = {
     path: 'review/:id',
     roles: MANAGERS,
     title: 'monthEnd:review.visitTitle',
+    under: 'Review',
     load: async () => (await import('@/modes/manager/screens/visit-review-screen')).VisitReviewScreen,
   },
   Reports: {
@@ -36,6 +37,7 @@ export const monthEndRoutes: Routes<MonthEndParams> = {
     path: 'reports/interventions',
     roles: MANAGERS,
     title: 'monthEnd:rows.title',
+    under: 'Reports',
     load: async () =>
       (await import('@/modes/manager/screens/period-interventions-screen')).PeriodInterventionsScreen,
   },

@@ -140,5 +140,11 @@ export const setupRoutes: Routes<SetupParams> = {
     menu: { icon: 'event-busy', label: 'setup:absence.menu', hint: 'setup:absence.menuHint' },
     load: load('AbsenceApprovalsScreen'),
   },
-  Absence: { path: 'absences/:id', roles: OFFICE, title: 'setup:absence.one', load: load('AbsenceScreen') },
+  Absence: {
+    path: 'absences/:id',
+    roles: OFFICE,
+    title: 'setup:absence.one',
+    under: 'AbsenceApprovals',
+    load: load('AbsenceScreen'),
+  },
 };

@@ -17,6 +17,7 @@ export const shellRoutes: Routes<ShellParams> = {
   },
   ChangePassword: {
     path: 'password',
+    under: 'More',
     roles: ROLES,
     title: 'shell:password.title',
     load: async () => (await import('@/account/change-password-screen')).ChangePasswordScreen,

@@ -103,7 +103,7 @@ test('a rollout is made for chosen sites on a phone, then moved and cut down in 
   await page.getByRole('checkbox', { name: 'Select all' }).click();
   await press(page, 'Reschedule');
   await press(topSheet(page), 'Reschedule');
-  await expect(shownText(page, '18 Jan – 22 Jan 2027')).toBeVisible();
+  await expect(shownText(page, '18 – 22 Jan 2027')).toBeVisible();
 
   await page.getByRole('checkbox', { name: '#2 School' }).click();
   await press(page, 'Cancel work');

@@ -13,6 +13,7 @@ const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
 const A_MONDAY = '2024-01-01';
 
 const DATE_STYLES = {
+  dayOfMonth: { day: 'numeric' },
   short: { day: 'numeric', month: 'short' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
   day: { weekday: 'short', day: 'numeric', month: 'short' },
@@ -79,6 +80,8 @@ function createFormat(language: Language, timeZone: string, currency: string): F
     number,
     dateRange(from, to) {
       if (dayOf(from) === dayOf(to)) return date(from);
+      const sameMonth = dayOf(from).slice(0, 7) === dayOf(to).slice(0, 7);
+      if (sameMonth) return `${date(from, 'dayOfMonth')} – ${date(to)}`;
       const sameYear = dayOf(from).slice(0, 4) === dayOf(to).slice(0, 4);
       return `${date(from, sameYear ? 'short' : 'medium')} – ${date(to)}`;
     },

@@ -12,6 +12,14 @@ it('never shifts a calendar date by a time zone', () => {
   expect(formatFor('en', 'Pacific/Honolulu', 'USD').date('2027-01-12')).toBe('12 Jan 2027');
 });
 
+it.each([
+  ['2027-01-18', '2027-01-22', '18 – 22 Jan 2027'],
+  ['2027-01-25', '2027-02-05', '25 Jan – 5 Feb 2027'],
+  ['2026-01-18', '2027-01-22', '18 Jan 2026 – 22 Jan 2027'],
+])('formats the date range from %s to %s as %s', (from, to, expected) => {
+  expect(english.dateRange(from, to)).toBe(expected);
+});
+
 it('names the days of a range only when it spans several', () => {
   expect(english.timeRange('2027-03-27T07:00:00.000Z', '2027-03-27T11:00:00.000Z')).toBe('08:00 – 12:00');
   expect(english.timeRange('2027-03-27T21:00:00.000Z', '2027-03-28T04:00:00.000Z')).toBe(

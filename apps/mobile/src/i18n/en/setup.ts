@@ -83,7 +83,7 @@ export const setup = {
     recurringHint: 'Visits that repeat under this contract',
     terms: 'Terms',
     slaHint: 'Hours from an intervention’s creation to its deadline, nights and weekends included.',
-    slaOf: 'SLA {{hours}}\u00a0h',
+    slaOf: 'SLA\u00a0{{hours}}\u00a0h',
     hourlyRate: 'Hourly rate',
     overtimeRate: 'Overtime rate',
     travelRate: 'Rate per km',

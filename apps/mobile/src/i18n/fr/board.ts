@@ -125,7 +125,7 @@ export const board: typeof en = {
   },
   live: {
     title: 'Suivi',
-    label: 'Direct',
+    label: 'Suivi',
     hint: 'Le travail du jour sur une carte, en temps réel',
     map: 'Carte du travail du jour',
     connected: 'En direct',

@@ -68,7 +68,7 @@ export const imports: typeof en = {
     endTime: 'Début au plus tard',
     durationMin: 'Durée en minutes',
     durationHours: 'Durée en heures',
-    instructions: 'Instructions',
+    instructions: 'Consignes',
     siteReference: 'Référence du site',
     label: 'Nom du site',
     houseNumber: 'Numéro dans la voie',
@@ -98,7 +98,7 @@ export const imports: typeof en = {
     plannedStart: 'Début du créneau',
     plannedEnd: 'Fin du créneau',
     durationMin: 'Durée',
-    instructions: 'Instructions',
+    instructions: 'Consignes',
   },
   outcomes: {
     created: 'À créer',

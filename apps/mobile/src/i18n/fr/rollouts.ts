@@ -94,7 +94,7 @@ export const rollouts: typeof en = {
     chosenSites: 'Sites à visiter',
     contractFirst: 'Choisissez d’abord un contrat',
     addMatches: 'Ajouter tous les résultats',
-    instructions: 'Instructions',
+    instructions: 'Consignes',
     firstDay: 'Premier jour',
     lastDay: 'Dernier jour',
     startTime: 'Début du créneau',

@@ -88,7 +88,7 @@ export const setup: typeof en = {
     recurringHint: 'Les visites qui se répètent dans ce contrat',
     terms: 'Conditions',
     slaHint: 'Heures entre la création d’une intervention et son échéance, nuits et week-ends compris.',
-    slaOf: 'SLA {{hours}}\u00a0h',
+    slaOf: 'SLA\u00a0{{hours}}\u00a0h',
     hourlyRate: 'Taux horaire',
     overtimeRate: 'Taux majoré',
     travelRate: 'Tarif au km',

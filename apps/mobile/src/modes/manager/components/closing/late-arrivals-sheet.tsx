@@ -9,14 +9,14 @@ import { useFormat } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 
 function LateArrivalRow({ arrival, onPress }: { arrival: LateArrival; onPress(): void }): ReactNode {
-  const { t } = useTranslation('monthEnd');
+  const { t } = useTranslation(['monthEnd', 'dispatch']);
   const format = useFormat();
   const { frozen, reopened } = arrival;
   const amounts =
     reopened && [frozen, reopened].flatMap((figures) => (figures ? format.money(figures.billable) : []));
   return (
     <ListRow
-      title={`#${arrival.number} ${arrival.clientName}`}
+      title={`${t('dispatch:number', { number: arrival.number })} ${arrival.clientName}`}
       subtitle={`${arrival.technicianName} · ${format.dateTime(arrival.endedAt)}`}
       onPress={onPress}
     >

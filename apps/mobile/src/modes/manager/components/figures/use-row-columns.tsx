@@ -30,10 +30,11 @@ function RowStatus({ row: { status, slaMet } }: { row: PeriodRow }): ReactNode {
 }
 
 function RowName({ row }: { row: PeriodRow }): ReactNode {
+  const { t } = useTranslation('dispatch');
   return (
     <View>
       <Text variant="strong">
-        #{row.number} {row.clientName}
+        {t('number', { number: row.number })} {row.clientName}
       </Text>
       <Text variant="secondary">
         {row.serviceName} · {row.siteLabel}

@@ -15,7 +15,7 @@ interface HeldWorkListProps {
 
 /** Each row opens the intervention's assignment. */
 export function HeldWorkList({ title, work: { total, items }, onLeave }: HeldWorkListProps): ReactNode {
-  const { t } = useTranslation('setup');
+  const { t } = useTranslation(['setup', 'dispatch']);
   const format = useFormat();
   const navigation = useAppNavigation();
 
@@ -30,7 +30,7 @@ export function HeldWorkList({ title, work: { total, items }, onLeave }: HeldWor
         <ListRow
           key={id}
           title={`${clientName} · ${siteLabel}`}
-          subtitle={`#${number} · ${serviceName}`}
+          subtitle={`${t('dispatch:number', { number })} · ${serviceName}`}
           onPress={() => reassign(id)}
         >
           <View className="mt-1 flex-row flex-wrap items-center gap-2">

@@ -15,7 +15,7 @@ interface RepricingSheetProps {
 }
 
 export function RepricingSheet({ repricing, from, onConfirm, onClose }: RepricingSheetProps): ReactNode {
-  const { t } = useTranslation(['setup', 'common']);
+  const { t } = useTranslation(['setup', 'common', 'dispatch']);
   const format = useFormat();
   const { visits, closedVisits, items } = repricing;
   const show = (figure: string | number): string =>
@@ -55,7 +55,7 @@ export function RepricingSheet({ repricing, from, onConfirm, onClose }: Repricin
             {items.map((visit) => (
               <ListRow
                 key={visit.visitId}
-                title={`#${visit.number} · ${format.date(visit.date)}`}
+                title={`${t('dispatch:number', { number: visit.number })} · ${format.date(visit.date)}`}
                 subtitle={changesOf(visit)
                   .map((change) => t('records.labelled', change))
                   .join('\n')}

@@ -11,12 +11,12 @@ import { useFormat } from '@/hooks';
 import { colors } from '@/theme';
 
 function FlagEvidence({ flag, visit }: { flag: ReviewFlag; visit: VisitReview }): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'common']);
+  const { t } = useTranslation(['monthEnd', 'common', 'dispatch']);
   const format = useFormat();
   if (flag === 'overlap') {
     return visit.overlaps.map(({ visitId, number, travellingAt, endedAt }) => (
       <Text key={visitId} variant="label" tabular>
-        #{number} · {format.dateTimeRange(travellingAt, endedAt)}
+        {t('dispatch:number', { number })} · {format.dateTimeRange(travellingAt, endedAt)}
       </Text>
     ));
   }

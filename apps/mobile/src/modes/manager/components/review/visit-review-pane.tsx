@@ -14,13 +14,13 @@ import { ReportCard } from '@/components/report-view/report-card';
 import { useAppNavigation } from '@/navigation';
 
 function VisitHeading({ visit }: { visit: VisitReview }): ReactNode {
-  const { t } = useTranslation('monthEnd');
+  const { t } = useTranslation(['monthEnd', 'dispatch']);
   const navigation = useAppNavigation();
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1 gap-0.5">
         <Text variant="title" role="heading">
-          #{visit.number} {visit.clientName}
+          {t('dispatch:number', { number: visit.number })} {visit.clientName}
         </Text>
         <Text>{[visit.serviceName, visit.contractName, visit.technicianName].join(' · ')}</Text>
         <Text variant="secondary">{[visit.siteLabel, visit.siteAddress].filter(Boolean).join(', ')}</Text>

@@ -1,8 +1,17 @@
 const path = require('node:path');
+const defaultTheme = require('tailwindcss/defaultTheme');
 const { colors, fonts, widths } = require('./src/theme/tokens.json');
 
 // Sizes are in rem so that text follows the browser's font size.
 const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+
+// Spacing is in px, as on a phone, so that large text does not lose its room to larger padding.
+const spacingInPx = Object.fromEntries(
+  Object.entries(defaultTheme.spacing).map(([name, size]) => [
+    name,
+    size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+  ]),
+);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -31,6 +40,9 @@ module.exports = {
       fontFamily: Object.fromEntries(
         Object.entries(fonts).map(([weight, name]) => [weight, [name, 'sans-serif']]),
       ),
+      padding: spacingInPx,
+      margin: spacingInPx,
+      gap: spacingInPx,
       screens: { tablet: `${widths.tablet}px`, desk: `${widths.desk}px` },
       borderRadius: { tag: '6px', input: '10px', card: '12px', panel: '16px' },
       maxWidth: { form: '45rem', wide: '75rem' },

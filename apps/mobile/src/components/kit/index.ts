@@ -8,7 +8,7 @@ export { ProgressBar } from './content/progress-bar';
 export { SectionCard } from './content/section-card';
 export { Text } from './content/text';
 export { Button, IconButton, type ButtonProps } from './controls/button';
-export { ChipRow, FilterChip } from './controls/filter-chip';
+export { ChipRow, FilterChip, ScrollingChipRow } from './controls/filter-chip';
 export { Input } from './controls/input';
 export { toggled, type Option } from './controls/option';
 export { PickerButton } from './controls/picker-button';

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Card } from './card';
 import { IconDisc, type IconName } from './icon';
 import { Text } from './text';
+import { useIsNarrow } from '@/hooks';
 import type { Tone } from '@/theme';
 
 interface SectionCardProps {
@@ -16,6 +17,7 @@ interface SectionCardProps {
 }
 
 export function SectionCard({ icon, title, tone, action, className, children }: SectionCardProps): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <Card className={clsx('gap-4', className)}>
       <View className="flex-row items-center gap-3">
@@ -23,8 +25,9 @@ export function SectionCard({ icon, title, tone, action, className, children }: 
         <Text variant="heading" role="heading" className="flex-1">
           {title}
         </Text>
-        {action}
+        {!isNarrow && action}
       </View>
+      {isNarrow && action ? <View className="items-start">{action}</View> : null}
       {children}
     </Card>
   );

@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon, type IconName } from '../content/icon';
 import { Text } from '../content/text';
 import { Touchable } from './touchable';
+import { useIsDesk } from '@/hooks';
 import { colors } from '@/theme';
 
 interface FilterChipProps {
@@ -45,10 +46,32 @@ export function FilterChip({ label, selected, onPress, icon, count, disabled }: 
   );
 }
 
-export function ChipRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
+interface ChipRowProps {
+  label: string;
+  children: ReactNode;
+}
+
+export function ChipRow({ label, children }: ChipRowProps): ReactNode {
   return (
     <View role="group" aria-label={label} className="max-w-full flex-row flex-wrap items-center gap-x-2">
       {children}
+    </View>
+  );
+}
+
+/** Below desk width, keeps the chips on one line that scrolls across the page's horizontal padding. */
+export function ScrollingChipRow(props: ChipRowProps): ReactNode {
+  if (useIsDesk()) return <ChipRow {...props} />;
+  return (
+    <View className="-mx-4">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="px-4 py-0.5"
+      >
+        <ChipRow {...props} />
+      </ScrollView>
     </View>
   );
 }

@@ -1,13 +1,12 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../content/icon';
 import { Text } from '../content/text';
 import type { SelectProps } from './select';
 import { Touchable } from './touchable';
+import { useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
-
-const LARGE_TEXT = 1.3;
 
 /** One of a few options, two to a row and large enough for gloves. None need be chosen at first. */
 export function RadioTiles<Value>({
@@ -17,6 +16,7 @@ export function RadioTiles<Value>({
   onChange,
   disabled,
 }: SelectProps<Value>): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
       {options.map((option) => {
@@ -30,7 +30,7 @@ export function RadioTiles<Value>({
             onPress={() => onChange(option.value)}
             className={clsx(
               'min-h-[52px] min-w-28 grow flex-row items-center gap-2 rounded-input border px-3 py-1 active:opacity-70',
-              PixelRatio.getFontScale() > LARGE_TEXT ? 'basis-full' : 'basis-2/5',
+              isNarrow ? 'basis-full' : 'basis-2/5',
               chosen
                 ? 'border-primary bg-primary-tint'
                 : ['border-line-strong', disabled ? 'bg-muted' : 'bg-card'],

@@ -1,16 +1,26 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { Icon, type IconName } from '../content/icon';
 import { Text } from '../content/text';
 import type { Option } from './option';
 import { Touchable } from './touchable';
+import { useIsNarrow } from '@/hooks';
+import { colors } from '@/theme';
+
+interface Segment<Value> extends Option<Value> {
+  /** Shown in place of `label` on a phone with large text. */
+  icon?: IconName;
+}
 
 interface SegmentedProps<Value> {
   label: string;
-  options: readonly Option<Value>[];
+  options: readonly Segment<Value>[];
   value: Value | null | undefined;
   onChange(value: Value): void;
   disabled?: boolean;
+  /** Reduces the padding, for long labels in a control that fills its row. */
+  dense?: boolean;
   className?: string;
 }
 
@@ -20,8 +30,10 @@ export function Segmented<const Value>({
   value,
   onChange,
   disabled,
+  dense,
   className,
 }: SegmentedProps<Value>): ReactNode {
+  const isNarrow = useIsNarrow();
   return (
     <View
       role="radiogroup"
@@ -34,10 +46,13 @@ export function Segmented<const Value>({
     >
       {options.map((option) => {
         const chosen = option.value === value;
+        const color = chosen ? colors.primary.pressed : colors.ink.soft;
+        const icon = isNarrow ? option.icon : undefined;
         return (
           <Touchable
             key={String(option.value)}
             role="radio"
+            aria-label={icon && option.label}
             aria-checked={chosen}
             disabled={disabled}
             onPress={() => onChange(option.value)}
@@ -45,13 +60,18 @@ export function Segmented<const Value>({
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-input border px-3',
+                'grow items-center justify-center rounded-input border',
+                dense ? 'px-1' : 'px-3',
                 chosen ? 'border-line-strong bg-card' : 'border-transparent',
               )}
             >
-              <Text variant="label" className={chosen ? 'text-primary-pressed' : 'text-ink-soft'}>
-                {option.label}
-              </Text>
+              {icon ? (
+                <Icon name={icon} size={26} color={color} />
+              ) : (
+                <Text variant="label" style={{ color }}>
+                  {option.label}
+                </Text>
+              )}
             </View>
           </Touchable>
         );

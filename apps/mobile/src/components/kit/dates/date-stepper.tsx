@@ -2,11 +2,11 @@ import { addDays, addMonths, startOfMonth, startOfWeek, type LocalDate } from '@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../content/text';
 import { Button, IconButton } from '../controls/button';
 import { ClockInput } from './clock-input';
-import { useFormat, useToday } from '@/hooks';
+import { useFormat, useIsNarrow, useToday } from '@/hooks';
 import type { Format } from '@/i18n/format';
 
 interface Step {
@@ -36,17 +36,17 @@ export function DateStepper({ value, onChange, step = 'day', className }: DateSt
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { startOf, move, name } = STEPS[step];
+  const todayButton = {
+    variant: 'secondary',
+    label: t('dates.today'),
+    disabled: startOf(value) === startOf(today),
+    onPress: () => onChange(today),
+  } as const;
   return (
-    <View
-      className={clsx(
-        'max-w-full flex-row items-center gap-2 web:flex-wrap',
-        fontScale > 1 && 'flex-wrap',
-        className,
-      )}
-    >
-      <View className="shrink grow flex-row items-center rounded-card border border-line bg-card web:basis-36">
+    <View className={clsx('max-w-full flex-row items-center gap-2', className)}>
+      <View className="shrink grow flex-row items-center rounded-card border border-line bg-card">
         <IconButton
           icon="chevron-left"
           label={t(`dates.previous.${step}`)}
@@ -70,13 +70,7 @@ export function DateStepper({ value, onChange, step = 'day', className }: DateSt
           onPress={() => onChange(move(value, 1))}
         />
       </View>
-      <Button
-        compact
-        variant="secondary"
-        label={t('dates.today')}
-        disabled={startOf(value) === startOf(today)}
-        onPress={() => onChange(today)}
-      />
+      {isNarrow ? <IconButton icon="today" {...todayButton} /> : <Button compact {...todayButton} />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Card } from '../content/card';
 import { Icon, IconDisc, type IconName } from '../content/icon';
 import { Text } from '../content/text';
 import { Touchable } from '../controls/touchable';
+import { useIsNarrow } from '@/hooks';
 import { colors, type Tone } from '@/theme';
 
 interface ListRowProps {
@@ -36,11 +37,12 @@ export function ListRow({
   onPress,
   children,
 }: ListRowProps): ReactNode {
+  const isNarrow = useIsNarrow();
   const content = (
     <>
-      {icon ? <IconDisc name={icon} tone={tone} /> : leading}
+      {icon && !isNarrow ? <IconDisc name={icon} tone={tone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
-        <View className="shrink grow basis-20">
+        <View className={clsx('shrink grow', isNarrow ? 'basis-full' : 'basis-20')}>
           <Text variant="strong">{title}</Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
           {children}

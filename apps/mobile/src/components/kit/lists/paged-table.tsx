@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PagedList, type PagedListProps } from './paged-list';
 import { DeskRow, PhoneRow, type TableLayout } from './table-row';
-import { useIsDesk } from '@/hooks';
+import { useCanFitTable } from '@/hooks';
 
 /** For any number of rows. It fills its parent and scrolls by itself. */
 export function PagedTable<Row>({
@@ -11,15 +11,15 @@ export function PagedTable<Row>({
   header,
   ...layout
 }: TableLayout<Row> & Omit<PagedListProps<Row>, 'renderItem' | 'gap'>): ReactNode {
-  const isDesk = useIsDesk();
-  const TableRow = isDesk ? DeskRow<Row> : PhoneRow<Row>;
+  const canFitTable = useCanFitTable();
+  const TableRow = canFitTable ? DeskRow<Row> : PhoneRow<Row>;
   return (
     <PagedList
       query={query}
       keyOf={keyOf}
       empty={empty}
       header={header}
-      gap={isDesk ? 0 : undefined}
+      gap={canFitTable ? 0 : undefined}
       renderItem={(row, index) => (
         <TableRow {...layout} row={row} isFirst={index === 0} isLast={row === query.data?.at(-1)} />
       )}

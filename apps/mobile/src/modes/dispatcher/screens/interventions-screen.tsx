@@ -6,7 +6,15 @@ import { InterventionCard } from '../components/intervention/intervention-card';
 import { InterventionDetail } from '../components/intervention/intervention-detail';
 import { ToolButton } from '../components/work/tool-button';
 import { useInterventionSearch } from '../hooks/use-interventions';
-import { ChipRow, EmptyState, FilterChip, PagedList, Screen, SearchBox, SplitView } from '@/components/kit';
+import {
+  EmptyState,
+  FilterChip,
+  PagedList,
+  Screen,
+  ScrollingChipRow,
+  SearchBox,
+  SplitView,
+} from '@/components/kit';
 import { useDebounced, useIsDesk, useNow } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
@@ -53,7 +61,7 @@ export function InterventionsScreen(): ReactNode {
     <>
       <View className="gap-1 border-b border-line bg-card px-4 pb-1 pt-3">
         <SearchBox label={t('list.search')} value={typed} onChange={setTyped} />
-        <ChipRow label={t('list.stage')}>
+        <ScrollingChipRow label={t('list.stage')}>
           {INTERVENTION_STAGES.map((each) => (
             <FilterChip
               key={each}
@@ -64,7 +72,7 @@ export function InterventionsScreen(): ReactNode {
               }
             />
           ))}
-        </ChipRow>
+        </ScrollingChipRow>
       </View>
       <PagedList
         query={found}

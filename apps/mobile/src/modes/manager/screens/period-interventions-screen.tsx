@@ -1,11 +1,10 @@
 import { ROW_SELECTIONS, type PeriodRow } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OneLine } from '../components/figures/one-line';
 import { PeriodFilters } from '../components/figures/period-filters';
 import { useRowColumns } from '../components/figures/use-row-columns';
 import { usePeriodFilter, usePeriodRows } from '../hooks/use-figures';
-import { ChipRow, EmptyState, FilterChip, PagedTable, Screen } from '@/components/kit';
+import { EmptyState, FilterChip, PagedTable, Screen, ScrollingChipRow } from '@/components/kit';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 
 export function PeriodInterventionsScreen(): ReactNode {
@@ -37,18 +36,16 @@ export function PeriodInterventionsScreen(): ReactNode {
               filter={filter}
               onChange={(change) => navigation.setParams({ ...filter, ...change })}
             />
-            <OneLine>
-              <ChipRow label={t('review.show')}>
-                {ROW_SELECTIONS.map((name) => (
-                  <FilterChip
-                    key={name}
-                    label={t(`rows.selections.${name}`)}
-                    selected={name === select}
-                    onPress={() => navigation.setParams({ select: name })}
-                  />
-                ))}
-              </ChipRow>
-            </OneLine>
+            <ScrollingChipRow label={t('review.show')}>
+              {ROW_SELECTIONS.map((name) => (
+                <FilterChip
+                  key={name}
+                  label={t(`rows.selections.${name}`)}
+                  selected={name === select}
+                  onPress={() => navigation.setParams({ select: name })}
+                />
+              ))}
+            </ScrollingChipRow>
           </>
         }
       />

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExportSheet } from '../components/figures/export-sheet';
 import { FigureNotices } from '../components/figures/figure-notices';
-import { OneLine } from '../components/figures/one-line';
 import { Overview } from '../components/figures/overview';
 import { PeriodFilters } from '../components/figures/period-filters';
 import { BillingStatement } from '../components/statements/billing-statement';
@@ -44,19 +43,18 @@ export function ReportsScreen(): ReactNode {
   );
   return (
     <Screen width="wide" footer={!isDesk && exportButton} onRefresh={kpis.refetch}>
-      <View className="desk:flex-row desk:items-center desk:justify-between">
-        <OneLine>
-          <Segmented
-            className="grow desk:min-w-[520px] desk:grow-0"
-            label={t('reports.section')}
-            value={statement ?? 'overview'}
-            onChange={(section) => navigation.setParams({ section })}
-            options={(['overview', ...STATEMENTS] as const).map((value) => ({
-              value,
-              label: t(`reports.sections.${value}`),
-            }))}
-          />
-        </OneLine>
+      <View className="gap-3 desk:flex-row desk:items-center desk:justify-between">
+        <Segmented
+          dense
+          className="desk:w-[32rem] desk:shrink"
+          label={t('reports.section')}
+          value={statement ?? 'overview'}
+          onChange={(section) => navigation.setParams({ section })}
+          options={(['overview', ...STATEMENTS] as const).map((value) => ({
+            value,
+            label: t(`reports.sections.${value}`),
+          }))}
+        />
         {isDesk && exportButton}
       </View>
       <PeriodFilters filter={filter} onChange={(change) => navigation.setParams({ ...filter, ...change })} />

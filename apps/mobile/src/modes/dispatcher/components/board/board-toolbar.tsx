@@ -7,6 +7,8 @@ import type { BoardView } from './use-board-view';
 import { DateStepper, Segmented } from '@/components/kit';
 import { ScreenHeader, useAppNavigation } from '@/navigation';
 
+const LAYOUT_ICONS = { day: 'schedule', team: 'group', week: 'view-week' } as const;
+
 const NewInterventionButton = memo(function NewInterventionButton({
   date,
 }: Pick<BoardView, 'date'>): ReactNode {
@@ -41,7 +43,11 @@ export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: 
       />
       <Segmented
         label={t('board.view')}
-        options={view.layouts.map((value) => ({ value, label: t(`board.${value}`) }))}
+        options={view.layouts.map((value) => ({
+          value,
+          label: t(`board.${value}`),
+          icon: LAYOUT_ICONS[value],
+        }))}
         value={layout}
         onChange={(chosen) => view.change({ view: chosen })}
       />

@@ -76,16 +76,16 @@ export function LiveDay({
       <GroupTiles rows={rows} value={group} onChange={showGroup} />
       <View className="flex-1 flex-row">
         <View className={isDesk ? 'w-[26rem] max-w-[60%] border-r border-line' : 'flex-1'}>
-          <View className="flex-row flex-wrap items-center gap-2 border-b border-line bg-card px-4 py-2">
-            <View className="flex-1 basis-44">
+          <View className="flex-row items-center gap-2 border-b border-line bg-card px-4 py-2">
+            <View className="flex-1">
               <SearchBox label={t('filters.name')} value={search} onChange={setSearch} />
             </View>
             {!isDesk && (
               <Segmented
                 label={t('board.view')}
                 options={[
-                  { value: 'list', label: t('live.views.list') },
-                  { value: 'map', label: t('live.views.map') },
+                  { value: 'list', label: t('live.views.list'), icon: 'list' },
+                  { value: 'map', label: t('live.views.map'), icon: 'map' },
                 ]}
                 value={pane}
                 onChange={setPane}

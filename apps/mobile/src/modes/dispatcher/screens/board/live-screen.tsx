@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { LiveDay } from '../../components/live/live-day';
 import { useLiveOperations } from '../../hooks/use-board';
 import { useLive } from '@/api/use-live';
-import { Chip, QueryView, Screen, SkeletonCards, Strip } from '@/components/kit';
-import { useDebounced, useFormat } from '@/hooks';
+import { Chip, IconDisc, QueryView, Screen, SkeletonCards, Strip } from '@/components/kit';
+import { useDebounced, useFormat, useIsNarrow } from '@/hooks';
 import { ScreenHeader } from '@/navigation';
 
 // Connecting takes a moment, which is not worth a warning.
@@ -15,13 +15,19 @@ const GRACE_MS = 1500;
 // Setting the header redraws the navigator, which a new status has no need to do.
 const ConnectionChip = memo(function ConnectionChip({ isConnected }: { isConnected: boolean }): ReactNode {
   const { t } = useTranslation('board');
+  const isNarrow = useIsNarrow();
+  const tone = isConnected ? 'success' : 'amber';
+  const label = t(isConnected ? 'live.connected' : 'live.disconnected');
   return (
     <ScreenHeader>
       <View className="pr-2">
-        <Chip
-          tone={isConnected ? 'success' : 'amber'}
-          label={t(isConnected ? 'live.connected' : 'live.disconnected')}
-        />
+        {isNarrow ? (
+          <View accessible role="img" aria-label={label}>
+            <IconDisc name={isConnected ? 'sync' : 'sync-problem'} tone={tone} />
+          </View>
+        ) : (
+          <Chip tone={tone} label={label} />
+        )}
       </View>
     </ScreenHeader>
   );

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useApiMutation } from '@/api';
-import { Button, confirm, toast } from '@/components/kit';
+import { Button, Columns, confirm, toast } from '@/components/kit';
 
 interface DecisionButtonsProps {
   absence: Absence;
@@ -33,9 +33,11 @@ export function DecisionButtons({
   }
 
   return (
-    <View className="flex-row gap-2 px-4 pb-4">
-      <Button compact className="flex-1" variant="danger" label={t('absence.reject')} onPress={reject} />
-      <Button compact className="flex-1" label={t('absence.approve')} onPress={approve} />
+    <View className="px-4 pb-4">
+      <Columns minWidth={100}>
+        <Button compact variant="danger" label={t('absence.reject')} onPress={reject} />
+        <Button compact label={t('absence.approve')} onPress={approve} />
+      </Columns>
     </View>
   );
 }

@@ -4,10 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ColumnChart, type Column } from './column-chart';
 import { formatFigure, MEASURES } from './measures';
-import { OneLine } from './one-line';
 import { RankingChart } from './ranking-chart';
 import type { Bar } from './use-chart-scale';
-import { Button, ChipRow, FilterChip, SectionCard } from '@/components/kit';
+import { Button, FilterChip, ScrollingChipRow, SectionCard } from '@/components/kit';
 import { useFormat } from '@/hooks';
 import { useIdentity } from '@/stores/session';
 import { colors } from '@/theme';
@@ -68,18 +67,16 @@ export function KpiCharts({
 
   return (
     <>
-      <OneLine>
-        <ChipRow label={t('charts.measure')}>
-          {CHARTED.map((option) => (
-            <FilterChip
-              key={option}
-              label={t(`kpis.${option}`)}
-              selected={option === name}
-              onPress={() => setName(option)}
-            />
-          ))}
-        </ChipRow>
-      </OneLine>
+      <ScrollingChipRow label={t('charts.measure')}>
+        {CHARTED.map((option) => (
+          <FilterChip
+            key={option}
+            label={t(`kpis.${option}`)}
+            selected={option === name}
+            onPress={() => setName(option)}
+          />
+        ))}
+      </ScrollingChipRow>
       <SectionCard icon="bar-chart" tone={tone} title={overTime}>
         <ColumnChart {...look} title={overTime} bars={columns} />
       </SectionCard>

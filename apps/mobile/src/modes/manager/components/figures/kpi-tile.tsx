@@ -70,7 +70,7 @@ export function KpiTile(props: KpiTileProps): ReactNode {
         className={
           figure.length > LONGEST_LARGE_FIGURE
             ? 'text-lg desk:text-2xl'
-            : 'text-[20px] leading-7 tablet:text-2xl desk:text-3xl'
+            : 'text-[1.25rem] leading-7 tablet:text-2xl desk:text-3xl'
         }
       >
         {figure}

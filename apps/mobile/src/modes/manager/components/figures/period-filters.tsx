@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { DateRangePicker, toast, type DateRange } from '@/components/kit';
 import { ClientPicker } from '@/components/pickers/client-picker';
 import { ContractPicker } from '@/components/pickers/contract-picker';
+import { useIsNarrow } from '@/hooks';
 import { wordProblem } from '@/i18n';
 
 interface PeriodFiltersProps {
@@ -14,6 +15,7 @@ interface PeriodFiltersProps {
 
 export function PeriodFilters({ filter, onChange }: PeriodFiltersProps): ReactNode {
   const { t } = useTranslation('monthEnd');
+  const pickerWidth = useIsNarrow() ? 'w-full' : 'flex-1';
 
   function changePeriod(period: DateRange): void {
     const { error } = periodFilter.safeParse(period, { error: (issue) => wordProblem(describeIssue(issue)) });
@@ -26,7 +28,7 @@ export function PeriodFilters({ filter, onChange }: PeriodFiltersProps): ReactNo
       <View className="w-full tablet:w-auto tablet:flex-1">
         <DateRangePicker looking="back" value={filter} onChange={changePeriod} />
       </View>
-      <View className="flex-1">
+      <View className={pickerWidth}>
         <ClientPicker
           clearable
           label={t('columns.client')}
@@ -35,7 +37,7 @@ export function PeriodFilters({ filter, onChange }: PeriodFiltersProps): ReactNo
           onChange={(id) => onChange({ clientId: id ?? undefined, contractId: undefined })}
         />
       </View>
-      <View className="flex-1">
+      <View className={pickerWidth}>
         <ContractPicker
           clearable
           label={t('columns.contract')}

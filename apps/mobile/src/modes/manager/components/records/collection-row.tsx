@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Collection } from './collection';
 import { useRecordEditor } from './use-record-editor';
 import { Button, Icon, IconButton, ListRow } from '@/components/kit';
+import { useIsNarrow } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 import { colors } from '@/theme';
 
@@ -20,6 +21,8 @@ export function CollectionRow({ collection, count, remark, clientId }: Collectio
   const { kind, name, icon } = collection;
   const navigation = useAppNavigation();
   const editor = useRecordEditor(collection, { clientId });
+  const isNarrow = useIsNarrow();
+  const hasChevron = editor.canCreate && count > 0 && !isNarrow;
   const size = count > 0 ? t(`collections.${name}.count`, { count }) : t(`collections.${name}.empty`);
   const add = {
     variant: 'secondary',
@@ -35,9 +38,7 @@ export function CollectionRow({ collection, count, remark, clientId }: Collectio
         title={t(`collections.${name}.title`)}
         subtitle={remark ? `${size} · ${remark}` : size}
         onPress={() => navigation.navigate(`${kind}s`, clientId ? { clientId } : undefined)}
-        trailing={
-          editor.canCreate && count > 0 && <Icon name="chevron-right" size={22} color={colors.ink.faint} />
-        }
+        trailing={hasChevron && <Icon name="chevron-right" size={22} color={colors.ink.faint} />}
         actions={
           editor.canCreate &&
           (count > 0 ? (

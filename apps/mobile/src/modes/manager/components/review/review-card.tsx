@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Checkbox, Icon, Tag, Text, Touchable } from '@/components/kit';
-import { useFormat } from '@/hooks';
+import { useFormat, useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 export function canValidate({ report }: ReviewItem): boolean {
@@ -36,8 +36,9 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ item, current, ticked, onOpen, onTick }: ReviewCardProps): ReactNode {
-  const { t } = useTranslation('monthEnd');
+  const { t } = useTranslation(['monthEnd', 'dispatch']);
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   return (
     <Card flush selected={current} tone={item.flags.length > 0 ? 'amber' : 'info'}>
       <View className={clsx('flex-row', current && 'bg-primary-tint/60')}>
@@ -58,9 +59,9 @@ export function ReviewCard({ item, current, ticked, onOpen, onTick }: ReviewCard
           onPress={() => onOpen()}
           className="flex-1 gap-0.5 py-3 pr-4 active:opacity-70 web:!-outline-offset-2"
         >
-          <View className="flex-row gap-3">
-            <Text variant="strong" numberOfLines={2} className="flex-1">
-              #{item.number} {item.clientName}
+          <View className={clsx(!isNarrow && 'flex-row gap-3')}>
+            <Text variant="strong" numberOfLines={2} className="shrink grow">
+              {t('dispatch:number', { number: item.number })} {item.clientName}
             </Text>
             {item.billable !== null && (
               <Text variant="strong" tabular>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { NoFigures } from '../figures/figure-notices';
 import { Button, Card, Icon, Text, Touchable } from '@/components/kit';
-import { useIsDesk } from '@/hooks';
+import { useCanFitTable, useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 export interface LedgerColumn<Figures> {
@@ -23,8 +23,29 @@ export interface LedgerLine<Figures> {
 }
 
 const LINES_AT_A_TIME = 100;
-const ROW = 'flex-row items-center gap-3 px-4 py-3';
 const GROUNDS = { subtotal: 'bg-page', item: 'bg-card', total: 'bg-primary-faint' };
+
+interface LedgerCellsProps<Figures> {
+  name: ReactNode;
+  columns: LedgerColumn<Figures>[];
+  renderCell(column: LedgerColumn<Figures>): ReactNode;
+}
+
+/** Lays out `name` and every column, or only the last column where a table does not fit. */
+function LedgerCells<Figures>({ name, columns, renderCell }: LedgerCellsProps<Figures>): ReactNode {
+  const canFitTable = useCanFitTable();
+  const isNarrow = useIsNarrow();
+  return (
+    <View className={clsx('px-4 py-3', !isNarrow && 'flex-row items-center gap-3')}>
+      <View className={clsx('flex-row items-center gap-1', !isNarrow && 'flex-[2.4]')}>{name}</View>
+      {columns.slice(canFitTable ? 0 : -1).map((column) => (
+        <View key={column.title} className={clsx('items-end', canFitTable && 'flex-1')}>
+          {renderCell(column)}
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** On a phone the last column faces the name, and the others are listed beneath it. */
 function LedgerRow<Figures>({
@@ -35,7 +56,7 @@ function LedgerRow<Figures>({
   columns: LedgerColumn<Figures>[];
 }): ReactNode {
   const { name, detail, figures, kind, onPress } = line;
-  const isDesk = useIsDesk();
+  const canFitTable = useCanFitTable();
   const isSum = kind === 'subtotal' || kind === 'total';
   const Row = onPress ? Touchable : View;
   return (
@@ -47,37 +68,41 @@ function LedgerRow<Figures>({
         onPress && 'hover:bg-page active:bg-muted web:!-outline-offset-2',
       )}
     >
-      <View className={ROW}>
-        <View className="flex-[2.4] flex-row items-center gap-1">
-          <View className={clsx('shrink', kind === 'item' && 'pl-4')}>
-            <Text variant="strong" className={isSum ? 'font-bold' : 'font-medium'}>
-              {name}
-            </Text>
-            {detail ? <Text variant="caption">{detail}</Text> : null}
-          </View>
-          {onPress && <Icon name="chevron-right" color={colors.ink.faint} />}
-        </View>
-        {columns.slice(isDesk ? 0 : -1).map((column) => (
+      <LedgerCells
+        columns={columns}
+        name={
+          <>
+            <View className={clsx('shrink', kind === 'item' && 'pl-4')}>
+              <Text variant="strong" className={isSum ? 'font-bold' : 'font-medium'}>
+                {name}
+              </Text>
+              {detail ? <Text variant="caption">{detail}</Text> : null}
+            </View>
+            {onPress && <Icon name="chevron-right" color={colors.ink.faint} />}
+          </>
+        }
+        renderCell={(column) => (
           <Text
-            key={column.title}
             tabular
-            className={clsx(
-              'text-right desk:flex-1',
-              (isSum || column === columns.at(-1)) && 'font-semibold text-ink',
-            )}
+            className={clsx('text-right', (isSum || column === columns.at(-1)) && 'font-semibold text-ink')}
           >
             {column.text(figures)}
           </Text>
-        ))}
-      </View>
-      {!isDesk && (
-        <View className={clsx('-mt-1.5 gap-0.5 pb-3 pr-4', kind === 'item' ? 'pl-8' : 'pl-4')}>
+        )}
+      />
+      {!canFitTable && (
+        <View
+          className={clsx(
+            '-mt-1.5 gap-x-6 gap-y-0.5 pb-3 pr-4 tablet:flex-row tablet:flex-wrap',
+            kind === 'item' ? 'pl-8' : 'pl-4',
+          )}
+        >
           {columns.slice(0, -1).map(({ title, text }) => (
-            <View key={title} className="flex-row gap-3">
-              <Text variant="caption" className="flex-1">
+            <View key={title} className="flex-row flex-wrap justify-end gap-x-2">
+              <Text variant="caption" className="shrink grow">
                 {title}
               </Text>
-              <Text variant="caption" tabular>
+              <Text variant="caption" tabular className="text-ink">
                 {text(figures)}
               </Text>
             </View>
@@ -100,20 +125,22 @@ interface LedgerProps<Figures> {
 export function Ledger<Figures>({ title, columns, lines, total }: LedgerProps<Figures>): ReactNode {
   const { t } = useTranslation(['monthEnd', 'common']);
   const [shown, setShown] = useState(LINES_AT_A_TIME);
-  const isDesk = useIsDesk();
   if (lines.length === 0) return <NoFigures />;
   return (
     <Card flush>
-      <View className={ROW}>
-        <Text variant="overline" className="flex-[2.4]">
-          {title}
-        </Text>
-        {columns.slice(isDesk ? 0 : -1).map((column) => (
-          <Text key={column.title} variant="overline" className="text-right desk:flex-1">
+      <LedgerCells
+        columns={columns}
+        name={
+          <Text variant="overline" className="shrink">
+            {title}
+          </Text>
+        }
+        renderCell={(column) => (
+          <Text variant="overline" className="text-right">
             {column.title}
           </Text>
-        ))}
-      </View>
+        )}
+      />
       <LedgerRow
         columns={columns}
         line={{ key: 'total', kind: 'total', name: t('columns.total'), figures: total }}

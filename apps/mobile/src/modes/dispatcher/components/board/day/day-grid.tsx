@@ -12,9 +12,10 @@ export function DayGrid(props: DayGridProps): ReactNode {
   const { technicians, date, viewport } = props;
   const { gutterWidth, headerHeight, minuteHeight, narrowestColumn } = daySizes(viewport.textScale);
   const { timeline, firstInView } = useDayTimeline(props, (viewport.height - headerHeight) / minuteHeight);
+  const availableWidth = viewport.width - gutterWidth;
   const columnWidth = Math.max(
-    narrowestColumn,
-    Math.floor((viewport.width - gutterWidth) / Math.max(1, technicians.length)),
+    Math.min(narrowestColumn, availableWidth),
+    Math.floor(availableWidth / Math.max(1, technicians.length)),
   );
 
   function slotAt(onPlane: Point, inView: Point, { from, grip }: Carried): Slot | undefined {

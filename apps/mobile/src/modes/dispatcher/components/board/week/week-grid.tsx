@@ -15,6 +15,7 @@ const STOPS = {
   touch: { places: 3, height: 42, lines: 2, narrowest: 140 },
 };
 const STOP_GAP = 2;
+const MAX_NAME_WIDTH_RATIO = 0.42;
 
 interface WeekGridProps {
   technicians: readonly BoardTechnician[];
@@ -26,9 +27,13 @@ export function WeekGrid({ technicians, dates, viewport }: WeekGridProps): React
   const today = useToday();
   const { textScale } = viewport;
   const { places, height, lines, narrowest } = STOPS[useIsDesk() ? 'desk' : 'touch'];
-  const nameWidth = SIZES.name * textScale;
+  const nameWidth = Math.min(SIZES.name * textScale, viewport.width * MAX_NAME_WIDTH_RATIO);
+  const availableWidth = viewport.width - nameWidth;
   const headerHeight = SIZES.header * textScale;
-  const dayWidth = Math.max(narrowest * textScale, Math.floor((viewport.width - nameWidth) / dates.length));
+  const dayWidth = Math.max(
+    Math.min(narrowest * textScale, availableWidth),
+    Math.floor(availableWidth / dates.length),
+  );
   const rowHeight = (SIZES.aboveStops + places * (height + STOP_GAP)) * textScale + 2 * STOP_GAP;
 
   function slotAt(onPlane: Point, inView: Point, { from }: Carried): Slot | undefined {

@@ -107,7 +107,7 @@ export const setupPeople: typeof en = {
     work: 'Interventions ces jours-là',
     toReassign: 'À réaffecter',
     noWork: 'Aucune intervention ne lui est affectée ces jours-là',
-    cover: 'Tout faire remplacer',
+    cover: 'Trouver des remplaçants',
     withdraw: 'Supprimer cette absence',
     withdrawTitle: 'Supprimer l’absence de {{name}}\u00a0?',
     withdrawMessage: 'Des interventions pourront de nouveau lui être affectées ces jours-là.',

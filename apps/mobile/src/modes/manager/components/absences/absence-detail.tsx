@@ -23,27 +23,33 @@ import { useFormat, useToday } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 import { useIdentity } from '@/stores/session';
 
-function OverlappingWork({ absence }: { absence: AbsenceImpact }): ReactNode {
+function OverlappingWork({ absence: { status, assignments } }: { absence: AbsenceImpact }): ReactNode {
   const { t } = useTranslation('setup');
-  const navigation = useAppNavigation();
-  const { userId, status, start, end, assignments } = absence;
-  const today = useToday();
   if (assignments.total === 0) return <Banner tone="success" message={t('absence.noWork')} />;
   return (
-    <>
-      <HeldWorkList
-        title={t(status === 'approved' ? 'absence.toReassign' : 'absence.work')}
-        work={assignments}
-      />
-      {end >= today && (
-        <Button
-          variant="secondary"
-          icon="auto-fix-high"
-          label={t('absence.cover')}
-          onPress={() => navigation.navigate('AutoPlan', { from: start, to: end, coverTechnicianId: userId })}
-        />
-      )}
-    </>
+    <HeldWorkList
+      title={t(status === 'approved' ? 'absence.toReassign' : 'absence.work')}
+      work={assignments}
+    />
+  );
+}
+
+function CoverButton({
+  absence: { userId, start, end },
+  isPrimary,
+}: {
+  absence: AbsenceImpact;
+  isPrimary: boolean;
+}): ReactNode {
+  const { t } = useTranslation('setup');
+  const navigation = useAppNavigation();
+  return (
+    <Button
+      variant={isPrimary ? 'primary' : 'secondary'}
+      icon="auto-fix-high"
+      label={t('absence.cover')}
+      onPress={() => navigation.navigate('AutoPlan', { from: start, to: end, coverTechnicianId: userId })}
+    />
   );
 }
 
@@ -71,6 +77,8 @@ export function AbsenceDetail({ id, onRemoved }: { id: string; onRemoved(): void
   const isManager = MANAGERS.includes(useIdentity().user.role);
   const query = useApiQuery('getAbsence', { params: { id } });
   const withdrawal = useApiMutation('withdrawAbsence');
+  const today = useToday();
+  const canDecide = isManager && query.data?.status === 'requested';
 
   async function remove(name: string): Promise<void> {
     const question = { title: t('absence.withdrawTitle', { name }), message: t('absence.withdrawMessage') };
@@ -81,14 +89,17 @@ export function AbsenceDetail({ id, onRemoved }: { id: string; onRemoved(): void
     onRemoved();
   }
 
+  const footer = query.data && query.data.assignments.total > 0 && query.data.end >= today && (
+    <CoverButton absence={query.data} isPrimary={!canDecide} />
+  );
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen footer={footer} onRefresh={query.refetch}>
       <QueryView query={query}>
         {(absence) => (
           <>
             <Card flush>
               <AbsenceHeading absence={absence} trailing={<StatusChip status={absence.status} />} />
-              {isManager && absence.status === 'requested' && <DecisionButtons absence={absence} />}
+              {canDecide && <DecisionButtons absence={absence} />}
             </Card>
             <OverlappingWork absence={absence} />
             <OthersAway others={absence.othersAway} />

@@ -31,6 +31,7 @@ export const board = {
     active: 'Filters ({{count}})',
     name: 'Find a technician',
     skill: 'Skill',
+    allSkills: 'All',
     client: 'Client',
     employment: 'Employment',
     clear: 'Clear filters',

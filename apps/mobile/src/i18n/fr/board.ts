@@ -33,6 +33,7 @@ export const board: typeof en = {
     active: 'Filtres ({{count}})',
     name: 'Chercher un nom',
     skill: 'Compétence',
+    allSkills: 'Toutes',
     client: 'Client',
     employment: 'Statut',
     clear: 'Effacer les filtres',

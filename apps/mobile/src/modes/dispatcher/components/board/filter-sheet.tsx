@@ -33,7 +33,7 @@ export function FilterSheet({ view, onClose }: { view: BoardView; onClose(): voi
           endpoint="listSkills"
           toOption={({ id, name }) => ({ value: id, label: name })}
           label={t('filters.skill')}
-          placeholder={all}
+          placeholder={t('filters.allSkills')}
           value={filters.skillId}
           onChange={(skillId) => change({ skillId: skillId?.toString() })}
         />

@@ -3,6 +3,7 @@ import { VISIT_MOMENTS } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCorrectVisit } from '../../hooks/use-review';
+import { asTyped } from '../rates/as-typed';
 import { DateTimeField, FormSheet, NumberField, TextField, toast, useAppForm } from '@/components/kit';
 
 const correction = visitCorrection.omit({ version: true });
@@ -13,7 +14,7 @@ export function CorrectionSheet({ visit, onClose }: { visit: VisitReview; onClos
   const { travellingAt, onsiteAt, workingAt, endedAt, entry, outcome } = visit;
   const form = useAppForm({
     schema: correction,
-    defaultValues: { travellingAt, onsiteAt, workingAt, endedAt, km: entry?.km ?? null, reason: '' },
+    defaultValues: { travellingAt, onsiteAt, workingAt, endedAt, km: asTyped(entry?.km) || null, reason: '' },
     version: visit.version,
     async onSubmit(values, { version }) {
       await correct.mutateAsync({ params: { id: visit.visitId }, body: { ...values, version } });

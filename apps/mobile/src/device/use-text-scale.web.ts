@@ -4,5 +4,5 @@ const DEFAULT_FONT_SIZE_PX = 16;
 const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE_PX;
 
 export function useTextScale(): number {
-  return textScale;
+  return Math.max(1, textScale);
 }

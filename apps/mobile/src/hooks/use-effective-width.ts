@@ -4,7 +4,7 @@ import { widths } from '@/theme';
 
 /** The window width that would hold as much text at the default text size. */
 function useEffectiveWidth(): number {
-  return useWindowDimensions().width / Math.max(1, useTextScale());
+  return useWindowDimensions().width / useTextScale();
 }
 
 /** True on a phone with large text, where a row has room for a single label. */

@@ -34,7 +34,7 @@ function RailLink({ path, current, onOpen, children }: RailLinkProps): ReactNode
       aria-current={current && 'page'}
       onPress={open}
       className={clsx(
-        'min-h-[44px] flex-row items-center gap-3 rounded-input px-3 py-1.5 web:min-h-10',
+        'min-h-[44px] flex-row items-center gap-3 rounded-input px-3 py-1.5 web:min-h-[40px]',
         current ? 'bg-primary' : 'hover:bg-night-raised active:bg-night-line',
       )}
     >

@@ -21,8 +21,8 @@ export function SectionCard({ icon, title, tone, action, className, children }: 
   return (
     <Card className={clsx('gap-4', className)}>
       <View className="flex-row items-center gap-3">
-        <IconDisc name={icon} tone={tone} />
-        <Text variant="heading" role="heading" className="flex-1">
+        {!isNarrow && <IconDisc name={icon} tone={tone} />}
+        <Text variant="heading" role="heading" className="min-w-0 flex-1">
           {title}
         </Text>
         {!isNarrow && action}

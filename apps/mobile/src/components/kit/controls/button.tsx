@@ -6,6 +6,7 @@ import { Text } from '../content/text';
 import { Touchable } from './touchable';
 import { useAction } from './use-action';
 import { lightHaptic } from '@/device/haptics';
+import { useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 const VARIANTS = {
@@ -83,17 +84,19 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const { color } = VARIANTS[variant];
+  const isNarrow = useIsNarrow();
   return (
     <ButtonFrame
       {...props}
       variant={variant}
       className={clsx(
         'max-w-full py-2',
-        compact ? 'min-h-[44px] px-3.5' : ['px-5', large ? 'min-h-[60px]' : 'min-h-[50px] desk:min-h-[44px]'],
+        compact || isNarrow ? 'px-3.5' : 'px-5',
+        compact ? 'min-h-[44px]' : large ? 'min-h-[60px]' : 'min-h-[50px] desk:min-h-[44px]',
         className,
       )}
     >
-      {icon && <Icon name={icon} size={large ? 26 : compact ? 18 : 20} color={color} />}
+      {icon && !isNarrow && <Icon name={icon} size={large ? 26 : compact ? 18 : 20} color={color} />}
       <Text
         variant={compact ? 'label' : 'strong'}
         className={clsx('shrink text-center', large && 'text-xl')}

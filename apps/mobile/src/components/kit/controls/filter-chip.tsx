@@ -24,11 +24,11 @@ export function FilterChip({ label, selected, onPress, icon, count, disabled }: 
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className="min-h-[44px] max-w-full justify-center rounded-full active:opacity-70"
+      className="min-h-[44px] max-w-full justify-center rounded-full py-1 active:opacity-70"
     >
       <View
         className={clsx(
-          'min-h-9 flex-row items-center gap-1.5 rounded-full border px-3.5',
+          'min-h-[36px] flex-row items-center gap-1.5 rounded-full border px-3.5',
           selected ? 'border-primary bg-primary' : 'border-line-strong bg-card web:hover:bg-muted',
         )}
       >

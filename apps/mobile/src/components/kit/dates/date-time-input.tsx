@@ -1,8 +1,10 @@
 import { atTime, dateIn, timeIn, type Instant } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClockInput, type ClockInputProps } from './clock-input';
+import { useIsNarrow } from '@/hooks';
 import { useIdentity } from '@/stores/session';
 
 interface Parts {
@@ -20,6 +22,7 @@ interface DateTimeInputProps extends Omit<ClockInputProps, 'mode' | 'children'> 
 export function DateTimeInput({ label, value, onChange, ...state }: DateTimeInputProps): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useIdentity().company;
+  const isNarrow = useIsNarrow();
   const [unfinished, setUnfinished] = useState(NO_PARTS);
   const parts = value ? { date: dateIn(value, timeZone), time: timeIn(value, timeZone) } : unfinished;
 
@@ -31,7 +34,7 @@ export function DateTimeInput({ label, value, onChange, ...state }: DateTimeInpu
 
   return (
     <View className="flex-row flex-wrap gap-2">
-      <View className="grow-[3] basis-40">
+      <View className={clsx('grow-[3]', isNarrow ? 'basis-full' : 'basis-40')}>
         <ClockInput
           {...state}
           mode="date"
@@ -40,7 +43,7 @@ export function DateTimeInput({ label, value, onChange, ...state }: DateTimeInpu
           onChange={(date) => change({ ...parts, date })}
         />
       </View>
-      <View className="grow basis-[8.5rem]">
+      <View className="shrink grow basis-[8.5rem]">
         <ClockInput
           {...state}
           mode="time"

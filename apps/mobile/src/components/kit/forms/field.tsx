@@ -24,7 +24,7 @@ export function Field({
   const { t } = useTranslation();
   return (
     <View ref={ref} className="gap-1.5">
-      <View className="flex-row items-baseline justify-between gap-2">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
         <Text variant="label" className={clsx('shrink', dark && 'text-night-text')}>
           {label}
         </Text>

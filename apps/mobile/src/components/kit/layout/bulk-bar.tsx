@@ -19,7 +19,7 @@ export function BulkBar({ count, total, onSelectAll, busy, children }: BulkBarPr
   const { t } = useTranslation();
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-5 tablet:grow tablet:justify-start">
+      <View className="max-w-full flex-row flex-wrap items-center justify-between gap-x-5 tablet:grow tablet:justify-start">
         <Checkbox
           label={t('actions.selectAll')}
           value={count > 0 && (count >= total || 'mixed')}

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useTextScale } from '@/device/use-text-scale';
 import { useIsDesk } from '@/hooks';
 
 interface SplitViewProps {
@@ -11,6 +12,7 @@ interface SplitViewProps {
 
 export function SplitView({ list, detail, listWidth = 400 }: SplitViewProps): ReactNode {
   const isDesk = useIsDesk();
+  const textScale = useTextScale();
   // Once shown, the detail stays mounted, so that rotating a tablet does not reset a form opened from it.
   const [isDetailMounted, setDetailMounted] = useState(isDesk);
   if (isDesk && !isDetailMounted) setDetailMounted(true);
@@ -18,7 +20,7 @@ export function SplitView({ list, detail, listWidth = 400 }: SplitViewProps): Re
     <View className="flex-1 flex-row bg-page">
       <View
         className="border-line desk:max-w-[50%] desk:border-r"
-        style={{ width: isDesk ? listWidth : '100%' }}
+        style={{ width: isDesk ? listWidth * textScale : '100%' }}
       >
         {list}
       </View>

@@ -6,6 +6,7 @@ import { IconButton } from '../controls/button';
 import { Actions } from '../layout/action-bar';
 import { ConfirmHost } from './confirm';
 import { SheetFrame } from './sheet-frame';
+import { useIsNarrow } from '@/hooks';
 
 export interface SheetProps {
   title: string;
@@ -33,6 +34,9 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  // With large text the subtitle scrolls, or the fixed header would fill the sheet.
+  const subtitleText = subtitle ? <Text variant="secondary">{subtitle}</Text> : null;
   return (
     <SheetFrame
       title={title}
@@ -46,7 +50,7 @@ export function Sheet({
               <Text variant="heading" role="heading" className="text-xl">
                 {title}
               </Text>
-              {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+              {!isNarrow && subtitleText}
             </View>
             <IconButton
               icon="close"
@@ -66,7 +70,10 @@ export function Sheet({
         ) : null
       }
     >
-      <View className="gap-4 px-5 pb-5 pt-2">{children}</View>
+      <View className="gap-4 px-5 pb-5 pt-2">
+        {isNarrow && subtitleText}
+        {children}
+      </View>
       <ConfirmHost />
     </SheetFrame>
   );

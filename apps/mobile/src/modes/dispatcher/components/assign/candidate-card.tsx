@@ -8,7 +8,7 @@ import { LateRiskTags } from '../work/late-risk-tags';
 import { Workload } from '../work/workload';
 import { Avatar, Icon, Tag, Text, Touchable } from '@/components/kit';
 import { arrowKeyRadio } from '@/device/keyboard';
-import { useFormat } from '@/hooks';
+import { useFormat, useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 /** Offline, only the person is known. */
@@ -70,6 +70,8 @@ export function CandidateCard({
   const { displayName, employment, firm } = choice.technician;
   const isAway = choice.warnings.some(({ kind }) => kind === 'absenceApproved');
   const ranked = 'expectedStart' in choice && !isAway ? choice : undefined;
+  const isNarrow = useIsNarrow();
+  const badgeTag = badge ? <Tag tone="info" label={badge} /> : null;
   const details = [
     employment === 'subcontractor' && (firm || t('common:employments.subcontractor')),
     ranked && t('assign.otherStops', { count: ranked.otherStops }),
@@ -91,13 +93,14 @@ export function CandidateCard({
           <Text variant="strong">{displayName}</Text>
           {details.some(Boolean) && <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>}
         </View>
-        {badge ? <Tag tone="info" label={badge} /> : null}
+        {!isNarrow && badgeTag}
         <Icon
           name={selected ? 'radio-button-checked' : 'radio-button-unchecked'}
           size={22}
           color={selected ? colors.primary.DEFAULT : undefined}
         />
       </View>
+      {isNarrow && badgeTag}
       {ranked && <Reasons candidate={ranked} needsSkills={needsSkills} />}
       <WarningList warnings={choice.warnings} />
     </Touchable>

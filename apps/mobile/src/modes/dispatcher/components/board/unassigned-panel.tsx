@@ -77,7 +77,7 @@ export function UnassignedPanel({ filters, pencilsIn, onPencilsInChange }: Unass
         aria-expanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
         className={clsx(
-          'min-h-12 items-center gap-2 bg-card -outline-offset-2 hover:bg-page active:bg-muted',
+          'min-h-[48px] items-center gap-2 bg-card -outline-offset-2 hover:bg-page active:bg-muted',
           isSliver ? 'flex-1 px-2 py-3' : 'flex-row px-4',
           isOpen && 'border-b border-line',
         )}

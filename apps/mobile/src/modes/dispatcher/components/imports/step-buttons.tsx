@@ -7,8 +7,8 @@ export function StepButtons({ onBack, ...next }: ButtonProps & { onBack(): void 
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap gap-2">
-      <Button variant="neutral" label={t('actions.previous')} onPress={onBack} />
-      <Button {...next} className="shrink grow" />
+      <Button variant="neutral" className="grow" label={t('actions.previous')} onPress={onBack} />
+      <Button {...next} className="shrink grow-[99]" />
     </View>
   );
 }

@@ -3,12 +3,14 @@ import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/kit';
+import { useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 const STEPS = ['file', 'columns', 'review'] as const;
 
 export function StepTrail({ step }: { step: (typeof STEPS)[number] }): ReactNode {
   const { t } = useTranslation('rollouts');
+  const isNarrow = useIsNarrow();
   const current = STEPS.indexOf(step);
   return (
     <View
@@ -41,7 +43,9 @@ export function StepTrail({ step }: { step: (typeof STEPS)[number] }): ReactNode
                 </Text>
               )}
             </View>
-            <Text variant={index === current ? 'label' : 'secondary'}>{t(`import.steps.${name}`)}</Text>
+            {(index === current || !isNarrow) && (
+              <Text variant={index === current ? 'label' : 'secondary'}>{t(`import.steps.${name}`)}</Text>
+            )}
           </View>
         </Fragment>
       ))}

@@ -1,5 +1,6 @@
 import type { Round, SuggestedOrder } from '@roundbook/contract';
 import { indexById } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,9 +8,11 @@ import { useBestOrder } from '../../hooks/use-planning';
 import { WorkName } from '../deploy/work-name';
 import { FigureTiles } from './figure-tiles';
 import { Button, Sheet, Tag, Text, toast } from '@/components/kit';
+import { useIsNarrow } from '@/hooks';
 
 function SuggestedStops({ round, suggestion }: { round: Round; suggestion: SuggestedOrder }): ReactNode {
   const { t } = useTranslation('planning');
+  const isNarrow = useIsNarrow();
   const stops = indexById(round.stops);
   return suggestion.order
     .flatMap((id) => stops.get(id) ?? [])
@@ -22,15 +25,17 @@ function SuggestedStops({ round, suggestion }: { round: Round; suggestion: Sugge
               {index + 1}
             </Text>
           </View>
-          <View className="flex-1">
-            <WorkName work={stop} />
+          <View className={clsx('flex-1 gap-x-3 gap-y-1', !isNarrow && 'flex-row items-center')}>
+            <View className="shrink grow">
+              <WorkName work={stop} />
+            </View>
+            {was !== index && (
+              <Tag
+                icon={was > index ? 'arrow-upward' : 'arrow-downward'}
+                label={t('bestOrder.wasStop', { place: was + 1 })}
+              />
+            )}
           </View>
-          {was !== index && (
-            <Tag
-              icon={was > index ? 'arrow-upward' : 'arrow-downward'}
-              label={t('bestOrder.wasStop', { place: was + 1 })}
-            />
-          )}
         </View>
       );
     });

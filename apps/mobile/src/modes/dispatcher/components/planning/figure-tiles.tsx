@@ -1,9 +1,10 @@
 import type { PlanFigures } from '@roundbook/contract';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
+import { useFormat, useIsNarrow } from '@/hooks';
 import type { Format } from '@/i18n/format';
 import { colors, type Tone } from '@/theme';
 
@@ -37,12 +38,16 @@ function toneOf(figure: Figure, was: number, is: number): Tone {
 function FigureTile({ figure, before, after }: Comparison & { figure: Figure }): ReactNode {
   const { t } = useTranslation('planning');
   const format = useFormat();
+  const isNarrow = useIsNarrow();
   const [was, is] = [before, after].map((figures) => valueOf(figure, figures));
   const palette = colors[toneOf(figure, was, is)];
   return (
     <View
       accessible
-      className="grow basis-36 gap-0.5 rounded-card border border-l-4 border-muted bg-card px-3 py-2.5 shadow-card"
+      className={clsx(
+        'grow gap-0.5 rounded-card border border-l-4 border-muted bg-card px-3 py-2.5 shadow-card',
+        isNarrow ? 'basis-full' : 'basis-36',
+      )}
       style={{ borderLeftColor: palette.edge }}
     >
       <Text variant="overline">{t(`figures.${figure}`)}</Text>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStartPlan } from '../../hooks/use-planning';
 import { describeError } from '@/api';
 import { Banner, Button, DateRangePicker, Field, Screen, SectionCard, Switch, Text } from '@/components/kit';
-import { useToday } from '@/hooks';
+import { useIsNarrow, useToday } from '@/hooks';
 import { useAppNavigation, useParams } from '@/navigation';
 
 const THOROUGH_SECONDS = 60;
@@ -37,14 +37,18 @@ export function PlanOptions({ previous }: { previous?: PlanRun['request'] }): Re
     if (coverTechnicianId && !previous) start();
   });
   useEffect(() => startCover(), []);
+  const isNarrow = useIsNarrow();
+  const reassurance = (
+    <Text variant="secondary" className="text-center tablet:flex-1 tablet:text-left">
+      {t('options.reassurance')}
+    </Text>
+  );
 
   return (
     <Screen
       footer={
         <>
-          <Text variant="secondary" className="text-center tablet:flex-1 tablet:text-left">
-            {t('options.reassurance')}
-          </Text>
+          {!isNarrow && reassurance}
           <Button icon="auto-fix-high" label={t('options.start')} busy={isPending} onPress={start} />
         </>
       }
@@ -80,6 +84,7 @@ export function PlanOptions({ previous }: { previous?: PlanRun['request'] }): Re
         />
         <Switch label={t('options.movePinned')} value={movePinned} onChange={setMovePinned} />
       </SectionCard>
+      {isNarrow && reassurance}
     </Screen>
   );
 }

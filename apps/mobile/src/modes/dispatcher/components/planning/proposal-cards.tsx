@@ -1,11 +1,12 @@
 import type { LeftOverWork, PlanMove } from '@roundbook/contract';
 import { isDeployed } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { WorkName } from '../deploy/work-name';
 import { Avatar, Card, StatusChip, Tag, Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
+import { useFormat, useIsNarrow } from '@/hooks';
 import { useAppNavigation } from '@/navigation';
 
 function kindOf({ from, to }: PlanMove): 'new' | 'moved' | 'retimed' {
@@ -18,18 +19,19 @@ export function MoveCard({ move }: { move: PlanMove }): ReactNode {
   const format = useFormat();
   const navigation = useAppNavigation();
   const { id, from, to, missesSla, status } = move;
+  const isNarrow = useIsNarrow();
   const kind = kindOf(move);
   return (
     <Card className="gap-3" onPress={() => navigation.navigate('Intervention', { id })}>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1">
+      <View className={clsx('gap-2', !isNarrow && 'flex-row items-start')}>
+        <View className="shrink grow">
           <WorkName work={move} />
         </View>
         <Tag tone={kind === 'new' ? 'info' : 'amber'} label={t(`proposal.${kind}`)} />
       </View>
-      <View className="flex-row items-center gap-2.5">
-        <Avatar name={to.technicianName} size={32} />
-        <View className="flex-1">
+      <View className={clsx('gap-2.5', !isNarrow && 'flex-row items-center')}>
+        {!isNarrow && <Avatar name={to.technicianName} size={32} />}
+        <View className="shrink grow">
           <Text variant="label">{to.technicianName}</Text>
           <Text variant="secondary" tabular>
             {format.dateTime(to.start)}

@@ -9,6 +9,8 @@ import { ProposalList } from './proposal-list';
 import { Button, Card, Chip, EmptyState, Screen, Segmented, Text } from '@/components/kit';
 import { useFormat, useIsDesk } from '@/hooks';
 
+const VIEW_ICONS = { summary: 'bar-chart', board: 'view-week', moves: 'swap-horiz' } as const;
+
 interface ProposalProps {
   run: PlanRun;
   proposal: PlanProposal;
@@ -77,10 +79,12 @@ function PhoneLayout({ run, proposal }: ProposalProps): ReactNode {
   const options = (['summary', 'board', 'moves'] as const).map((value) => ({
     value,
     label: t(`proposal.${value}`, { total: proposal.moves.length }),
+    icon: VIEW_ICONS[value],
   }));
   return (
     <>
       <Segmented
+        dense
         className="mx-4 mt-3"
         label={t('proposal.view')}
         options={options}

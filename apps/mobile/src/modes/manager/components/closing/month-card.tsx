@@ -45,12 +45,13 @@ export function MonthCard({ month }: { month: AccountingMonth }): ReactNode {
             <Button
               compact
               variant="neutral"
+              className="grow"
               label={t('closing.figures')}
               onPress={() => navigation.navigate('Reports', monthPeriod(month.month))}
             />
             <Button
               compact
-              className="grow tablet:min-w-40"
+              className="grow-[99] tablet:min-w-40"
               variant={state === 'open' ? 'primary' : 'secondary'}
               label={t(closedAt ? 'closing.reopen' : 'closing.close')}
               onPress={closedAt ? reopen : close}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StepNumber } from './step-number';
 import { Icon, IconDisc, Text, Touchable } from '@/components/kit';
+import { useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 export interface StepPlace {
@@ -30,6 +31,12 @@ export function ChecklistStep({
   onPress,
 }: ChecklistStepProps): ReactNode {
   const { t } = useTranslation(['setup', 'common']);
+  const isNarrow = useIsNarrow();
+  const optionalLabel = isOptional && !isDone && (
+    <Text variant="caption" className="font-normal">
+      {t('common:form.optional')}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={t(isDone ? 'checklist.stepDone' : 'checklist.step', { number, title })}
@@ -50,12 +57,9 @@ export function ChecklistStep({
           {title}
         </Text>
         {(isNext || (!onPress && !isDone)) && <Text variant="secondary">{hint}</Text>}
+        {isNarrow && optionalLabel}
       </View>
-      {isOptional && !isDone && (
-        <Text variant="caption" className="font-normal">
-          {t('common:form.optional')}
-        </Text>
-      )}
+      {!isNarrow && optionalLabel}
       {isNext && onPress && <Icon name="arrow-forward" color={colors.primary.DEFAULT} />}
     </Touchable>
   );

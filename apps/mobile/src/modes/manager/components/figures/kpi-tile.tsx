@@ -4,10 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatFigure, MEASURES, type MeasureName } from './measures';
 import { Icon, Tag, Text, Touchable } from '@/components/kit';
-import { useFormat } from '@/hooks';
+import { useCanFitTable, useFormat } from '@/hooks';
 import { colors } from '@/theme';
 
 const LONGEST_LARGE_FIGURE = 11;
+const FIGURE_SIZES = {
+  compact: { short: 'text-[1.25rem] leading-7 tablet:text-2xl', long: 'text-lg' },
+  wide: { short: 'text-3xl', long: 'text-2xl' },
+};
 
 interface KpiTileProps {
   name: MeasureName;
@@ -51,6 +55,7 @@ export function KpiTile(props: KpiTileProps): ReactNode {
   const { name, kpis, onPress } = props;
   const { unit, tone } = MEASURES[name];
   const figure = formatFigure(useFormat(), unit, kpis.current[name]);
+  const sizes = FIGURE_SIZES[useCanFitTable() ? 'wide' : 'compact'];
   const allClear = tone === 'danger' && kpis.current[name] === 0;
   return (
     <Touchable
@@ -67,11 +72,7 @@ export function KpiTile(props: KpiTileProps): ReactNode {
       <Text
         variant="display"
         tabular
-        className={
-          figure.length > LONGEST_LARGE_FIGURE
-            ? 'text-lg desk:text-2xl'
-            : 'text-[1.25rem] leading-7 tablet:text-2xl desk:text-3xl'
-        }
+        className={figure.length > LONGEST_LARGE_FIGURE ? sizes.long : sizes.short}
       >
         {figure}
       </Text>

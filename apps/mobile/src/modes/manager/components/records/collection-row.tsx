@@ -41,7 +41,7 @@ export function CollectionRow({ collection, count, remark, clientId }: Collectio
         trailing={hasChevron && <Icon name="chevron-right" size={22} color={colors.ink.faint} />}
         actions={
           editor.canCreate &&
-          (count > 0 ? (
+          (count > 0 || isNarrow ? (
             <IconButton {...add} />
           ) : (
             <Button compact {...add} aria-label={add.label} label={t('common:actions.add')} />

@@ -27,7 +27,7 @@ export function RecordDetail({ collection, id, onDeleted }: RecordDetailProps): 
       <QueryView query={query}>
         {(record) => (
           <>
-            <Card className="flex-row items-center gap-3">
+            <Card className="flex-row flex-wrap items-center gap-3">
               <RecordHeading large collection={collection} record={record} />
               {isDesk && edit}
             </Card>

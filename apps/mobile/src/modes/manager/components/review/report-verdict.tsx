@@ -64,12 +64,13 @@ export function ReportVerdict(props: ReportVerdictProps): ReactNode {
           <Button
             variant="neutral"
             icon="undo"
+            className="grow"
             label={t('review.sendBack')}
             onPress={() => setSendingBack(true)}
           />
           <Button
             icon="check"
-            className="grow tablet:min-w-40"
+            className="grow-[99] tablet:min-w-40"
             label={t('review.validate')}
             disabled={pendingPhotos > 0}
             onPress={async () => {

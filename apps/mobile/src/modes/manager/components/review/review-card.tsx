@@ -60,7 +60,7 @@ export function ReviewCard({ item, current, ticked, onOpen, onTick }: ReviewCard
           className="flex-1 gap-0.5 py-3 pr-4 active:opacity-70 web:!-outline-offset-2"
         >
           <View className={clsx(!isNarrow && 'flex-row gap-3')}>
-            <Text variant="strong" numberOfLines={2} className="shrink grow">
+            <Text variant="strong" numberOfLines={isNarrow ? 3 : 2} className="min-w-0 shrink grow">
               {t('dispatch:number', { number: item.number })} {item.clientName}
             </Text>
             {item.billable !== null && (

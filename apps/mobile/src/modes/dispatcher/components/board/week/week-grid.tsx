@@ -15,7 +15,7 @@ const STOPS = {
   touch: { places: 3, height: 42, lines: 2, narrowest: 140 },
 };
 const STOP_GAP = 2;
-const MAX_NAME_WIDTH_RATIO = 0.42;
+const MAX_NAME_WIDTH_RATIO = 0.44;
 
 interface WeekGridProps {
   technicians: readonly BoardTechnician[];

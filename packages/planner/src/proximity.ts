@@ -17,14 +17,15 @@ export interface Proximity {
 export function measureProximity(model: Model): Proximity {
   const everyJob = model.problem.jobs.map((_, job) => job);
   const everyVehicle = model.problem.vehicles.map((_, vehicle) => vehicle);
+  const buffer = new Float64Array(Math.max(model.jobCount, model.vehicleCount));
   const vehicles = everyJob.map((job) => {
     const eligible = everyVehicle.filter((vehicle) => model.allows(job, vehicle));
-    return nearest(eligible, eligible.length, (vehicle) => soloCost(model, job, vehicle));
+    return findNearest(eligible, eligible.length, buffer, (vehicle) => soloCost(model, job, vehicle));
   });
   const longestShift = Math.max(...model.problem.vehicles.map(({ from, until }) => until - from));
   return {
     jobs: everyJob.map((job) =>
-      nearest(everyJob, NEIGHBOURS, (other) => separation(model, job, other, longestShift)),
+      findNearest(everyJob, NEIGHBOURS, buffer, (other) => separation(model, job, other, longestShift)),
     ),
     vehicles,
     remoteness: Int32Array.from(vehicles, (near, job) => (near.length ? soloCost(model, job, near[0]) : 0)),
@@ -47,8 +48,13 @@ function separation(model: Model, job: number, other: number, longestShift: numb
 }
 
 /** Sorts distance and item packed into one number, which is several times faster than a comparator. */
-function nearest(items: number[], count: number, distance: (item: number) => number): Int32Array {
-  const keys = new Float64Array(items.length);
+function findNearest(
+  items: number[],
+  count: number,
+  buffer: Float64Array,
+  distance: (item: number) => number,
+): Int32Array {
+  const keys = buffer.subarray(0, items.length);
   for (let index = 0; index < items.length; index++) {
     keys[index] = distance(items[index]) * PACKING + items[index];
   }

@@ -18,6 +18,8 @@ interface Table {
 
 // Small enough to parse without holding up requests, and to stop soon when asked.
 const SEARCHES_PER_CALL = 45;
+// Each Valhalla thread retains the memory of its largest call.
+const MAX_PAIRS_PER_CALL = 30_000;
 const TOO_FAR = 154;
 // A little over Valhalla's figure, so that it accepts whatever passes here.
 const EARTH_RADIUS_KM = 6400;
@@ -47,10 +49,12 @@ function slices(indexes: number[], size: number): number[][] {
 }
 
 /** Valhalla runs one search for each point of the shorter side, so that is the side to split. */
-function blocksOf(rows: number[], columns: number[]): [number[], number[]][] {
+function splitIntoBlocks(rows: number[], columns: number[]): [number[], number[]][] {
+  const pairsPerSearch = Math.max(rows.length, columns.length);
+  const searchCount = Math.min(SEARCHES_PER_CALL, Math.ceil(MAX_PAIRS_PER_CALL / pairsPerSearch));
   return rows.length <= columns.length
-    ? slices(rows, SEARCHES_PER_CALL).map((slice) => [slice, columns])
-    : slices(columns, SEARCHES_PER_CALL).map((slice) => [rows, slice]);
+    ? slices(rows, searchCount).map((slice) => [slice, columns])
+    : slices(columns, searchCount).map((slice) => [rows, slice]);
 }
 
 export async function findMatrix(
@@ -97,7 +101,10 @@ export async function findMatrix(
     }
   }
 
-  const blocks = blocksOf(await indexesOnRoads(engine, sources), await indexesOnRoads(engine, targets));
+  const blocks = splitIntoBlocks(
+    await indexesOnRoads(engine, sources),
+    await indexesOnRoads(engine, targets),
+  );
   await Promise.all(blocks.map((block) => fill(block).catch((error) => fillWithinReach(block, error))));
   return matrix;
 }

@@ -5,19 +5,17 @@ import { everyWork, type Arrangement } from './situation';
 
 const MOST_THREADS = 6;
 /** Each thread holds its own copy of the travel times, so a very large plan takes fewer. */
-const MOST_PAIRS_HELD = 5_000_000;
+const MAX_MATRIX_CELLS = 3_000_000;
 const JOBS_WORTH_A_THREAD = 30;
-const JOBS_PER_SECOND = 160;
-const DEFAULT_SECONDS = { least: 1, most: 10 };
+const JOBS_IN_ONE_SECOND = 220;
+const DEFAULT_SECONDS = { min: 1, max: 10 };
 
 let threadsSearching = 0;
 
-function secondsFor({ situation }: Ground): number {
-  const { least, most } = DEFAULT_SECONDS;
-  return (
-    situation.request.seconds ??
-    Math.max(least, Math.min(everyWork(situation).length / JOBS_PER_SECOND, most))
-  );
+/** The default grows faster than the job count, as a larger plan needs more iterations per job. */
+function getSearchSeconds({ situation }: Ground): number {
+  const seconds = (everyWork(situation).length / JOBS_IN_ONE_SECOND) ** 1.5;
+  return situation.request.seconds ?? Math.max(DEFAULT_SECONDS.min, Math.min(seconds, DEFAULT_SECONDS.max));
 }
 
 /** Searches with a different seed on each free core but one, which is left to answer requests. */
@@ -28,9 +26,9 @@ export async function searchInParallel(
 ): Promise<Arrangement> {
   const freeCores = availableParallelism() - 1 - threadsSearching;
   const worthStarting = Math.ceil(everyWork(ground.situation).length / JOBS_WORTH_A_THREAD);
-  const copies = Math.floor(MOST_PAIRS_HELD / ground.situation.positions.length ** 2);
+  const copies = Math.floor(MAX_MATRIX_CELLS / ground.situation.positions.length ** 2);
   const threads = Math.max(1, Math.min(MOST_THREADS, freeCores, copies, worthStarting));
-  const seconds = secondsFor(ground);
+  const seconds = getSearchSeconds(ground);
   threadsSearching += threads;
   try {
     const searches = Array.from({ length: threads }, (_, seed) =>

@@ -25,8 +25,9 @@ export class JobQueue {
     const farthest = proximity.remoteness.map((cost) => -cost);
     const narrowest = latest.map((time, job) => time - earliest[job]);
     const last = latest.map((time) => -time);
-    const favoured = [any, largest, farthest, narrowest];
-    this.orders = [...favoured, ...favoured, ...favoured, any, any, proximity.remoteness, earliest, last];
+    const fewestVehicles = any.map((_, job) => proximity.vehicles[job].length);
+    const favoured = [any, farthest, farthest, narrowest, fewestVehicles];
+    this.orders = [...favoured, ...favoured, largest, earliest, last];
   }
 
   takeAllByDeadline(): void {

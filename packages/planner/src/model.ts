@@ -34,6 +34,8 @@ export class Model {
   /** Roughly what a unit of travel time costs. */
   readonly costOfTime: number;
   readonly missPenalty: number;
+  /** For a held job that starts after its window: more than a missed deadline, less than an unassigned job. */
+  readonly windowMissPenalty: number;
   readonly leftOverPenalty: Float64Array;
   readonly delayCost: number;
   /** Whether anything but travel has a cost. */
@@ -74,6 +76,7 @@ export class Model {
     this.costOfTime = dearestLeg / longestLeg(travel.times);
     this.missPenalty =
       4 * (dearestLeg + 2 * this.delayCost + Math.max(0, ...this.moveCost, ...this.stopCost));
+    this.windowMissPenalty = 2 * this.missPenalty;
     this.leftOverPenalty = leftOverPenalties(jobs, this.missPenalty);
 
     this.end = Int32Array.from(vehicles, (vehicle) => vehicle.end ?? travel.places - 1);

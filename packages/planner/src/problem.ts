@@ -40,7 +40,8 @@ export interface Job {
   due?: number;
   /**
    * For a job in a vehicle's round. A `kept` job is never left over, and a `locked` one also keeps
-   * its vehicle and its order. Either may stay as it is even if that breaks a window or a shift.
+   * its vehicle and its order. Either may stay as it is even if that breaks a window or a shift,
+   * but starting after `latest` then costs more than a missed deadline.
    */
   hold?: 'kept' | 'locked';
   /** Added to the cost when it leaves the vehicle whose round it is in. */
@@ -61,7 +62,7 @@ export interface Plan {
   leftOver: number[];
   misses: number;
   travelCost: number;
-  /** Of moves, delays and stops. */
+  /** Of moves, delays, stops and held jobs that miss their window. */
   extraCost: number;
   /** Ranks the plans of one problem, lowest first: by jobs left over, then misses, then cost. */
   score: number;

@@ -20,6 +20,10 @@ export class Random {
     return (this.fraction() * bound) | 0;
   }
 
+  pickItem<Item>(items: readonly Item[]): Item {
+    return items[this.below(items.length)];
+  }
+
   chance(probability: number): boolean {
     return this.fraction() < probability;
   }

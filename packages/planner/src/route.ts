@@ -168,6 +168,7 @@ export class Route {
       if (cost >= best.cost) continue;
       if (model.hasPreferences) {
         if (start > model.lastOnTime[job]) cost += model.missPenalty;
+        if (start - lateHere > model.latest[job]) cost += model.windowMissPenalty;
         if (nextArrival > stops[after + LATEST_ON_TIME]) cost += model.missPenalty;
         if (nextArrival > stops[after + LATEST_UNDELAYED]) cost += model.delayCost * (length - position);
       }
@@ -260,6 +261,8 @@ export class Route {
       if (start > model.lastOnTime[job]) this.misses++;
       else onTime = Math.min(onTime, model.lastOnTime[job]);
       if (model.isHeldBy(job, vehicle)) {
+        if (start > model.latest[job]) this.extraCost += model.windowMissPenalty;
+        else if (model.toleratedStart[job] > model.latest[job]) onTime = Math.min(onTime, model.latest[job]);
         if (start > model.toleratedStart[job]) this.extraCost += model.delayCost;
         else undelayed = Math.min(undelayed, model.toleratedStart[job]);
       }

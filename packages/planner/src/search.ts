@@ -22,13 +22,16 @@ export class Search {
   private readonly queue: JobQueue;
   private readonly recreate: Recreate;
   private readonly record: BestPlan;
-  private centre = 0;
+  private centre: number;
 
   constructor(
     readonly solution: Solution,
     private readonly proximity: Proximity,
     private readonly random: Random,
+    /** The jobs around which routes are ruined. */
+    private readonly focusJobs: readonly number[] = [...solution.vehicleOf.keys()],
   ) {
+    this.centre = focusJobs[0];
     this.ruin = new Ruin(solution, proximity, random);
     this.exchange = new Exchange(solution, proximity, this.prices, random);
     this.queue = new JobQueue(solution, proximity, random);
@@ -67,7 +70,7 @@ export class Search {
       this.ruin.makeRoomFor(this.centre);
       return this.rebuild(margin);
     }
-    this.centre = random.chance(stayNearbyRate) ? this.nearbyJob() : random.below(solution.model.jobCount);
+    this.centre = random.chance(stayNearbyRate) ? this.nearbyJob() : random.pickItem(this.focusJobs);
     if (solution.vehicleOf[this.centre] >= 0 && random.chance(handOverAloneRate)) {
       this.exchange.handOver(solution.vehicleOf[this.centre], margin);
       return true;

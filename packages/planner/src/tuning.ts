@@ -7,24 +7,40 @@ export const TUNING = {
   lastTemperature: 0.08,
   /** Above 1, more of the time is spent hot, where the number and the shape of the routes are settled. */
   coolingDelay: 1.4,
-  /** In iterations a job. Past this, starting afresh gains more than cooling more slowly. */
-  longestCooling: 1200,
+
+  /** An initial plan gets this many iterations times the square of the job count. */
+  initialIterationsPerJobPair: 0.8,
+  /** Initial plans are added until this share of the budget is spent. The rest goes to offspring. */
+  initialBudgetShare: 0.35,
+  offspringTemperature: 0.65,
+  offspringIterationsPerJob: 40,
+  /** The progress at which an offspring joins the schedule of `toleranceEnd`. */
+  offspringPriceProgress: 0.3,
+  minFocusJobs: 30,
+  /** Limits on the jobs that an offspring inherits from its donor. */
+  maxDonatedShare: 0.5,
+  maxDonatedJobs: 150,
+  /** A parent's round is dissolved when the donor takes all but this share of its jobs. */
+  minRemainderShare: 0.3,
+  /** The share of successors in which a plan must differ from all others to replace the worst. */
+  minDiversity: 0.12,
+
   /** Ruining next to the last ruin finds that part of the matrix still in the processor's cache. */
-  stayNearbyRate: 0.7,
+  stayNearbyRate: 0.6,
   /** Making room for a job that is left over, or on a late or overloaded route. */
   leftOverRate: 0.3,
   infeasibleRate: 0.08,
 
-  mostRemoved: 20,
+  mostRemoved: 15,
   longestString: 7,
   /** How often a string spares some stops in its middle, and how likely that gap is to grow by one. */
   gapRate: 0.5,
   gapGrowth: 0.9,
 
-  tailExchangeRate: 0.2,
+  tailExchangeRate: 0.15,
   handOverRate: 0.16,
-  handOverAloneRate: 0.04,
-  handOverAfterRate: 0.3,
+  handOverAloneRate: 0.08,
+  handOverAfterRate: 0.7,
   handOverSlack: 2,
 
   /** How often the best position so far is overlooked, so that recreating is not always greedy. */
@@ -41,7 +57,7 @@ export const TUNING = {
   priceAgility: 40,
   /** The share of routes that may be late or overloaded at first, and the progress by which none may. */
   toleratedShare: 0.3,
-  toleranceEnd: 0.6,
+  toleranceEnd: 0.5,
   /** With no plan yet that places every job, the search gives up on it at this progress. */
   lastHope: 0.75,
 };

@@ -23,7 +23,15 @@ describe('the independent checker accepts every plan', () => {
   ])('%s, however early it is stopped', (_, anyProblem) => {
     fc.assert(
       fc.property(anyProblem, fc.nat(), fc.nat(600), (problem, seed, stopAt) => {
-        const plan = solve(problem, { seed, progress: (done) => (done >= stopAt ? 1 : done / 400) });
+        let iterationCount = 0;
+        const plan = solve(problem, {
+          seed,
+          progress(count) {
+            iterationCount = count;
+            return count / 400;
+          },
+          isStopped: () => iterationCount >= stopAt,
+        });
         expect(checkPlan(problem, plan)).toEqual([]);
       }),
     );
@@ -115,6 +123,23 @@ test('a held job is delayed only to save more than its delay costs', () => {
   };
   expect(solveFor({ ...problem, delayCost: 29 }).rounds).toEqual([[1, 0]]);
   expect(solveFor({ ...problem, delayCost: 31 }).rounds).toEqual([[0, 1]]);
+});
+
+describe('a kept job that starts after its window', () => {
+  const jobs = [
+    jobAt(10, { hold: 'locked', latest: 10 }),
+    jobAt(10, { ...EITHER, hold: 'kept', latest: 60 }),
+  ];
+  const solveWithColleagueAt = (start) =>
+    solveFor({ travel, vehicles: [vehicleAt(0, { round: [0, 1] }), vehicleAt(start)], jobs });
+
+  test('moves to a vehicle that arrives within it, despite the detour', () => {
+    expect(solveWithColleagueAt(70).rounds).toEqual([[0], [1]]);
+  });
+
+  test('stays when no vehicle arrives within it', () => {
+    expect(solveWithColleagueAt(71).rounds).toEqual([[0, 1], []]);
+  });
 });
 
 test('of two like vehicles, the one whose stops cost less is used', () => {

@@ -100,6 +100,34 @@ describe('work that already has a technician', () => {
     expect([desk.tom, desk.una].map((person) => desk.messagesTo(person).length)).toEqual([2, 1]);
   });
 
+  describe('if deployed and set to miss its window', () => {
+    let lateWork;
+    beforeEach(async () => {
+      await assign(
+        desk.dispatcher,
+        await desk.add({ ...between('08:00', '08:30'), estimatedDurationMin: 120 }),
+        desk.tom,
+      );
+      lateWork = await assign(desk.dispatcher, await desk.add(between('08:30', '09:00')), desk.tom, {
+        index: 1,
+      });
+    });
+
+    test('stays late when deployed work may not move', async () => {
+      expect((await desk.plan()).proposal).toMatchObject({ moves: [], after: { windowMisses: 1 } });
+    });
+
+    test('is brought within its window, at the cost of a detour, when deployed work may move', async () => {
+      const run = await desk.plan({ moveDeployed: true });
+      expect(run.proposal).toMatchObject({
+        before: { windowMisses: 1, slaMisses: 0 },
+        after: { windowMisses: 0 },
+      });
+      await desk.apply(run);
+      expect((await desk.read(lateWork)).scheduledStart).toBe(at('08:30'));
+    });
+  });
+
   test('if deployed, keeps the time chosen for it, and new work fills the gaps around it', async () => {
     await desk.recordAbsence(desk.admin, desk.una);
     const booked = await assign(desk.dispatcher, await desk.add(), desk.tom, { notBefore: '10:00' });

@@ -34,12 +34,14 @@ export function searchPlan(input: Ground & SearchControls & { seed: number; seco
     {
       seed,
       progress(iterations) {
-        progress[0] = Math.min(
-          1,
-          Math.max(iterations / enough, (performance.now() - startedAt) / (seconds * 1000)),
+        const threadProgress = Math.max(
+          iterations / enough,
+          (performance.now() - startedAt) / (seconds * 1000),
         );
-        return Atomics.load(stop, 0) ? 1 : progress[0];
+        progress[0] = Math.min(1, threadProgress);
+        return threadProgress;
       },
+      isStopped: () => Atomics.load(stop, 0) === 1,
     },
   );
   return { arrangement: toArrangement(rounds), score };

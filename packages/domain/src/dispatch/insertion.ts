@@ -33,19 +33,26 @@ function costOf(stops: readonly SchedulableStop[], day: RoundDay, now: Instant):
 }
 
 /**
- * The place for one more stop that misses the fewest windows, then the fewest deadlines, then ends
- * the day soonest. Of equal places it takes the last, which disturbs the others least.
+ * The insertion index that misses the fewest windows, then the fewest deadlines, then ends the day
+ * soonest. Ties go to the highest index, which delays the fewest stops.
  */
-export function bestInsertionIndex<Stop extends SchedulableStop>(
+export function findBestInsertionIndex<Stop extends SchedulableStop>(
   stops: readonly Stop[],
-  stop: Stop,
+  newStop: Stop,
   { day, now, minutes }: { day: RoundDay; now: Instant; minutes: MinutesBetween<Stop> },
 ): number {
+  const setTravelFrom = (previous: Stop | undefined, stop: Stop): Stop => {
+    const travelMinEst = minutes(previous, stop);
+    // Stops are wide rows, so copying them is most of the cost of a trial.
+    return travelMinEst === stop.travelMinEst ? stop : { ...stop, travelMinEst };
+  };
+  const routedStops = stops.map((stop, index) => setTravelFrom(stops[index - 1], stop));
+
   let best = { index: stops.length, cost: [Infinity] };
   for (let index = stops.length; index >= firstMovableIndex(stops); index--) {
-    const tried = insertStop(stops, stop, index);
-    const routed = tried.map((each, at) => ({ ...each, travelMinEst: minutes(tried[at - 1], each) }));
-    const cost = costOf(routed, day, now);
+    const trialStops = insertStop(routedStops, setTravelFrom(stops[index - 1], newStop), index);
+    if (index < stops.length) trialStops[index + 1] = setTravelFrom(newStop, stops[index]);
+    const cost = costOf(trialStops, day, now);
     if (compareKeys(cost, best.cost) < 0) best = { index, cost };
   }
   return best.index;

@@ -1,3 +1,4 @@
+import { remembered } from '../collections';
 import {
   atTime,
   endOfDay,
@@ -61,49 +62,57 @@ export function inOrderTaken<Stop extends SchedulableStop>(stops: readonly Stop[
   return [...begun, ...stops.filter((stop) => !hasSetOut(stop.status))];
 }
 
-const ms = Date.parse;
+// Ranking technicians schedules thousands of trial rounds over the same few timestamps.
+const parseInstant = remembered((instant: Instant) => Date.parse(instant));
+const formatInstant = remembered((epochMs: number) => toInstant(epochMs));
 
 /** Work that a dispatcher brought forward to a day before its window does not wait for the window. */
 function opening(stop: SchedulableStop, day: RoundDay): number {
   const windowOpens = stop.plannedStart < day.end ? stop.plannedStart : day.start;
   const heldUntil = stop.travellingAt ? null : stop.notBefore;
-  return Math.max(ms(windowOpens), ms(heldUntil ?? day.start));
+  return Math.max(parseInstant(windowOpens), parseInstant(heldUntil ?? day.start));
 }
 
 /** A technician sets out before the shift only for a first stop that they would otherwise miss. */
 function firstDeparture(stop: SchedulableStop, day: RoundDay): number {
   const travel = stop.travelMinEst * MINUTE_MS;
-  const latestStart = ms(stop.notBefore ?? stop.plannedEnd);
-  const wouldMissIt = latestStart >= ms(day.start) && latestStart < ms(day.shiftStart) + travel;
-  return wouldMissIt ? opening(stop, day) - travel : ms(day.shiftStart);
+  const latestStart = parseInstant(stop.notBefore ?? stop.plannedEnd);
+  const wouldMissIt =
+    latestStart >= parseInstant(day.start) && latestStart < parseInstant(day.shiftStart) + travel;
+  return wouldMissIt ? opening(stop, day) - travel : parseInstant(day.shiftStart);
 }
 
 function lateRisksOf(stop: SchedulableStop, start: number, end: number): LateRisk[] {
   if (stop.status === 'done') return [];
-  const applies = { window: start > ms(stop.plannedEnd), deadline: end >= ms(stop.slaDueAt) };
+  const applies = {
+    window: start > parseInstant(stop.plannedEnd),
+    deadline: end >= parseInstant(stop.slaDueAt),
+  };
   return LATE_RISKS.filter((risk) => applies[risk]);
 }
 
 /** When each stop is reached, begun and finished: as it happened, and from there as expected. */
 export function scheduleRound(stops: readonly SchedulableStop[], day: RoundDay, now: Instant): StopTiming[] {
-  const present = Math.ceil(ms(now) / MINUTE_MS) * MINUTE_MS;
+  const present = Math.ceil(parseInstant(now) / MINUTE_MS) * MINUTE_MS;
   let freeAt: number | undefined;
   return stops.map((stop) => {
     const departure = stop.travellingAt
-      ? ms(stop.travellingAt)
+      ? parseInstant(stop.travellingAt)
       : Math.max(freeAt ?? firstDeparture(stop, day), present);
     const arrival = stop.onsiteAt
-      ? ms(stop.onsiteAt)
+      ? parseInstant(stop.onsiteAt)
       : Math.max(departure + stop.travelMinEst * MINUTE_MS, present);
-    const start = stop.workingAt ? ms(stop.workingAt) : Math.max(arrival, opening(stop, day), present);
+    const start = stop.workingAt
+      ? parseInstant(stop.workingAt)
+      : Math.max(arrival, opening(stop, day), present);
     const end = stop.doneAt
-      ? ms(stop.doneAt)
+      ? parseInstant(stop.doneAt)
       : Math.max(start + stop.estimatedDurationMin * MINUTE_MS, present);
     freeAt = Math.max(freeAt ?? end, end);
     return {
-      expectedArrival: toInstant(arrival),
-      expectedStart: toInstant(start),
-      expectedEnd: toInstant(end),
+      expectedArrival: formatInstant(arrival),
+      expectedStart: formatInstant(start),
+      expectedEnd: formatInstant(end),
       lateRisks: lateRisksOf(stop, start, end),
     };
   });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { addMinutes, minutesBetween } from '../../company-time';
-import { bestInsertionIndex, insertStop } from '../insertion';
+import { findBestInsertionIndex, insertStop } from '../insertion';
 import { inChosenOrder, inOrderTaken, roundDay, scheduleRound, timetableOf } from '../round-schedule';
 import { defaultWorkDate, workDateAfterRescheduling } from '../work-date';
 import { totalTravelKm, workloadMin } from '../workload';
@@ -128,11 +128,11 @@ describe('order', () => {
 
   test('fits a new stop where it is on the way', () => {
     const minutes = (from, to) => 10 * Math.abs((from?.number ?? 0) - to.number);
-    expect(bestInsertionIndex([stop(1), stop(3)], stop(2), { ...setting, minutes })).toBe(1);
+    expect(findBestInsertionIndex([stop(1), stop(3)], stop(2), { ...setting, minutes })).toBe(1);
   });
 
   test('puts a new stop first when its deadline needs it', () => {
-    expect(bestInsertionIndex([stop(1)], stop(2, { slaDueAt: at('10:00') }), setting)).toBe(0);
+    expect(findBestInsertionIndex([stop(1)], stop(2, { slaDueAt: at('10:00') }), setting)).toBe(0);
   });
 
   test('never picks a place that misses more windows than another would', () => {
@@ -140,7 +140,7 @@ describe('order', () => {
       fc.property(anyRound, anyStop, (stops, added) => {
         const missed = (index) => risks(insertStop(stops, added, index), THE_DAY_BEFORE).flat().length;
         const fewest = Math.min(...[...stops, added].map((_, index) => missed(index)));
-        expect(missed(bestInsertionIndex(stops, added, setting))).toBe(fewest);
+        expect(missed(findBestInsertionIndex(stops, added, setting))).toBe(fewest);
       }),
     );
   });

@@ -1,5 +1,5 @@
 import {
-  bestInsertionIndex,
+  findBestInsertionIndex,
   groupBy,
   inChosenOrder,
   insertStop,
@@ -28,7 +28,7 @@ function indexFor(move: Move, round: Round, travel: KnownTravel, now: Instant): 
     return scheduleRound(stops, day, now).filter(({ expectedStart }) => expectedStart < notBefore).length;
   const minutes = (from: Work | undefined, to: Work): number =>
     routeStop(to, from, round, travel).travelMinEst;
-  return bestInsertionIndex(stops, asArriving(move), { day, now, minutes });
+  return findBestInsertionIndex(stops, asArriving(move), { day, now, minutes });
 }
 
 export function withArrival(round: Round, move: Move, travel: KnownTravel, now: Instant): Round {

@@ -9,7 +9,11 @@ const CONCERNS = {
   client: 'p.client_id = ?',
   contract: 'p.contract_id = ?',
   service: 'p.service_id = ?',
-  site: 'p.client_id = (select client_id from sites where company_id = p.company_id and id = ?)',
+  site: `exists (
+    select from sites s
+    left join recurring_plan_sites chosen on (chosen.company_id, chosen.plan_id, chosen.site_id) = (p.company_id, p.id, s.id)
+    where (s.company_id, s.client_id) = (p.company_id, p.client_id) and s.id = ?
+      and (p.all_sites or chosen.site_id is not null))`,
 };
 
 /** A window of several days may straddle the contract's new end. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addAssigned, assign } from '@roundbook/test/support/dispatch';
 import { cantComplete, driveVisit, jobFor, submitReport, tap } from '@roundbook/test/support/field';
-import { addSite, addSubcontractor, addTemplate, field } from '@roundbook/test/support/setup';
+import { addSite, addSubcontractor, addTechnician, addTemplate, field } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 import { at, fieldCompany } from './field-company';
 
@@ -90,6 +90,21 @@ test('earlier findings at a site go to employees only, and no amount goes to any
     });
     expect(await reply.text()).not.toMatch(/"\w*(rate|billable|cost)\w*":|"\d+\.\d\d"/i);
   }
+});
+
+test('an amended report at the same site invalidates another technician’s tag', async () => {
+  await addTemplate(admin, { fields: [field('safe', 'bool')] });
+  const earlierJob = await addJob();
+  await driveVisit(server, tom, earlierJob);
+  await submitReport(tom, earlierJob, { values: { safe: true } });
+  const colleague = await addTechnician(admin);
+  await addJob({}, colleague);
+  const { tag } = await colleague.api.getMyWork({ query: {} });
+
+  await submitReport(tom, earlierJob, { values: { safe: false } });
+
+  const { work } = await colleague.api.getMyWork({ query: { tag } });
+  expect(work.findings).toMatchObject([{ answers: [{ label: 'Safe', value: false }] }]);
 });
 
 test('a reassigned job stays in view, without the site’s access notes', async () => {

@@ -1,14 +1,18 @@
-import type { PinnedTemplate, SiteFinding } from '@roundbook/contract';
-import { addDays, LIMITS, type LocalDate, type ReportValue } from '@roundbook/domain';
+import type { SiteFinding, TemplatePin } from '@roundbook/contract';
+import { addDays, LIMITS, type LocalDate, type ReportValue, type TemplateField } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
-import { PINNED_TEMPLATE_JSON } from '../reports/queries';
+import type { CompanyDb } from '../../../platform/database/company-db';
+import { TEMPLATE_PIN_JSON } from '../reports/queries';
 import { asVisited } from '../visits/as-visited';
 import { WITHIN_REACH } from './job-query';
 
-interface FindingRow extends Omit<SiteFinding, 'answers'> {
-  values: Record<string, ReportValue>;
-  template: PinnedTemplate | null;
+export interface FindingRow extends Omit<SiteFinding, 'answers'> {
+  /** Changes with the report's values, so that a tag computed from this row does too. */
+  reportRevision: number | null;
+  template: TemplatePin | null;
 }
+
+type ReportValues = Record<string, ReportValue>;
 
 const SITES_AHEAD = `
   select distinct i.site_id as id
@@ -16,14 +20,14 @@ const SITES_AHEAD = `
   where v.company_id = :companyId and v.technician_id = :userId and v.outcome is null and ${WITHIN_REACH}`;
 
 /** What the last few visits to each site found: their submitted reports, or why they could not be completed. */
-export async function findingsAhead({ db, actor }: Context, today: LocalDate): Promise<SiteFinding[]> {
+export async function readFindingRows({ db, actor }: Context, today: LocalDate): Promise<FindingRow[]> {
   if (actor.employment !== 'employee') return [];
-  const rows = await db.rows<FindingRow>(
+  return db.rows(
     `select earlier.visit_id, site.id as site_id, earlier.ended_at, earlier.failure_reason,
        (select display_name from users where company_id = :companyId and id = earlier.technician_id) as technician_name,
        (select name from services where company_id = :companyId and id = earlier.service_id) as service_name,
        concat_ws(chr(10), nullif(earlier.failure_note, ''), nullif(r.notes, '')) as notes,
-       coalesce(r."values", '{}') as "values", ${PINNED_TEMPLATE_JSON} as template
+       r.revision as report_revision, ${TEMPLATE_PIN_JSON} as template
      from (${SITES_AHEAD}) site
      cross join lateral (
        select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id,
@@ -38,10 +42,26 @@ export async function findingsAhead({ db, actor }: Context, today: LocalDate): P
      order by earlier.ended_at desc, earlier.visit_id`,
     { userId: actor.id, lastDay: addDays(today, LIMITS.daysAheadOnPhone), perSite: LIMITS.findingsPerSite },
   );
-  return rows.map(({ values, template, ...finding }) => ({
-    answers: (template?.fields ?? [])
-      .filter(({ key }) => key in values)
-      .map(({ key, label }) => ({ label, value: values[key] })),
-    ...finding,
-  }));
+}
+
+export async function readValuesByVisitId(
+  db: CompanyDb,
+  findings: readonly FindingRow[],
+): Promise<Map<string, ReportValues>> {
+  const rows = await db.rows<{ visitId: string; values: ReportValues }>(
+    'select visit_id, "values" from reports where company_id = :companyId and visit_id = any(:visitIds)',
+    { visitIds: findings.map(({ visitId }) => visitId) },
+  );
+  return new Map(rows.map(({ visitId, values }) => [visitId, values]));
+}
+
+export function toSiteFinding(
+  row: FindingRow,
+  fields: readonly TemplateField[] = [],
+  values: ReportValues = {},
+): SiteFinding {
+  const answers = fields
+    .filter(({ key }) => Object.hasOwn(values, key))
+    .map(({ key, label }) => ({ label, value: values[key] }));
+  return { answers, ...row };
 }

@@ -1,4 +1,4 @@
-import type { FieldJob, PinnedTemplate } from '@roundbook/contract';
+import type { FieldJob, TemplatePin } from '@roundbook/contract';
 import {
   addDays,
   LIMITS,
@@ -11,13 +11,13 @@ import {
 } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { ATTACHMENTS_JSON, type StoredAttachment } from '../files/attachments';
-import { PINNED_TEMPLATE_JSON } from '../reports/queries';
+import { TEMPLATE_PIN_JSON } from '../reports/queries';
 import { asVisited } from '../visits/as-visited';
 
 export interface ReportRow extends Pick<ReportContent, 'values' | 'notes'> {
   status: ReportStatus;
   returnComment: string | null;
-  template: PinnedTemplate | null;
+  template: TemplatePin | null;
   attachments: StoredAttachment[];
 }
 
@@ -66,7 +66,7 @@ export function jobRows({ db, actor, company }: Context, today: LocalDate): Prom
            'position', case when lat is not null then json_build_object('lat', lat, 'lng', lng) end)
          from sites where company_id = :companyId and id = ${asVisited('site_id')}) as site,
        (select json_build_object('status', r.status, 'values', r."values", 'notes', r.notes,
-           'returnComment', r.return_comment, 'template', ${PINNED_TEMPLATE_JSON}, 'attachments', ${ATTACHMENTS_JSON})
+           'returnComment', r.return_comment, 'template', ${TEMPLATE_PIN_JSON}, 'attachments', ${ATTACHMENTS_JSON})
          from reports r where r.company_id = :companyId and r.visit_id = v.id) as report
      from visits v
      join interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id),

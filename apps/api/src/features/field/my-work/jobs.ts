@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import type { FieldJob, PinnedTemplate } from '@roundbook/contract';
+import type { FieldJob, TemplatePin } from '@roundbook/contract';
 import { dateIn, type ReportContent } from '@roundbook/domain';
 import type { JobRow, ReportRow } from './job-query';
 
@@ -32,7 +32,7 @@ function markOf(row: JobRow, briefTag: string): FieldJob['mark'] {
   return row.openedAt || row.travellingAt ? null : 'new';
 }
 
-export function toFieldJob(row: JobRow, template: PinnedTemplate | null, timeZone: string): FieldJob {
+export function toFieldJob(row: JobRow, template: TemplatePin | null, timeZone: string): FieldJob {
   const briefTag = briefTagOf(row);
   const isNoLongerTheirs = row.outcome !== null && row.outcome !== 'done';
   // New keys go first: added after a spread, they cost several times the copy.

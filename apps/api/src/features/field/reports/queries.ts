@@ -2,8 +2,12 @@ import { endpoints, urlOf, type VisitReport } from '@roundbook/contract';
 import type { CompanyContext } from '../../../platform/context';
 import { ATTACHMENTS_JSON, type StoredAttachment } from '../files/attachments';
 
+/** The `TemplatePin` of the table `reports r`, or null. */
+export const TEMPLATE_PIN_JSON = `case when r.template_id is not null
+  then json_build_object('id', r.template_id, 'version', r.template_version) end`;
+
 /** The `PinnedTemplate` of the table `reports r`, or null. */
-export const PINNED_TEMPLATE_JSON = `(
+const PINNED_TEMPLATE_JSON = `(
   select json_build_object('id', t.template_id, 'version', t.version, 'name', t.name, 'fields', t.fields)
   from template_versions t
   where (t.company_id, t.template_id, t.version) = (r.company_id, r.template_id, r.template_version))`;

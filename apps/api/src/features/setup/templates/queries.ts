@@ -1,4 +1,4 @@
-import type { PinnedTemplate, Template } from '@roundbook/contract';
+import type { PinnedTemplate, TemplatePin, Template } from '@roundbook/contract';
 import type { TemplateScope } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { CompanyDb } from '../../../platform/database/company-db';
@@ -26,13 +26,21 @@ export async function activeTemplates({ db }: Pick<CompanyContext, 'db'>): Promi
   return templateListing.select(db).where('r.archived', false).orderBy('r.id');
 }
 
-/** The same, with only what a phone needs. */
-export function templatesForPhones(db: CompanyDb): Promise<(PinnedTemplate & TemplateScope)[]> {
+/** The same, with only what `resolveTemplate` needs. */
+export function listActiveTemplateScopes(db: CompanyDb): Promise<(TemplatePin & TemplateScope)[]> {
   return db.rows(
-    `select r.id, r.version, r.name, v.fields, r.client_id, r.contract_id, r.service_id
-     from report_templates r
-     join template_versions v on (v.company_id, v.template_id, v.version) = (r.company_id, r.id, r.version)
-     where r.company_id = :companyId and not r.archived`,
+    `select id, version, client_id, contract_id, service_id
+     from report_templates where company_id = :companyId and not archived`,
+  );
+}
+
+/** Each distinct version among `pins`, once. */
+export function readTemplateVersions(db: CompanyDb, pins: readonly TemplatePin[]): Promise<PinnedTemplate[]> {
+  return db.rows(
+    `select template_id as id, version, name, fields from template_versions
+     where company_id = :companyId and (template_id, version) in
+       (select * from unnest(cast(:ids as uuid[]), cast(:versions as integer[])))`,
+    { ids: pins.map(({ id }) => id), versions: pins.map(({ version }) => version) },
   );
 }
 

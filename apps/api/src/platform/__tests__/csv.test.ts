@@ -1,4 +1,6 @@
 import { buffer } from 'node:stream/consumers';
+import { parse } from 'csv-parse/sync';
+import fc from 'fast-check';
 import { csvStream } from '../csv';
 
 const written = async (language, ...batches) => (await buffer(csvStream(language, batches))).toString();
@@ -20,4 +22,20 @@ it('keeps a line break inside its cell', async () => {
 it('writes a long file whole, with one byte-order mark', async () => {
   const rows = Array.from({ length: 1000 }, (_, index) => [index]);
   expect(await written('en', rows.slice(0, 600), rows.slice(600))).toBe(`\uFEFF${rows.join('\r\n')}\r\n`);
+});
+
+it('continues after an empty batch', async () => {
+  expect(await written('en', [['a']], [], [['b']])).toBe('\uFEFFa\r\nb\r\n');
+});
+
+it.each([
+  ['en', ','],
+  ['fr', ';'],
+])('writes text in %s that csv-parse reads back unchanged', async (language, delimiter) => {
+  const text = fc.string({ unit: fc.constantFrom(...'é😀 ",;\t\r\n') }).map((suffix) => `a${suffix}`);
+  await fc.assert(
+    fc.asyncProperty(fc.array(fc.tuple(text, text), { minLength: 1 }), async (rows) => {
+      expect(parse(await written(language, rows), { bom: true, delimiter })).toEqual(rows);
+    }),
+  );
 });

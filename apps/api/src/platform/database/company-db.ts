@@ -6,7 +6,7 @@ import { toRows, toStatement, type Bindings } from './statement';
 import { Transaction, type TransactionOptions } from './transaction';
 
 const BULK_ROWS = 200;
-const CURSOR_ROWS = 1000;
+const CURSOR_ROWS = 500;
 
 // A subquery hides the id from the planner, which takes a company missing from its statistics for empty.
 const COMPANY_ID = '(select cast(:companyId as uuid))';

@@ -1,12 +1,12 @@
-import type { PeriodFilter, PeriodRow } from '@roundbook/contract';
+import type { PeriodFilter } from '@roundbook/contract';
 import type { CompanyContext } from '../../../platform/context';
 import type { FileReply } from '../../../platform/http/handlers';
-import { streamPeriodRows } from '../figures/period-rows';
+import { streamPeriodRows, type ExportRow } from '../figures/period-rows';
 import { BILL_COLUMNS, COST_COLUMN, csvFile, CURRENCY_COLUMN, type CsvColumns } from './csv-file';
 import { STATUS_LABELS } from './labels';
 
 // Yes and no are 1 and 0, so that a column's sum is its tile.
-const COLUMNS: CsvColumns<PeriodRow> = {
+const COLUMNS: CsvColumns<ExportRow> = {
   number: (row) => row.number,
   reference: (row) => row.reference,
   client: (row) => row.clientName,
@@ -38,7 +38,7 @@ export async function interventionsCsv(
 ): Promise<FileReply> {
   // Enough to sort 100,000 rows without going to disk.
   await context.db.rows(`set local work_mem = '64MB'`);
-  return csvFile<PeriodRow>(context, query, {
+  return csvFile<ExportRow>(context, query, {
     name: { en: 'interventions', fr: 'interventions' },
     columns: { ...COLUMNS, ...(query.includeInternalCosts && COST_COLUMN), ...CURRENCY_COLUMN },
     rowBatches: streamPeriodRows(context, query),

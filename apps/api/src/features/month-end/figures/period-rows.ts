@@ -14,8 +14,8 @@ function selectDetail(column: string): string {
   return either(`o.${column}`, either(`f.${column}`, `i.${column}`));
 }
 
-/** One `PeriodRow` for each intervention that meets `condition`, with its moments as `moment` writes them. */
-function periodRowsSql(condition: string, moment: (column: string) => string): string {
+/** One `PeriodRow` for each intervention that meets `condition`. */
+function buildPeriodRowsSql(condition: string): string {
   // Left joins throughout: an inner join on `case` makes the planner expect almost no rows, and choose nested loops.
   return `
     with worked as (${buildVisitTotalsSql(condition)}), unfinished as (select * from (${OPEN_WORK}) work where ${condition})
@@ -23,8 +23,8 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
       cl.name as client_name, cl.billing_ref, co.name as contract_name, se.name as service_name,
       si.label as site_label, si.address as site_address, u.display_name as technician_name,
       case when w.done_at is null then coalesce(o.status, w.outcome) else 'done' end as status,
-      ${moment(selectDetail('planned_start'))} as planned_start, ${moment(selectDetail('sla_due_at'))} as sla_due_at,
-      ${moment('w.done_at')} as done_at, w.sla_met, coalesce(o.overdue, false) as open_overdue,
+      ${selectDetail('planned_start')} as planned_start, ${selectDetail('sla_due_at')} as sla_due_at,
+      w.done_at, w.sla_met, coalesce(o.overdue, false) as open_overdue,
       coalesce(w.visits, 0) as visits, coalesce(w.travel_min, 0) as travel_min, coalesce(w.work_min, 0) as work_min,
       w.onsite_min, coalesce(w.overtime_min, 0) as overtime_min, w.km,
       coalesce(w.labour, 0.00) as labour, coalesce(w.overtime_premium, 0.00) as overtime_premium,
@@ -49,13 +49,21 @@ function periodRowsSql(condition: string, moment: (column: string) => string): s
     left join users u on u.company_id = :companyId and u.id = ${either('w.user_id', 'o.technician_id')}`;
 }
 
-/** Every row of the period, its moments as the company's wall clock in a form that spreadsheets read. */
-export function streamPeriodRows(context: CompanyContext, filter: PeriodFilter): AsyncIterable<PeriodRow[]> {
-  const wallClock = (column: string): string => `to_char(${column} at time zone :timeZone, :pattern)`;
-  return context.db.streamBatches(`${periodRowsSql('true', wallClock)} order by i.number`, {
-    ...periodBindings(context, filter),
-    pattern: 'YYYY-MM-DD HH24:MI',
-  });
+/** Its moments are the company's wall clock, in a format that spreadsheets read. */
+export type ExportRow = Omit<PeriodRow, 'interventionId' | 'lastVisitId' | 'inReview'>;
+
+export function streamPeriodRows(context: CompanyContext, filter: PeriodFilter): AsyncIterable<ExportRow[]> {
+  // Formatted after the sort, so that PostgreSQL does it while earlier batches are being sent.
+  const moments = ['planned_start', 'sla_due_at', 'done_at'].map(
+    (column) => `to_char(${column} at time zone :timeZone, :pattern) as ${column}`,
+  );
+  return context.db.streamBatches(
+    `select number, reference, client_name, billing_ref, contract_name, service_name, site_label, site_address,
+       technician_name, status, ${moments.join(', ')}, sla_met, open_overdue, visits, travel_min, work_min,
+       onsite_min, overtime_min, km, labour, overtime_premium, travel, billable, subcontract_cost
+     from (${buildPeriodRowsSql('true')} order by i.number) sorted order by number`,
+    { ...periodBindings(context, filter), pattern: 'YYYY-MM-DD HH24:MI' },
+  );
 }
 
 const NEWEST_FIRST = 'ended_date desc, ended_at desc, id';
@@ -95,7 +103,7 @@ export async function listPeriodRows(
     query,
   );
   const items = await context.db.rows<PeriodRow>(
-    `${periodRowsSql('intervention_id = any(:ids)', (column) => column)} order by array_position(:ids, i.id)`,
+    `${buildPeriodRowsSql('intervention_id = any(:ids)')} order by array_position(:ids, i.id)`,
     { ...bindings, ids: selected.items.map(({ interventionId }) => interventionId) },
   );
   return { items, nextOffset: selected.nextOffset };

@@ -72,8 +72,7 @@ const toTextRun = remembered((grapheme: string, fontName: FontName): TextRun => 
   return { font: primaryFont, text: MISSING_GLYPH, isPlaceholder: true };
 });
 
-/** Splits a paragraph into runs that each use one font, because pdfkit has no font fallback. */
-export function splitIntoRuns(paragraph: string, fontName: FontName): TextRun[] {
+function splitIntoRuns(paragraph: string, fontName: FontName): TextRun[] {
   const runs: TextRun[] = [];
   for (const { segment } of graphemeSegmenter.segment(paragraph.normalize())) {
     const run = toTextRun(segment, fontName);
@@ -83,4 +82,11 @@ export function splitIntoRuns(paragraph: string, fontName: FontName): TextRun[] 
     else runs.push({ ...run });
   }
   return runs;
+}
+
+/** Splits each paragraph into runs that use one font, because pdfkit has no font fallback. */
+export function splitIntoParagraphs(text: string, fontName: FontName): TextRun[][] {
+  const paragraphs = text.replaceAll('\t', ' ').split('\n');
+  // pdfkit advances no line for an empty string.
+  return paragraphs.map((paragraph) => splitIntoRuns(paragraph.trimEnd() || ' ', fontName));
 }

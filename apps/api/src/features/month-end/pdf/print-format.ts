@@ -34,8 +34,9 @@ export function printFormat({ company: { timeZone, currency }, language }: Issue
   const locale = LOCALES[language];
   const days = (style: Intl.DateTimeFormatOptions): Intl.DateTimeFormat =>
     new Intl.DateTimeFormat(locale, { ...style, timeZone: 'UTC' });
-  const date: PrintFormat['date'] = (day, style = { dateStyle: 'medium' }) =>
-    days(style).format(new Date(day));
+  const defaultDateFormat = days({ dateStyle: 'medium' });
+  const date: PrintFormat['date'] = (day, style) =>
+    (style ? days(style) : defaultDateFormat).format(new Date(day));
   const number: PrintFormat['number'] = (value) =>
     value.toLocaleString(locale, { maximumFractionDigits: 20 });
   return {

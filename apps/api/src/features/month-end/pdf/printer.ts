@@ -1,6 +1,8 @@
 import { buffer } from 'node:stream/consumers';
+import { sumBy } from '@roundbook/domain';
 import PDFDocument from 'pdfkit';
-import { MISSING_GLYPH, splitIntoRuns } from './font-fallback';
+import { MISSING_GLYPH, splitIntoParagraphs } from './font-fallback';
+import { selectFont, writeParagraph } from './paragraph';
 import { printFormat, type Issuer, type PrintFormat } from './print-format';
 import { FONT_FILES, INK, PAGE, STYLES, type TextStyle } from './print-theme';
 
@@ -11,8 +13,6 @@ const MISSING_GLYPH_NOTE = {
   fr: '{{symbol}} remplace un caractère que ce document ne peut pas imprimer.',
 };
 const ROOM_UNDER_HEADING = 60;
-/** Inter's metrics as fractions of the font size, applied to fallback fonts too. `gap` is in points. */
-const LINE = { ascent: 0.969, height: 1.21, gap: 2 };
 
 interface Box {
   x: number;
@@ -24,7 +24,7 @@ interface Box {
 export class Printer {
   readonly pdf: PDFKit.PDFDocument;
   readonly format: PrintFormat;
-  /** Text is measured by writing it here, because `heightOfString` takes a single font. */
+  /** Text in several fonts is measured by writing it here, because `heightOfString` takes a single font. */
   private readonly scratchPdf = new PDFDocument({ font: FONT_FILES.regular });
   private hasMissingGlyphs = false;
 
@@ -64,13 +64,20 @@ export class Printer {
   ): void {
     this.pdf.x = x;
     this.pdf.y = y;
-    this.writeText(this.pdf, text, style, { width: PAGE.contentWidth, ...options });
+    for (const runs of splitIntoParagraphs(text, style.font)) {
+      this.hasMissingGlyphs ||= runs.some(({ isPlaceholder }) => isPlaceholder);
+      writeParagraph(this.pdf, runs, style, { width: PAGE.contentWidth, ...options });
+    }
   }
 
   heightOf(text: string, style: TextStyle, width: number = PAGE.contentWidth): number {
-    this.scratchPdf.y = 0;
-    this.writeText(this.scratchPdf, text, style, { width, height: Infinity });
-    return this.scratchPdf.y;
+    return sumBy(splitIntoParagraphs(text, style.font), (runs) => {
+      if (runs.length === 1)
+        return this.pdf.heightOfString(runs[0].text, { width, ...selectFont(this.pdf, runs[0], style) });
+      this.scratchPdf.y = 0;
+      writeParagraph(this.scratchPdf, runs, style, { width, height: Infinity });
+      return this.scratchPdf.y;
+    });
   }
 
   /** Turns the page unless this much is left on it, and says whether it did. */
@@ -131,29 +138,5 @@ export class Printer {
     }
     pdf.end();
     return buffer(pdf);
-  }
-
-  private writeText(
-    pdf: PDFKit.PDFDocument,
-    text: string,
-    { font, size, color }: TextStyle,
-    options: PDFKit.Mixins.TextOptions,
-  ): void {
-    pdf.fontSize(size).fillColor(color);
-    for (const paragraph of text.replaceAll('\t', ' ').split('\n')) {
-      // pdfkit advances no line for an empty string.
-      const runs = splitIntoRuns(paragraph.trimEnd() || ' ', font);
-      runs.forEach((run, index) => {
-        this.hasMissingGlyphs ||= run.isPlaceholder;
-        // pdfkit accepts a fontkit font, which its type declarations omit.
-        pdf.font(run.font as unknown as PDFKit.Mixins.PDFFontSource);
-        pdf.text(run.text, {
-          ...options,
-          continued: index < runs.length - 1,
-          baseline: -LINE.ascent * size,
-          lineGap: LINE.height * size + LINE.gap - pdf.currentLineHeight(true),
-        });
-      });
-    }
   }
 }

@@ -4,7 +4,7 @@ import { signIn } from '../support/people';
 import { PLACES } from '../support/roads';
 import { addDispatcher, addTechnician, changeContract, createCatalogue } from '../support/setup';
 import { expect, expectAccessible, PHONE, test } from './fixtures';
-import { fillIn, pick, press, saveSheet, takeCredentials, topSheet } from './steps/setup';
+import { fillIn, openConfiguration, pick, press, saveSheet, takeCredentials, topSheet } from './steps/setup';
 
 test('the site form names what is wrong, checks the roads and keeps what was typed', async ({
   server,
@@ -144,4 +144,18 @@ test('approving a sick call lists the work to reassign', async ({ server, openAs
   await expect(page.getByRole('heading', { name: 'To reassign' })).toBeVisible();
   await press(page, /^Acme Retail · Bakery/);
   await expect(page).toHaveURL(new RegExp(work.id));
+});
+
+test('the company form says beside the currency why it cannot change', async ({ server, openAs }) => {
+  const admin = await server.newCompany();
+  await createCatalogue(admin);
+  const page = await openAs(admin);
+  await openConfiguration(page);
+  await press(page, /^Company settings/);
+  const sheet = topSheet(page);
+
+  await fillIn(sheet, { Currency: 'GBP' });
+  await press(sheet, 'Save');
+  await expect(sheet.getByText('the currency must stay EUR')).toBeVisible();
+  await expect(sheet.getByLabel('Currency', { exact: true })).toHaveAttribute('aria-invalid', 'true');
 });

@@ -60,3 +60,8 @@ export async function openBooks(server: TestServer): Promise<Books> {
 export function readCsv({ bytes }: Pick<DownloadedFile, 'bytes'>, delimiter = ','): Record<string, string>[] {
   return parse(Buffer.from(bytes), { bom: true, columns: true, delimiter });
 }
+
+/** The version that a correction or a decision about the visit must carry. */
+export async function getReviewVersion({ api }: Person, visitId: string): Promise<number> {
+  return (await api.getVisitReview({ params: { id: visitId } })).version;
+}

@@ -1,6 +1,6 @@
 import { addAssigned, addIntervention, assign } from '@roundbook/test/support/dispatch';
 import { cantComplete, driveVisit } from '@roundbook/test/support/field';
-import { MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
+import { getReviewVersion, MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
 import { addContract, addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 
@@ -59,7 +59,7 @@ async function finishAsManager({ visitId }, day) {
   await admin.api.correctVisit({
     params: { id: visitId },
     body: {
-      version: 1,
+      version: await getReviewVersion(admin, visitId),
       reason: 'No Finish',
       workingAt: paris(`${day} 08:30`),
       endedAt: paris(`${day} 09:30`),

@@ -1,6 +1,6 @@
 import { cancel } from '@roundbook/test/support/dispatch';
 import { cantComplete, submitReport, tap } from '@roundbook/test/support/field';
-import { APRIL, MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
+import { APRIL, getReviewVersion, MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 
 const server = suiteServer();
@@ -77,8 +77,11 @@ it('keeps overdue work overdue when it is finished or cancelled afterwards', asy
 it('refuses a correction in a closed month, and one that would move work into it', async () => {
   const [inMarch, inApril] = [await work('03-15 08:00'), await work('03-31 23:00')];
   await closeMarch();
-  const correct = ({ visitId }, change) =>
-    admin.api.correctVisit({ params: { id: visitId }, body: { version: 1, reason: 'Typo', ...change } });
+  const correct = async ({ visitId }, change) =>
+    admin.api.correctVisit({
+      params: { id: visitId },
+      body: { version: await getReviewVersion(admin, visitId), reason: 'Typo', ...change },
+    });
   await expect(correct(inMarch, { km: 9 })).rejects.toMatchObject({ code: 'monthClosed' });
   await expect(correct(inApril, { endedAt: paris('03-31 23:50') })).rejects.toMatchObject({
     code: 'monthClosed',

@@ -1,7 +1,7 @@
 import { addMinutes, dateIn, groupBy, sumBy } from '@roundbook/domain';
 import { addAssigned } from '@roundbook/test/support/dispatch';
 import { cantComplete, tap } from '@roundbook/test/support/field';
-import { MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
+import { getReviewVersion, MARCH, openBooks, paris, readCsv } from '@roundbook/test/support/month-end';
 import { addContract, addSubcontractor, addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 import fc from 'fast-check';
@@ -88,7 +88,7 @@ async function play({ contracts, dailyHours, subcontractRate, jobs }) {
     if (step === 3 && visit.ending === 'failedAndBilled')
       await admin.api.decideVisitBilling({
         params: { id: visit.visitId },
-        body: { version: 1, billed: true },
+        body: { version: await getReviewVersion(admin, visit.visitId), billed: true },
       });
   }
   return { api: admin.api, visits };

@@ -198,10 +198,35 @@ describe('a correction', () => {
 
   it('made without seeing another manager’s is refused', async () => {
     const visit = await work('03-15 08:00');
+    const { version } = await reviewOf(visit);
     await decide('correctVisit', visit, { km: 5 });
-    await expect(decide('correctVisit', visit, { km: 6, version: 1 })).rejects.toMatchObject({
+    await expect(decide('correctVisit', visit, { km: 6, version })).rejects.toMatchObject({
       code: 'versionConflict',
     });
+  });
+
+  it('made without seeing the technician’s own Finish is refused', async () => {
+    const visit = await work('03-15 08:00', { until: 'working' });
+    await server.setClock(paris('03-15 18:00'));
+    const { version } = await reviewOf(visit);
+    await tap(technician, visit, 'done', { at: paris('03-15 13:00') });
+    await expect(
+      decide('correctVisit', visit, { endedAt: paris('03-15 09:30'), version }),
+    ).rejects.toMatchObject({
+      code: 'versionConflict',
+      details: { current: { endedAt: paris('03-15 13:00') } },
+    });
+  });
+});
+
+it('refuses to bill time that arrived after the manager read the visit', async () => {
+  const visit = await work('03-15 08:00', { until: 'onsite' });
+  await server.setClock(paris('03-15 12:00'));
+  await cancel(admin, visit);
+  const { version } = await reviewOf(visit);
+  await tap(technician, visit, 'working', { at: paris('03-15 08:30') });
+  await expect(decide('decideVisitBilling', visit, { billed: true, version })).rejects.toMatchObject({
+    code: 'versionConflict',
   });
 });
 

@@ -12,7 +12,7 @@ import type { CompanyDb } from '../../../platform/database/company-db';
 import { closedMonths } from '../closing/closed-months';
 import { entriesOf } from '../entries/queries';
 import type { StoredEntry } from '../entries/stored-entry';
-import { visitFacts } from './review-items';
+import { visitFacts, type VisitFacts } from './review-items';
 
 type DecisionDetails = Partial<Pick<ReviewDecision, 'reason' | 'before' | 'after'>> & Record<string, unknown>;
 
@@ -57,17 +57,24 @@ async function overlapsWith(db: CompanyDb, entry: StoredEntry): Promise<VisitRev
   return nearby.filter((other) => visitsOverlap(entry, { ...other, id: other.visitId }));
 }
 
+async function countStatusEvents(db: CompanyDb, { interventionId, visitId }: VisitFacts): Promise<number> {
+  const [{ count }] = await db.table('status_events').where({ interventionId, visitId }).count();
+  return Number(count);
+}
+
 export async function visitReview(context: Context, visitId: string): Promise<VisitReview> {
   const { db, company } = context;
   const facts = found((await visitFacts(context, [visitId])).at(0));
   const entry = (await entriesOf(db, [visitId])).at(0) ?? null;
   const decisions = await decisionsAbout(db, visitId);
+  const managerEditCount = decisions.filter(({ action }) => action.startsWith('visit.')).length;
   const endedDate = entry?.endedDate ?? (facts.endedAt && dateIn(facts.endedAt, company.timeZone));
   return {
     ...facts,
     entry,
     decisions,
-    version: 1 + decisions.filter(({ action }) => action.startsWith('visit.')).length,
+    // A tap that arrives while a manager is deciding must cause a conflict too.
+    version: 1 + managerEditCount + (await countStatusEvents(db, facts)),
     overlaps: entry?.flags.includes('overlap') ? await overlapsWith(db, entry) : [],
     monthClosed: endedDate ? (await closedMonths(db)).has(startOfMonth(endedDate)) : false,
   };

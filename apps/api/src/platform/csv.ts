@@ -1,5 +1,6 @@
 import { Readable } from 'node:stream';
 import type { Language } from '@roundbook/domain';
+import { stringify, type Options } from 'csv-stringify/sync';
 
 /** A decimal held as text, such as an amount, to be written as a number. */
 export interface DecimalCell {
@@ -15,19 +16,23 @@ const DIALECTS: Record<Language, { delimiter: string; decimalMark: string }> = {
   fr: { delimiter: ';', decimalMark: ',' },
 };
 
-const BYTE_ORDER_MARK = '\uFEFF';
-// Some spreadsheets read the full-width signs as formulas too.
-const FORMULA_PREFIX = /^[=+\-@\t\r＝＋－＠]/;
-// Any delimiter that a spreadsheet might assume, and not only the file's own.
-const NEEDS_QUOTES = /[",;\t\r\n]/;
-
-/** Replaces csv-stringify, which takes four times as long on a large export. */
-function formatCell(cell: CsvCell, decimalMark: string): string {
-  if (cell === null) return '';
-  if (typeof cell === 'number') return String(cell).replace('.', decimalMark);
-  if (typeof cell === 'object') return cell.decimal.replace('.', decimalMark);
-  const text = FORMULA_PREFIX.test(cell) ? `'${cell}` : cell;
-  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+function optionsFor(language: Language): Options {
+  const { delimiter, decimalMark } = DIALECTS[language];
+  // Options returned with a cell are slow to apply, and only a minus sign needs any.
+  const asNumber = (digits: string) => {
+    const value = digits.replace('.', decimalMark);
+    return value.startsWith('-') ? { value, escape_formulas: false } : value;
+  };
+  return {
+    delimiter,
+    record_delimiter: 'windows',
+    escape_formulas: true,
+    quoted_match: /^(?!-?\d+,\d+$).*?[\r\n,;\t]/s,
+    cast: {
+      number: (value) => asNumber(String(value)),
+      object: (cell) => asNumber((cell as unknown as DecimalCell).decimal),
+    },
+  };
 }
 
 /** CSV as Excel expects it in that language. Text that starts like a formula stays text. */
@@ -35,13 +40,12 @@ export function csvStream(
   language: Language,
   rowBatches: Iterable<CsvCell[][]> | AsyncIterable<CsvCell[][]>,
 ): Readable {
-  const { delimiter, decimalMark } = DIALECTS[language];
-  const formatRow = (row: CsvCell[]): string =>
-    `${row.map((cell) => formatCell(cell, decimalMark)).join(delimiter)}\r\n`;
-
-  async function* generateChunks(): AsyncGenerator<string> {
-    yield BYTE_ORDER_MARK;
-    for await (const rows of rowBatches) yield rows.map(formatRow).join('');
+  async function* stringifyBatches(): AsyncGenerator<string> {
+    const options = { ...optionsFor(language), bom: true };
+    for await (const rows of rowBatches) {
+      yield stringify(rows, options);
+      options.bom = false;
+    }
   }
-  return Readable.from(generateChunks(), { objectMode: false });
+  return Readable.from(stringifyBatches(), { objectMode: false });
 }

@@ -130,3 +130,13 @@ test('Select all in the review queue includes the pages that are not loaded yet'
 
   await expect(page.getByText('Nothing to review')).toBeVisible();
 });
+
+test('an open month links to its visits in review', async ({ server, openAs }) => {
+  const { admin, work } = await openBooks(server);
+  await work('03-15 08:00');
+  const page = await openAs(admin, { path: '/month-closing', now: paris('03-15 12:00') });
+
+  await page.getByRole('group', { name: 'March 2027' }).getByRole('button', { name: 'Review' }).click();
+
+  await expect(page.getByRole('heading', { name: '#1 Acme Retail' })).toBeVisible();
+});

@@ -19,7 +19,7 @@ export function MonthCard({ month }: { month: AccountingMonth }): ReactNode {
   const [listingLate, setListingLate] = useState(false);
   const { closedAt, closedByName, inReview, lateArrivals } = month;
   const name = format.date(month.month, 'month');
-  const review = inReview > 0 ? t('closing.inReview', { count: inReview }) : t('closing.nothingInReview');
+  const needsReview = !closedAt && inReview > 0;
 
   return (
     <Card>
@@ -34,11 +34,13 @@ export function MonthCard({ month }: { month: AccountingMonth }): ReactNode {
                 </Text>
                 <Chip tone={TONES[state]} label={t(`closing.states.${state}`)} />
               </View>
-              <Text variant="secondary">
-                {closedAt
-                  ? t('closing.closedBy', { name: closedByName, date: format.date(closedAt) })
-                  : review}
-              </Text>
+              {!needsReview && (
+                <Text variant="secondary">
+                  {closedAt
+                    ? t('closing.closedBy', { name: closedByName, date: format.date(closedAt) })
+                    : t('closing.nothingInReview')}
+                </Text>
+              )}
             </View>
           </View>
           <View className="flex-row flex-wrap gap-2">
@@ -58,6 +60,13 @@ export function MonthCard({ month }: { month: AccountingMonth }): ReactNode {
             />
           </View>
         </View>
+        {needsReview && (
+          <Banner
+            tone="amber"
+            message={t('closing.inReview', { count: inReview })}
+            action={{ label: t('reports.openReview'), onPress: () => navigation.navigate('Review') }}
+          />
+        )}
         {lateArrivals > 0 && (
           <Banner
             tone="amber"

@@ -6,7 +6,7 @@ export const monthEndFigures: typeof en = {
     hint: 'Indicateurs, relevés et exports',
     section: 'Rubrique',
     sections: {
-      overview: 'Synthèse',
+      overview: 'KPI',
       billing: 'Facturation',
       hours: 'Heures',
       subcontracting: 'Sous-traitance',
@@ -119,7 +119,8 @@ export const monthEndFigures: typeof en = {
     close: 'Clôturer le mois',
     closeTitle: 'Clôturer {{month}}\u00a0?',
     closeMessage: 'Ses chiffres sont figés en l’état. Vous pourrez le rouvrir à tout moment.',
-    closeRunning: 'Ce mois n’est pas fini\u00a0: le travail terminé d’ici là sera mis de côté comme tardif.',
+    closeRunning:
+      'Ce mois n’est pas fini\u00a0: le travail terminé après la clôture sera mis de côté comme tardif.',
     closeInReview_one:
       '{{count}} visite reste à valider et ne pourra pas être corrigée tant que le mois est clôturé.',
     closeInReview_other:

@@ -58,7 +58,7 @@ export function DateStepper({ value, onChange, step = 'day', className }: DateSt
           value={value}
           onChange={(date) => date && onChange(date)}
         >
-          <View className="min-h-[44px] justify-center px-2 tablet:min-w-32">
+          <View className="min-h-[44px] justify-center tablet:min-w-32 tablet:px-2">
             <Text variant="strong" className="text-center">
               {name(startOf(value), format)}
             </Text>

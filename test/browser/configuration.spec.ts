@@ -4,7 +4,8 @@ import { signIn } from '../support/people';
 import { PLACES } from '../support/roads';
 import { addDispatcher, addTechnician, changeContract, createCatalogue } from '../support/setup';
 import { expect, expectAccessible, PHONE, test } from './fixtures';
-import { fillIn, openConfiguration, pick, press, saveSheet, takeCredentials, topSheet } from './steps/setup';
+import { clickButton } from './steps/controls';
+import { fillIn, openConfiguration, pick, saveSheet, takeCredentials, topSheet } from './steps/setup';
 
 test('the site form names what is wrong, checks the roads and keeps what was typed', async ({
   server,
@@ -14,24 +15,24 @@ test('the site form names what is wrong, checks the roads and keeps what was typ
   await createCatalogue(admin);
   const page = await openAs(await addDispatcher(admin), { ...PHONE, path: '/sites' });
   await expect(page.getByText('4 Mill Lane')).toBeVisible();
-  await press(page, 'Add a site');
+  await clickButton(page, 'Add a site');
   const sheet = page.getByRole('dialog', { name: 'New site' });
 
   await fillIn(sheet, { 'Site name': 'Farm', Address: 'Far Lane', Position: 'https://maps.app.goo.gl/x' });
-  await press(sheet, 'Save');
+  await clickButton(sheet, 'Save');
   await expect(sheet.getByText('This link holds no coordinates')).toBeVisible();
 
   await fillIn(sheet, { Position: '2,182 47,14' });
   await expect(sheet.getByText('No known road reaches 2.182, 47.14')).toBeVisible();
   await expectAccessible(page);
-  await press(sheet, 'Swap latitude and longitude');
+  await clickButton(sheet, 'Swap latitude and longitude');
   await expect(sheet.getByText('47.14, 2.182 is reachable by road')).toBeVisible();
 
   await page.route('**/api/v1/sites', (route) => route.fulfill({ status: 502 }), { times: 1 });
-  await press(sheet, 'Save');
+  await clickButton(sheet, 'Save');
   await expect(sheet.getByText('The server did not answer')).toBeVisible();
-  await press(sheet, 'Close');
-  await press(page, 'Keep editing');
+  await clickButton(sheet, 'Close');
+  await clickButton(page, 'Keep editing');
   await saveSheet(sheet);
 
   await expect(page.getByText('Far Lane')).toBeVisible();
@@ -43,9 +44,9 @@ test('a site is placed by a tap on the map', async ({ server, openAs }) => {
   const [site] = (await createCatalogue(admin)).sites;
   const page = await openAs(admin, { path: `/sites/${site.id}` });
 
-  await press(page, 'Edit');
+  await clickButton(page, 'Edit');
   const sheet = page.getByRole('dialog', { name: 'Edit site' });
-  await press(sheet, 'Place it on the map');
+  await clickButton(sheet, 'Place it on the map');
   await sheet.getByLabel('47.05, 2.0764').waitFor();
   await sheet.getByLabel('Map of the position').click({ position: { x: 60, y: 30 } });
   await saveSheet(sheet);
@@ -64,14 +65,14 @@ test('a record is searched for, archived, restored and deleted', async ({ server
   await page.getByRole('searchbox').fill('ELEC');
   await expect(card('Gas')).toBeHidden();
   await card('Électricité').click();
-  await press(page, 'Archive');
+  await clickButton(page, 'Archive');
   await expect(card('Électricité')).toBeHidden();
-  await press(page, 'Restore');
+  await clickButton(page, 'Restore');
   await expect(card('Électricité')).toBeVisible();
   await expectAccessible(page);
 
-  await press(page, 'Delete');
-  await press(topSheet(page), 'Delete');
+  await clickButton(page, 'Delete');
+  await clickButton(topSheet(page), 'Delete');
   await expect(page.getByText('Nothing matches')).toBeVisible();
 });
 
@@ -83,19 +84,19 @@ test('a backdated rate is previewed, and survives someone else’s save', async 
   await driveVisit(server, technician, await addAssigned(admin, catalogue, technician));
   const page = await openAs(admin, { path: `/contracts/${catalogue.contract.id}` });
 
-  await press(page, 'Edit');
+  await clickButton(page, 'Edit');
   const sheet = page.getByRole('dialog', { name: 'Edit contract' });
   await fillIn(sheet, { 'Hourly rate': '45,50' });
   await changeContract(admin, catalogue.contract.id, { slaHours: 8 });
-  await press(sheet, 'Save');
+  await clickButton(sheet, 'Save');
   await expect(sheet.getByText('Someone else changed this')).toBeVisible();
   await expect(sheet.getByLabel('SLA')).toHaveValue('8');
 
   await fillIn(sheet, { 'Backdate the rates to': '2027-03-01' });
-  await press(sheet, 'Save');
+  await clickButton(sheet, 'Save');
   const preview = page.getByRole('dialog', { name: 'Re-price 1 visit?' });
   await expect(preview.getByText('€61.00 → €46.50', { exact: true })).toBeVisible();
-  await press(preview, 'Save and re-price');
+  await clickButton(preview, 'Save and re-price');
   await expect(page.getByText('From 1 Mar 2027')).toBeVisible();
   await expectAccessible(page);
 });
@@ -106,16 +107,16 @@ test('an admin resets a password, and sees open work before deactivating', async
   await addAssigned(admin, await createCatalogue(admin), technician);
   const page = await openAs(admin, { path: '/accounts' });
 
-  await press(page, /^Tom Leroy/);
-  await press(page, 'Reset password');
-  await press(topSheet(page), 'Reset password');
+  await clickButton(page, /^Tom Leroy/);
+  await clickButton(page, 'Reset password');
+  await clickButton(topSheet(page), 'Reset password');
   const { api } = await signIn(server.url, await takeCredentials(page));
 
-  await press(page, 'Deactivate');
+  await clickButton(page, 'Deactivate');
   await expect(topSheet(page).getByText('1 intervention stays theirs')).toBeVisible();
   await expect(topSheet(page).getByText('Last sync')).toBeVisible();
   await expectAccessible(page);
-  await press(topSheet(page), 'Deactivate');
+  await clickButton(topSheet(page), 'Deactivate');
   await expect(page.getByRole('button', { name: 'Reactivate' })).toBeVisible();
   await expect(api.getMe()).rejects.toMatchObject({ code: 'userDeactivated' });
 });
@@ -133,16 +134,16 @@ test('approving a sick call lists the work to reassign', async ({ server, openAs
   });
   const page = await openAs(admin, { ...PHONE, now, path: '/absence-approvals' });
 
-  await press(page, 'Record an absence');
+  await clickButton(page, 'Record an absence');
   const sheet = page.getByRole('dialog', { name: 'Record an absence' });
   await pick(page, sheet, 'Technician', 'Ana Ruiz');
   await saveSheet(sheet);
   await expect(page.getByText('Also away: Ana Ruiz')).toBeVisible();
   await expectAccessible(page);
 
-  await press(page, 'Approve');
+  await clickButton(page, 'Approve');
   await expect(page.getByRole('heading', { name: 'To reassign' })).toBeVisible();
-  await press(page, /^Acme Retail · Bakery/);
+  await clickButton(page, /^Acme Retail · Bakery/);
   await expect(page).toHaveURL(new RegExp(work.id));
 });
 
@@ -151,11 +152,11 @@ test('the company form says beside the currency why it cannot change', async ({ 
   await createCatalogue(admin);
   const page = await openAs(admin);
   await openConfiguration(page);
-  await press(page, /^Company settings/);
+  await clickButton(page, /^Company settings/);
   const sheet = topSheet(page);
 
   await fillIn(sheet, { Currency: 'GBP' });
-  await press(sheet, 'Save');
+  await clickButton(sheet, 'Save');
   await expect(sheet.getByText('the currency must stay EUR')).toBeVisible();
   await expect(sheet.getByLabel('Currency', { exact: true })).toHaveAttribute('aria-invalid', 'true');
 });

@@ -2,8 +2,9 @@ import { addAssigned, addIntervention, assign } from '../support/dispatch';
 import { cantComplete, driveVisit, submitReport, uploadPhoto } from '../support/field';
 import { addDispatcher, addTechnician, createCatalogue } from '../support/setup';
 import { expect, expectAccessible, PHONE, test } from './fixtures';
-import { createIntervention, deployAll, fillWindow, shownText } from './steps/dispatch';
-import { fillIn, pick, press, topSheet } from './steps/setup';
+import { clickButton, getVisibleText } from './steps/controls';
+import { createIntervention, deployAll, fillWindow } from './steps/dispatch';
+import { fillIn, pick, topSheet } from './steps/setup';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
@@ -28,22 +29,22 @@ test('the editor names what is missing, fills in from the service, warns of the 
 }) => {
   const { dispatcher } = await openCompany(server);
   const page = await openAs(dispatcher, { ...PHONE, path: '/interventions/editor', now });
-  await press(page, 'Save as Draft');
-  await expect(shownText(page, 'Required')).toHaveCount(5);
+  await clickButton(page, 'Save as Draft');
+  await expect(getVisibleText(page, 'Required', { exact: true })).toHaveCount(5);
 
   await pick(page, page, 'Client', 'Acme Retail');
   await pick(page, page, 'Site', 'School');
   await pick(page, page, 'Service', 'Repair');
   await expect(page.getByLabel('Estimated duration')).toHaveValue('60');
   await fillWindow(page, { date: '2027-01-20', from: '09:00', to: '11:00' });
-  await expect(shownText(page, /falls after the deadline/)).toBeVisible();
+  await expect(getVisibleText(page, /falls after the deadline/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('switch', { name: 'Booked ahead' }).click();
-  await expect(shownText(page, /SLA deadline: Thu,? 21 Jan, 09:00/)).toBeVisible();
+  await expect(getVisibleText(page, /SLA deadline: Thu,? 21 Jan, 09:00/)).toBeVisible();
 
-  await press(page, 'Save as Draft');
-  await press(page, 'Review and plan');
-  await press(page, 'Save as Planned');
+  await clickButton(page, 'Save as Draft');
+  await clickButton(page, 'Review and plan');
+  await clickButton(page, 'Save as Planned');
   await expect(page.getByRole('listitem')).toContainText(['Saved as a draft', 'Planned']);
   await expectAccessible(page);
 });
@@ -55,9 +56,9 @@ test('an intervention is created, duplicated, found by its reference and cancell
   const { dispatcher } = await openCompany(server);
   const page = await openAs(dispatcher, { now });
   expect(await createIntervention(page, { site: 'Clinic', service: 'Repair', reference: 'PO-7741' })).toBe(1);
-  await press(page, 'More actions');
-  await press(page, /^Duplicate/);
-  await press(page, 'Save as Planned');
+  await clickButton(page, 'More actions');
+  await clickButton(page, /^Duplicate/);
+  await clickButton(page, 'Save as Planned');
   await expect(page.getByRole('heading', { name: 'Intervention #2' })).toBeVisible();
 
   await page.getByRole('link', { name: 'Interventions' }).click();
@@ -65,10 +66,10 @@ test('an intervention is created, duplicated, found by its reference and cancell
   await expect(page.getByRole('button', { name: /Acme Retail/ })).toContainText([/^#1 /]);
   await expect(page.getByRole('button', { name: /Acme Retail/ })).toHaveCount(1);
   await expectAccessible(page);
-  await press(page, 'More actions');
-  await press(page, /^Cancel intervention/);
+  await clickButton(page, 'More actions');
+  await clickButton(page, /^Cancel intervention/);
   await fillIn(page, { Reason: 'Entered twice' });
-  await press(topSheet(page), 'Cancel intervention');
+  await clickButton(topSheet(page), 'Cancel intervention');
   await expect(page.getByRole('status').filter({ hasText: 'Entered twice' })).toBeVisible();
 });
 
@@ -81,11 +82,11 @@ test('rescheduling into a requested absence asks first, and the override joins t
   await asksToBeAbsent(tom, TUESDAY);
   const page = await openAs(dispatcher, { path: `/interventions/${id}`, now });
 
-  await press(page, 'More actions');
-  await press(page, /^Reschedule/);
+  await clickButton(page, 'More actions');
+  await clickButton(page, /^Reschedule/);
   await page.getByRole('checkbox', { name: 'Tomorrow' }).click();
-  await press(page, 'Reschedule');
-  await press(page, 'Override and save');
+  await clickButton(page, 'Reschedule');
+  await clickButton(page, 'Override and save');
   await expect(page.getByRole('listitem').last()).toContainText(
     /Override for Tom Leroy.*Has asked to be absent/,
   );
@@ -103,8 +104,8 @@ test('a finished intervention shows its SLA, its report and the visit that faile
   await submitReport(tom, await driveVisit(server, tom, work), { notes: 'Replaced the fuse' });
   const page = await openAs(dispatcher, { path: `/interventions/${work.id}`, now });
 
-  await expect(shownText(page, /^Met, 22\sh early$/)).toBeVisible();
-  await expect(shownText(page, 'Replaced the fuse')).toBeVisible();
+  await expect(getVisibleText(page, /^Met, 22\sh early$/)).toBeVisible();
+  await expect(getVisibleText(page, 'Replaced the fuse', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: /^Could not complete: No access, Photo/ })).toBeVisible();
   await expectAccessible(page);
 });
@@ -119,10 +120,10 @@ test('a save that comes second keeps what was typed, and leaves the other person
   await fillIn(page, { Instructions: 'Ask for Claire' });
   await assign(admin, { id }, tom);
 
-  await press(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('alert')).toContainText('Someone else changed this');
-  await press(page, 'Save');
-  await expect(shownText(page, 'Intervention #1 saved')).toBeVisible();
+  await clickButton(page, 'Save');
+  await expect(getVisibleText(page, 'Intervention #1 saved', { exact: true })).toBeVisible();
   expect(await admin.api.getIntervention({ params: { id } })).toMatchObject({
     instructions: 'Ask for Claire',
     status: 'assigned',
@@ -139,18 +140,18 @@ test('a deployment can leave out a requested absence, and made offline it is pen
   await asksToBeAbsent(una, MONDAY);
   const page = await openAs(dispatcher, { ...PHONE, path: '/deploy', now });
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await expect(shownText(page, /absence requested by Una Berg/)).toBeVisible();
-  await press(page, 'Leave out');
+  await expect(getVisibleText(page, /absence requested by Una Berg/)).toBeVisible();
+  await clickButton(page, 'Leave out');
 
   await page.context().setOffline(true);
-  await press(page, 'Deploy 1 intervention');
-  await expect(shownText(page, 'Pending')).toBeVisible();
+  await clickButton(page, 'Deploy 1 intervention');
+  await expect(getVisibleText(page, 'Pending', { exact: true })).toBeVisible();
   await page.context().setOffline(false);
-  await expect(shownText(page, '1 assigned and notified')).toBeVisible();
+  await expect(getVisibleText(page, '1 assigned and notified', { exact: true })).toBeVisible();
   expect(server.notifications.map(({ userId }) => userId)).toEqual([tom.id]);
 
-  await press(page, 'Done');
+  await clickButton(page, 'Done');
   await deployAll(page);
-  await press(page, 'Done');
-  await expect(shownText(page, 'Nothing to deploy')).toBeVisible();
+  await clickButton(page, 'Done');
+  await expect(getVisibleText(page, 'Nothing to deploy', { exact: true })).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { cantComplete, SIGNATURE, submitReport, tap, uploadPhoto } from '../supp
 import { openBooks, paris, readCsv } from '../support/month-end';
 import { addSubcontractor, addTemplate, field } from '../support/setup';
 import { expect, expectAccessible, test } from './fixtures';
+import { getButton } from './steps/controls';
 import { download, kpiTile, openReports } from './steps/month-end';
 
 test('a manager works the review queue down to nothing', async ({ server, openAs }) => {
@@ -16,46 +17,46 @@ test('a manager works the review queue down to nothing', async ({ server, openAs
   await submitReport(technician, await work('03-18 08:00'));
 
   const page = await openAs(admin, { path: '/review', now: paris('03-18 12:00') });
-  const press = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).last().click();
+  const clickLastButton = (name: string | RegExp) => getButton(page, name).last().click();
   await expect(page.getByText('Signed by Claire Martin')).toBeVisible();
   await expect(page.getByAltText('Photo 1 of 1')).toHaveJSProperty('naturalWidth', 64);
   await expectAccessible(page);
-  await press(/Photo 1 of 1/);
+  await clickLastButton(/Photo 1 of 1/);
   await expect(page.getByRole('dialog').getByAltText('Photo 1 of 1')).toBeVisible();
-  await press('Close');
+  await clickLastButton('Close');
   expect((await download(page, 'PDF for the client')).bytes.toString('latin1', 0, 5)).toBe('%PDF-');
 
   await submitReport(technician, first, { ...content, notes: 'Second thoughts' });
   await expect(page.getByText('Second thoughts')).toBeVisible();
-  await press('I have read it');
-  await press('Validate');
+  await clickLastButton('I have read it');
+  await clickLastButton('Validate');
 
   await expect(page.getByRole('heading', { name: '#2 Acme Retail' })).toBeVisible();
-  await press('Send back');
+  await clickLastButton('Send back');
   await page.getByLabel('What should Tom Leroy change?').fill('The signature is missing');
-  await press('Send back');
-  await press('Accept without a report');
+  await clickLastButton('Send back');
+  await clickLastButton('Accept without a report');
   await page.getByLabel('Reason').fill('He has left the company');
-  await press('Confirm');
+  await clickLastButton('Confirm');
 
   await expect(page.getByText('Customer absent')).toBeVisible();
-  await press('Bill the client');
+  await clickLastButton('Bill the client');
 
-  await press('Enter the finish time');
+  await clickLastButton('Enter the finish time');
   await page.getByLabel('Finish: date').fill('2027-03-17');
   await page.getByLabel('Finish: time').fill('08:00');
   await page.getByLabel('Reason').fill('Confirmed by the client');
-  await press('Save');
+  await clickLastButton('Save');
   await expect(page.getByText('Cannot be before the previous step')).toBeVisible();
   await expectAccessible(page);
   await page.getByLabel('Finish: time').fill('10:00');
-  await press('Save');
+  await clickLastButton('Save');
   await expect(page.getByRole('group', { name: 'Billable' })).toContainText('€91.00');
 
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await press('Validate 2 reports');
+  await clickLastButton('Validate 2 reports');
   await expect(page.getByText('Nothing to review')).toBeVisible();
-  await press('See the figures');
+  await clickLastButton('See the figures');
   await expect(kpiTile(page, 'Billable amount', '€274.00')).toBeVisible();
 });
 

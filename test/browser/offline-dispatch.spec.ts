@@ -1,7 +1,8 @@
 import { addIntervention } from '../support/dispatch';
 import { addDispatcher, addTechnician, createCatalogue } from '../support/setup';
 import { expect, expectAccessible, test } from './fixtures';
-import { deployAll, shownText } from './steps/dispatch';
+import { getVisibleText } from './steps/controls';
+import { deployAll } from './steps/dispatch';
 import { goOffline, offlineStrip, restartApp } from './steps/offline';
 
 test('a deployment made offline outlasts a restart, and its result is handed back', async ({
@@ -16,7 +17,7 @@ test('a deployment made offline outlasts a restart, and its result is handed bac
   const work = await addIntervention(admin, catalogue, { technicianId });
   await addIntervention(admin, catalogue);
   const page = await openAs(await addDispatcher(admin), { path: '/deploy', now });
-  await expect(shownText(page, 'Ready')).toBeVisible();
+  await expect(getVisibleText(page, 'Ready', { exact: true })).toBeVisible();
 
   await goOffline(page);
   await deployAll(page);

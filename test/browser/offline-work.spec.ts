@@ -2,23 +2,15 @@ import type { Page } from '@playwright/test';
 import { jobFor, tap } from '../support/field';
 import { addTechnician, addTemplate, field } from '../support/setup';
 import { expect, expectAccessible } from './fixtures';
+import { getButton, getVisibleText } from './steps/controls';
 import { MORNING, test } from './steps/field-day';
 import { goOffline, offlineStrip, restartApp } from './steps/offline';
 import { submitSignIn } from './steps/session';
-import {
-  addPhotos,
-  button,
-  jobCards,
-  openJob,
-  openReport,
-  shown,
-  submitReportForm,
-  takeSteps,
-} from './steps/technician';
+import { addPhotos, jobCards, openJob, openReport, submitReportForm, takeSteps } from './steps/technician';
 
 async function askToSignOut(page: Page): Promise<void> {
   await page.getByRole('tab', { name: 'More' }).click();
-  await button(page, 'Sign out').click();
+  await getButton(page, 'Sign out').click();
 }
 
 test('a cold start with no network opens the jobs, the form and its draft', async ({ day }) => {
@@ -61,7 +53,7 @@ test('taps that wait 13 hours and meet a 401 arrive after sign-in, with their ow
 
   server.idleFor(13 * 60);
   await page.context().setOffline(false);
-  await expect(shown(page, 'the work saved on this device is kept')).toBeVisible();
+  await expect(getVisibleText(page, 'the work saved on this device is kept')).toBeVisible();
   await restartApp(page);
   await expect(page.getByLabel('Company code')).toHaveValue(day.tom.login.companyCode);
   await submitSignIn(page, day.tom.login);
@@ -81,19 +73,19 @@ test('sign-out warns of unsent work and wipes the jobs, and the next person neit
   await openJob(page);
   await page.context().setOffline(true);
   await takeSteps(page, 'Start travel');
-  await button(page, 'Back').click();
+  await getButton(page, 'Back').click();
 
   await askToSignOut(page);
   await expect(page.getByRole('dialog')).toContainText('1 change has not reached the server');
   await expect(page.getByRole('dialog')).toContainText('You will need a signal to sign in again');
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('under the mat');
 
   await page.context().setOffline(false);
   await submitSignIn(page, ana.login);
-  await expect(shown(page, 'No interventions today')).toBeVisible();
+  await expect(getVisibleText(page, 'No interventions today')).toBeVisible();
   await askToSignOut(page);
-  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
   expect((await jobFor(day.tom, work)).status).toBe('assigned');
 
   await submitSignIn(page, day.tom.login);
@@ -106,7 +98,7 @@ test('two tabs share one queue and one session', async ({ day }) => {
   await openJob(first);
   const second = await first.context().newPage();
   await second.goto(`/jobs/${work.visitId}`);
-  await expect(button(second, 'Start travel')).toBeVisible();
+  await expect(getButton(second, 'Start travel')).toBeVisible();
 
   await first.context().setOffline(true);
   await takeSteps(first, 'Start travel');
@@ -115,13 +107,13 @@ test('two tabs share one queue and one session', async ({ day }) => {
   await first.context().setOffline(false);
   for (const tab of [first, second]) {
     await expect(offlineStrip(tab, /offline|pending|attention/)).toBeHidden();
-    await expect(button(tab, 'Start work')).toBeVisible();
+    await expect(getButton(tab, 'Start work')).toBeVisible();
   }
   await expect.poll(() => jobFor(day.tom, work)).toMatchObject({ status: 'onsite' });
 
-  await button(first, 'Back').click();
+  await getButton(first, 'Back').click();
   await askToSignOut(first);
-  await expect(button(second, 'Sign in')).toBeVisible();
+  await expect(getButton(second, 'Sign in')).toBeVisible();
 });
 
 test('a refused change says why, and holds back its own job until it is discarded', async ({ day }) => {
@@ -134,11 +126,11 @@ test('a refused change says why, and holds back its own job until it is discarde
   await page.context().setOffline(false);
 
   await offlineStrip(page, '1 change needs attention').click();
-  await expect(shown(page, 'This step does not follow the last one')).toBeVisible();
-  await expect(shown(page, 'Waits for a change that needs attention')).toBeVisible();
+  await expect(getVisibleText(page, 'This step does not follow the last one')).toBeVisible();
+  await expect(getVisibleText(page, 'Waits for a change that needs attention')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Discard').click();
-  await button(page.getByRole('dialog', { name: 'Discard this change?' }), 'Discard').click();
+  await getButton(page, 'Discard').click();
+  await getButton(page.getByRole('dialog', { name: 'Discard this change?' }), 'Discard').click();
   await expect.poll(() => jobFor(day.tom, work)).toMatchObject({ status: 'onsite' });
 });

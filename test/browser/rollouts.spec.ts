@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { csvOf } from '../support/rollouts';
 import { addDispatcher, createCatalogue } from '../support/setup';
 import { expect, expectAccessible, PHONE, test } from './fixtures';
-import { shownText } from './steps/dispatch';
+import { clickButton, getVisibleText } from './steps/controls';
 import { chooseSheet, continueToPreview, expectCounts } from './steps/rollouts';
-import { fillIn, pick, press, topSheet } from './steps/setup';
+import { fillIn, pick, topSheet } from './steps/setup';
 
 const now = '2027-01-08T09:00:00Z';
 
@@ -34,7 +34,7 @@ test('version 2 of a sheet is corrected, questioned and previewed before it is w
 
   await chooseSheet(page, 'old.csv', Buffer.from('Site\nCafé', 'latin1'));
   await expect(page.getByText('then “CSV UTF-8”')).toBeVisible();
-  await press(page, 'Choose another file');
+  await clickButton(page, 'Choose another file');
   await chooseSheet(
     page,
     'v2.csv',
@@ -50,20 +50,20 @@ test('version 2 of a sheet is corrected, questioned and previewed before it is w
   await expect(page.getByText('Mon 1 Feb, 08:00 → Wed 3 Feb, 08:00')).toBeVisible();
   await expectAccessible(page);
   const download = page.waitForEvent('download');
-  await press(page, 'Download refused rows');
+  await clickButton(page, 'Download refused rows');
   expect(await readFile(await (await download).path(), 'utf8')).toContain(
     'W2,Farm,05/02/2027,4,The reference W2 is repeated',
   );
 
-  await press(page, 'Import 2 rows');
+  await clickButton(page, 'Import 2 rows');
   await expect(page.getByLabel('Rollout name')).toHaveValue('Tills');
   await expect(page.getByRole('checkbox', { name: 'Booked ahead' })).toBeChecked();
-  await press(page, 'Confirm import');
+  await clickButton(page, 'Confirm import');
   await expect(page.getByRole('button', { name: 'Auto-plan (2)' })).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Give the sites a position');
-  await expect(shownText(page, 'Mill')).toBeVisible();
-  await expect(shownText(page, 'Bakery')).toBeHidden();
+  await clickButton(page, 'Give the sites a position');
+  await expect(getVisibleText(page, 'Mill', { exact: true })).toBeVisible();
+  await expect(getVisibleText(page, 'Bakery', { exact: true })).toBeHidden();
 });
 
 test('a list of sites is dropped on the page and imported', async ({ server, openAs }) => {
@@ -75,12 +75,12 @@ test('a list of sites is dropped on the page and imported', async ({ server, ope
     return dragged;
   });
   await page.getByRole('button', { name: 'Choose a file' }).dispatchEvent('drop', { dataTransfer });
-  await expect(shownText(page, 'sites.csv')).toBeVisible();
-  await press(page, 'Continue');
+  await expect(getVisibleText(page, 'sites.csv', { exact: true })).toBeVisible();
+  await clickButton(page, 'Continue');
   await continueToPreview(page);
-  await press(page, 'Import 1 row');
-  await press(page, 'View the sites');
-  await expect(shownText(page, 'Mill')).toBeVisible();
+  await clickButton(page, 'Import 1 row');
+  await clickButton(page, 'View the sites');
+  await expect(getVisibleText(page, 'Mill', { exact: true })).toBeVisible();
 });
 
 test('a rollout is made for chosen sites on a phone, then moved and cut down in bulk', async ({
@@ -88,30 +88,30 @@ test('a rollout is made for chosen sites on a phone, then moved and cut down in 
   openAs,
 }) => {
   const page = await openAs((await fridayMorning(server)).dispatcher, { ...PHONE, path: '/rollouts', now });
-  await press(page, 'New rollout');
+  await clickButton(page, 'New rollout');
   await describeWork(page, 'Extinguishers');
   await page.getByRole('radio', { name: 'Some sites' }).click();
-  await press(page, 'Sites to visit');
+  await clickButton(page, 'Sites to visit');
   await topSheet(page).getByRole('checkbox', { name: 'Bakery' }).click();
   await topSheet(page).getByRole('searchbox').fill('north');
-  await press(page, 'Add every match');
+  await clickButton(page, 'Add every match');
   await expectAccessible(page);
-  await press(page, 'Create 2 interventions');
+  await clickButton(page, 'Create 2 interventions');
   await expectCounts(page, { Planned: 2 });
   await expectAccessible(page);
 
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await press(page, 'Reschedule');
-  await press(topSheet(page), 'Reschedule');
-  await expect(shownText(page, '18 – 22 Jan 2027')).toBeVisible();
+  await clickButton(page, 'Reschedule');
+  await clickButton(topSheet(page), 'Reschedule');
+  await expect(getVisibleText(page, '18 – 22 Jan 2027', { exact: true })).toBeVisible();
 
   await page.getByRole('checkbox', { name: '#2 School' }).click();
-  await press(page, 'Cancel work');
+  await clickButton(page, 'Cancel work');
   await fillIn(page, { Reason: 'Closed for works' });
-  await press(page, 'Cancel 1 intervention');
+  await clickButton(page, 'Cancel 1 intervention');
   await expectCounts(page, { Planned: 1, Cancelled: 1 });
-  await press(page, 'Back');
-  await expect(shownText(page, '1 planned')).toBeVisible();
+  await clickButton(page, 'Back');
+  await expect(getVisibleText(page, '1 planned', { exact: true })).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -120,27 +120,27 @@ test('a recurring plan shows its next dates, and is started, paused and removed'
   openAs,
 }) => {
   const page = await openAs((await fridayMorning(server)).dispatcher, { path: '/recurring-plans', now });
-  await expect(shownText(page, 'No recurring plans yet')).toBeVisible();
-  await press(page, 'New recurring plan');
+  await expect(getVisibleText(page, 'No recurring plans yet', { exact: true })).toBeVisible();
+  await clickButton(page, 'New recurring plan');
   await describeWork(page, 'Air filters');
-  await expect(shownText(page, 'Every month on the first Monday')).toBeVisible();
+  await expect(getVisibleText(page, 'Every month on the first Monday', { exact: true })).toBeVisible();
   await page.getByLabel('On', { exact: true }).selectOption({ label: 'A fixed date' });
   await page.getByLabel('Day of the month').selectOption({ label: '31st' });
   await expect(
     page.getByRole('img', { name: 'Next dates: 31 Jan 2027, 28 Feb 2027, 31 Mar 2027' }),
   ).toBeVisible();
   await expectAccessible(page);
-  await press(page, 'Start the plan');
-  await expect(shownText(page, '3 visits planned')).toBeVisible();
+  await clickButton(page, 'Start the plan');
+  await expect(getVisibleText(page, '3 visits planned', { exact: true })).toBeVisible();
   await expectAccessible(page);
 
-  await press(page, /^Air filters/);
+  await clickButton(page, /^Air filters/);
   await page.getByRole('switch', { name: 'Running' }).click();
-  await press(page, 'Save');
-  await expect(shownText(page, '3 visits withdrawn')).toBeVisible();
+  await clickButton(page, 'Save');
+  await expect(getVisibleText(page, '3 visits withdrawn', { exact: true })).toBeVisible();
 
-  await press(page, /^Air filters Paused/);
-  await press(page, 'Remove the plan');
-  await press(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), 'Remove the plan');
-  await expect(shownText(page, 'No recurring plans yet')).toBeVisible();
+  await clickButton(page, /^Air filters Paused/);
+  await clickButton(page, 'Remove the plan');
+  await clickButton(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), 'Remove the plan');
+  await expect(getVisibleText(page, 'No recurring plans yet', { exact: true })).toBeVisible();
 });

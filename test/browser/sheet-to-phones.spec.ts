@@ -2,10 +2,11 @@ import { gridPosition } from '../support/roads';
 import { workbookOf } from '../support/rollouts';
 import { addDispatcher, addTechnician, createCatalogue } from '../support/setup';
 import { expect, PHONE, test } from './fixtures';
-import { deployAll, shownText } from './steps/dispatch';
+import { clickButton, getVisibleText } from './steps/controls';
+import { deployAll } from './steps/dispatch';
 import { planAndGoToDeploy } from './steps/planning';
 import { chooseSheet, continueToPreview, expectCounts } from './steps/rollouts';
-import { pick, press } from './steps/setup';
+import { pick } from './steps/setup';
 import { jobCards } from './steps/technician';
 
 const now = '2027-01-11T06:00:00Z';
@@ -42,12 +43,12 @@ test('a 300-row sheet goes through import, Auto-plan and Deploy to techniciansâ€
   await chooseSheet(desk, 'Card terminals.xlsx', SHEET);
   await continueToPreview(desk);
   await expectCounts(desk, { 'To create': 300, Refused: 0 });
-  await press(desk, 'Import 300 rows');
-  await press(desk, 'Confirm import');
-  await press(desk, 'Auto-plan (300)');
+  await clickButton(desk, 'Import 300 rows');
+  await clickButton(desk, 'Confirm import');
+  await clickButton(desk, 'Auto-plan (300)');
   await planAndGoToDeploy(desk);
   await deployAll(desk);
-  await expect(shownText(desk, '300 assigned and notified')).toBeVisible();
+  await expect(getVisibleText(desk, '300 assigned and notified', { exact: true })).toBeVisible();
 
   const jobsOfEach = await Promise.all(
     technicians.map(async ({ api }) => (await api.getMyWork({ query: {} })).work.jobs),

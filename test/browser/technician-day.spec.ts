@@ -3,21 +3,20 @@ import { cancel } from '../support/dispatch';
 import { driveVisit, jobFor, submitReport } from '../support/field';
 import { PLACES } from '../support/roads';
 import { expect, expectAccessible } from './fixtures';
+import { getButton, getVisibleText } from './steps/controls';
 import { MORNING, test } from './steps/field-day';
 import {
   addPhotos,
-  button,
   jobCards,
   openJob,
   returnHomeSynced,
-  shown,
   submitReportForm,
   takeSteps,
 } from './steps/technician';
 
 test('Home follows dispatch, in the company’s days', async ({ day }) => {
   const phone = await day.openPhone();
-  await expect(shown(phone, 'No interventions today')).toBeVisible();
+  await expect(getVisibleText(phone, 'No interventions today')).toBeVisible();
   const [bakery, school, clinic] = day.catalogue.sites;
   const stops = [await day.assign(), await day.assign({ siteId: school.id })].map(({ id }) => id);
   const tomorrows = await day.assign({ siteId: clinic.id, plannedStart: '2027-01-12T00:30:00+01:00' });
@@ -29,8 +28,8 @@ test('Home follows dispatch, in the company’s days', async ({ day }) => {
     params: { id: bakery.id },
     body: { ...bakery, accessNotes: 'Code 4471' },
   });
-  await button(phone, 'Got it').click();
-  await button(phone, 'Back').click();
+  await getButton(phone, 'Got it').click();
+  await getButton(phone, 'Back').click();
   await expect(jobCards(phone).filter({ hasText: /New|Changed/ })).toHaveText([/School/]);
 
   await day.admin.api.reorderRound({
@@ -53,15 +52,15 @@ test('a visit moves one step a tap, and its report stays on top until it is subm
   await openJob(phone, 'Bakery');
   await expectAccessible(phone);
 
-  await button(phone, 'Start travel').dblclick({ delay: 80 });
-  await expect(button(phone, 'Arrived')).toBeVisible();
+  await getButton(phone, 'Start travel').dblclick({ delay: 80 });
+  await expect(getButton(phone, 'Arrived')).toBeVisible();
   await returnHomeSynced(phone);
   expect(await jobFor(day.tom, work)).toMatchObject({ status: 'travelling' });
 
   await openJob(phone, 'School');
-  await button(phone, 'Start travel').click();
+  await getButton(phone, 'Start travel').click();
   await expect(phone.getByRole('dialog')).toContainText('#1 at Bakery is still under way');
-  await button(phone, 'Cancel').click();
+  await getButton(phone, 'Cancel').click();
   await phone.getByRole('link', { name: 'Travelling · Bakery' }).click();
   await takeSteps(phone, 'Arrived', 'Start work', 'Finish');
   await returnHomeSynced(phone);
@@ -69,8 +68,8 @@ test('a visit moves one step a tap, and its report stays on top until it is subm
   await expect(outstanding).toContainText('Report missing');
 
   await openJob(phone, 'Bakery');
-  await button(phone, 'Complete the report').click();
-  await expect(shown(phone, 'No report template configured')).toBeVisible();
+  await getButton(phone, 'Complete the report').click();
+  await expect(getVisibleText(phone, 'No report template configured')).toBeVisible();
   await phone.getByLabel('Notes').fill('Replaced the fuse');
   await submitReportForm(phone);
   await phone.getByRole('button', { name: 'Next stop' }).dblclick();
@@ -118,20 +117,20 @@ test('a technician reads what the last visit found, and hands back work that can
   const work = await day.assign();
   const phone = await day.openPhone({ now: addMinutes(MORNING, 3 * 24 * 60) });
   await openJob(phone, '#2');
-  await expect(shown(phone, 'The valve is worn')).toBeVisible();
+  await expect(getVisibleText(phone, 'The valve is worn')).toBeVisible();
   // The phone's clock is three days fast.
-  await expect(shown(phone, /2[34]\sh.* left/)).toBeVisible();
+  await expect(getVisibleText(phone, /2[34]\sh.* left/)).toBeVisible();
 
-  await button(phone, 'Can’t complete').click();
+  await getButton(phone, 'Can’t complete').click();
   await phone.getByRole('radio', { name: 'Other' }).click();
-  await button(phone, 'End the visit').click();
-  await expect(shown(phone, 'Say what happened')).toBeVisible();
+  await getButton(phone, 'End the visit').click();
+  await expect(getVisibleText(phone, 'Say what happened')).toBeVisible();
   await phone.getByLabel('What happened').fill('Flooded cellar');
   await addPhotos(phone, 'Photo');
   await expectAccessible(phone);
-  await button(phone, 'End the visit').click();
+  await getButton(phone, 'End the visit').click();
 
-  await expect(shown(phone, 'goes back to dispatch')).toBeVisible();
+  await expect(getVisibleText(phone, 'goes back to dispatch')).toBeVisible();
   await returnHomeSynced(phone);
   expect(await jobFor(day.tom, work)).toMatchObject({ outcome: 'failed', failureReason: 'other' });
 });
@@ -140,16 +139,16 @@ test('an unsent “Can’t complete” form survives a reload', async ({ day }) 
   const work = await day.assign();
   const phone = await day.openPhone();
   await openJob(phone);
-  await button(phone, 'Can’t complete').click();
+  await getButton(phone, 'Can’t complete').click();
   await phone.getByRole('radio', { name: 'Other' }).click();
   await phone.getByLabel('What happened').fill('Flooded cellar');
   await addPhotos(phone, 'Photo');
-  await expect(button(phone, 'Photo, Photo 1 of 1')).toBeVisible();
+  await expect(getButton(phone, 'Photo, Photo 1 of 1')).toBeVisible();
 
   await phone.reload();
   await expect(phone.getByLabel('What happened')).toHaveValue('Flooded cellar');
-  await expect(button(phone, 'Photo, Photo 1 of 1')).toBeVisible();
-  await button(phone, 'End the visit').click();
+  await expect(getButton(phone, 'Photo, Photo 1 of 1')).toBeVisible();
+  await getButton(phone, 'End the visit').click();
   await returnHomeSynced(phone);
   expect(await jobFor(day.tom, work)).toMatchObject({ outcome: 'failed', failureReason: 'other' });
 });
@@ -158,11 +157,11 @@ test('a rotation keeps the state of a sheet’s content', async ({ day }) => {
   await day.assign();
   const phone = await day.openPhone();
   await openJob(phone);
-  await button(phone, 'Can’t complete').click();
+  await getButton(phone, 'Can’t complete').click();
   await phone.getByLabel('What happened').fill('Flooded');
 
   await phone.setViewportSize({ width: 844, height: 390 });
-  await expect.poll(async () => (await button(phone, 'Close').boundingBox()).x).toBeLessThan(700);
+  await expect.poll(async () => (await getButton(phone, 'Close').boundingBox()).x).toBeLessThan(700);
   await phone.keyboard.type(' cellar');
   await expect(phone.getByLabel('What happened')).toHaveValue('Flooded cellar');
 });
@@ -171,25 +170,25 @@ test('an absence is requested with no signal, then withdrawn', async ({ day }) =
   const absences = async () => (await day.tom.api.listMyAbsences({ query: {} })).items;
   const phone = await day.openPhone();
   await phone.getByRole('tab', { name: 'Absences' }).click();
-  await button(phone, 'Request an absence').click();
+  await getButton(phone, 'Request an absence').click();
   await phone.context().setOffline(true);
   await phone.getByRole('radio', { name: 'Training' }).click();
   await phone.getByLabel('First day').fill('2027-02-01');
   await phone.getByLabel('Last day').fill('2027-02-03');
-  await button(phone, 'Send request').click();
-  await expect(shown(phone, 'Training · 3 days')).toBeVisible();
-  await expect(shown(phone, 'Not sent yet')).toBeVisible();
+  await getButton(phone, 'Send request').click();
+  await expect(getVisibleText(phone, 'Training · 3 days')).toBeVisible();
+  await expect(getVisibleText(phone, 'Not sent yet')).toBeVisible();
   await expectAccessible(phone);
 
   await phone.context().setOffline(false);
-  await expect(shown(phone, 'Not sent yet')).toBeHidden();
+  await expect(getVisibleText(phone, 'Not sent yet')).toBeHidden();
   expect(await absences()).toMatchObject([
     { type: 'training', start: '2027-02-01', end: '2027-02-03', status: 'requested' },
   ]);
 
-  await button(phone, 'Withdraw').click();
-  await button(phone.getByRole('dialog'), 'Withdraw').click();
-  await expect(shown(phone, 'No absences')).toBeVisible();
+  await getButton(phone, 'Withdraw').click();
+  await getButton(phone.getByRole('dialog'), 'Withdraw').click();
+  await expect(getVisibleText(phone, 'No absences')).toBeVisible();
   expect(await absences()).toEqual([]);
 });
 
@@ -197,14 +196,14 @@ test('a request whose reply was lost is withdrawn from the office too', async ({
   const absences = async () => (await day.tom.api.listMyAbsences({ query: {} })).items;
   const phone = await day.openPhone();
   await phone.getByRole('tab', { name: 'Absences' }).click();
-  await button(phone, 'Request an absence').click();
+  await getButton(phone, 'Request an absence').click();
   await phone.route('**/field/work*', (route) => route.abort());
   await phone.route('**/me/absences', (route) => route.fetch().then(() => route.abort()));
-  await button(phone, 'Send request').click();
+  await getButton(phone, 'Send request').click();
   await expect.poll(absences).toHaveLength(1);
-  await expect(shown(phone, 'Not sent yet')).toBeVisible();
+  await expect(getVisibleText(phone, 'Not sent yet')).toBeVisible();
 
-  await button(phone, 'Withdraw').click();
-  await button(phone.getByRole('dialog'), 'Withdraw').click();
+  await getButton(phone, 'Withdraw').click();
+  await getButton(phone.getByRole('dialog'), 'Withdraw').click();
   await expect.poll(absences).toEqual([]);
 });

@@ -3,15 +3,14 @@ import { cancel } from '../support/dispatch';
 import { driveVisit, submitReport } from '../support/field';
 import { addTemplate, field } from '../support/setup';
 import { expect, expectAccessible, PHONE } from './fixtures';
+import { getButton, getVisibleText } from './steps/controls';
 import { test } from './steps/field-day';
 import {
   addPhotos,
-  button,
   drawSignature,
   openJob,
   openReport,
   returnHomeSynced,
-  shown,
   sign,
   submitReportForm,
   takeSteps,
@@ -42,7 +41,7 @@ test('every kind of answer survives a reload and reaches the office', async ({ d
   const sideways = sharp({ create: { width: 3200, height: 2400, channels: 3, background: 'teal' } });
   await addPhotos(phone, 'Plate', [await sideways.withMetadata({ orientation: 6 }).jpeg().toBuffer()]);
   await phone.getByLabel('Temperature').fill('1,5');
-  await button(phone, 'Change the sign').first().click();
+  await getButton(phone, 'Change the sign').first().click();
   await phone.getByLabel('Leaks').fill('0');
   await phone.getByRole('radio', { name: 'No' }).click();
   await phone.getByLabel('State').selectOption({ label: 'Worn' });
@@ -50,13 +49,13 @@ test('every kind of answer survives a reload and reaches the office', async ({ d
   await phone.getByLabel('Serial').last().fill('NEW-2');
 
   await phone.reload();
-  await button(phone, 'Plate, Photo 1 of 1').click();
+  await getButton(phone, 'Plate, Photo 1 of 1').click();
   await expect(phone.getByRole('dialog').getByRole('img', { name: 'Plate' })).toBeVisible();
-  await button(phone, 'Close').click();
+  await getButton(phone, 'Close').click();
   await expectAccessible(phone);
   await submitReportForm(phone);
   await phone.getByRole('tab', { name: 'Sync' }).click();
-  await expect(shown(phone, 'Report and 1 of 1 photo received')).toBeVisible();
+  await expect(getVisibleText(phone, 'Report and 1 of 1 photo received')).toBeVisible();
   await expectAccessible(phone);
 
   const { values, attachments } = await day.reportOf(work);
@@ -80,10 +79,10 @@ test('an untouched pad blocks submission, and two signatures outlast a rotation 
     field('engineer', 'signature', required),
   ]);
   await phone.getByLabel('Client, Signer’s name').fill('Claire Martin');
-  await button(phone, 'Submit').click();
+  await getButton(phone, 'Submit').click();
   await expect(phone.getByTestId('signatures.client').getByRole('alert')).toBeVisible();
 
-  await button(phone, 'Client, Tap to sign').click();
+  await getButton(phone, 'Client, Tap to sign').click();
   await drawSignature(phone);
   await expectAccessible(phone);
   const ink = phone.getByRole('dialog').locator('path');
@@ -91,12 +90,12 @@ test('an untouched pad blocks submission, and two signatures outlast a rotation 
   await phone.setViewportSize({ width: 844, height: 390 });
   await expect(ink).toBeInViewport({ ratio: 1 });
   await expect(ink).toHaveAttribute('d', strokes);
-  await button(phone, 'Done').click();
+  await getButton(phone, 'Done').click();
   await phone.setViewportSize(PHONE.viewport);
   await sign(phone, 'Engineer', 'Tom Leroy');
   await phone.getByTestId('signatures.client').getByRole('button').click();
-  await button(phone, 'Clear').click();
-  await button(phone, 'Close').click();
+  await getButton(phone, 'Clear').click();
+  await getButton(phone, 'Close').click();
   await submitReportForm(phone);
   await returnHomeSynced(phone);
 
@@ -109,17 +108,17 @@ test('an untouched pad blocks submission, and two signatures outlast a rotation 
 test('a report takes ten photos across its fields, and skips a file that is no picture', async ({ day }) => {
   const { phone } = await openForm(day, [field('before', 'photo'), field('after', 'photo')]);
   await addPhotos(phone, 'Before', [Buffer.from('not a picture')]);
-  await expect(shown(phone, 'A photo could not be added')).toBeVisible();
+  await expect(getVisibleText(phone, 'A photo could not be added')).toBeVisible();
   await addPhotos(phone, 'Before', 6);
   await addPhotos(phone, 'After', 6);
-  await expect(button(phone, 'After, Photo 4 of 4')).toBeVisible();
+  await expect(getButton(phone, 'After, Photo 4 of 4')).toBeVisible();
   await expect(phone.getByRole('button', { name: /Camera|Gallery/ })).toHaveCount(0);
 
-  await button(phone, 'Remove Before, Photo 2 of 6').click();
-  await button(phone, 'Remove').click();
-  await expect(button(phone, 'After, Camera')).toBeVisible();
+  await getButton(phone, 'Remove Before, Photo 2 of 6').click();
+  await getButton(phone, 'Remove').click();
+  await expect(getButton(phone, 'After, Camera')).toBeVisible();
   await submitReportForm(phone);
-  await expect(shown(phone, 'Report and 9 of 9 photos received')).toBeVisible();
+  await expect(getVisibleText(phone, 'Report and 9 of 9 photos received')).toBeVisible();
 });
 
 test('a report is neither submitted nor left while a photo is still being added', async ({ day }) => {
@@ -131,10 +130,10 @@ test('a report is neither submitted nor left while a photo is still being added'
     };
   });
   const adding = addPhotos(phone, 'Plate');
-  await expect(button(phone, 'Submit')).toHaveAttribute('aria-busy', 'true');
-  await button(phone, 'Submit').click();
-  await button(phone, 'Back').click();
-  await button(phone, 'Keep editing').click();
+  await expect(getButton(phone, 'Submit')).toHaveAttribute('aria-busy', 'true');
+  await getButton(phone, 'Submit').click();
+  await getButton(phone, 'Back').click();
+  await getButton(phone, 'Keep editing').click();
 
   await phone.evaluate(() => dispatchEvent(new Event('shrunk')));
   await adding;
@@ -168,14 +167,14 @@ test('a report outlasts a server error and a restart, and both sides count its m
   await addPhotos(phone, 'Plate');
   await submitReportForm(phone);
   await phone.reload();
-  await expect(shown(phone, 'Saved on this device, waiting to be sent')).toBeVisible();
+  await expect(getVisibleText(phone, 'Saved on this device, waiting to be sent')).toBeVisible();
 
   await phone.unroute(fieldCalls);
-  await expect(shown(phone, 'Report and 0 of 1 photo received')).toBeVisible();
+  await expect(getVisibleText(phone, 'Report and 0 of 1 photo received')).toBeVisible();
   expect(await day.reportOf(work)).toMatchObject({ status: 'submitted', pendingPhotos: 1 });
 
   await phone.unroute(uploads);
-  await expect(shown(phone, 'Report and 1 of 1 photo received')).toBeVisible();
+  await expect(getVisibleText(phone, 'Report and 1 of 1 photo received')).toBeVisible();
   expect(await day.reportOf(work)).toMatchObject({ pendingPhotos: 0 });
 });
 
@@ -193,7 +192,7 @@ test('a report submitted with no signal stays a draft when dispatch has cancelle
   await phone.context().setOffline(false);
 
   await expect(phone.getByRole('status').getByText('Intervention cancelled by dispatch')).toBeVisible();
-  await expect(button(phone, 'Arrived')).toBeHidden();
+  await expect(getButton(phone, 'Arrived')).toBeHidden();
   await expect.poll(() => day.reportOf(work)).toMatchObject({ status: 'draft', notes: 'Half done' });
 });
 
@@ -205,17 +204,17 @@ test('a report that is sent back can be corrected until it is validated', async 
   const phone = await day.openPhone();
 
   await openJob(phone, 'Report sent back');
-  await button(phone, 'Complete the report').click();
+  await getButton(phone, 'Complete the report').click();
   await expect(phone.getByLabel('Notes')).toHaveValue('Done');
-  await expect(shown(phone, 'Which part?')).toBeVisible();
+  await expect(getVisibleText(phone, 'Which part?')).toBeVisible();
   await phone.getByLabel('Notes').fill('Replaced the pump');
   await submitReportForm(phone);
-  await expect(shown(phone, 'Report received')).toBeVisible();
+  await expect(getVisibleText(phone, 'Report received')).toBeVisible();
 
   await openReport(phone);
   const corrected = await day.reportOf(work);
   await day.admin.api.validateReports({ body: { reports: [{ visitId, revision: corrected.revision }] } });
-  await expect(button(phone, 'Submit')).toBeHidden();
+  await expect(getButton(phone, 'Submit')).toBeHidden();
   await expect(phone.getByLabel('Notes')).toHaveValue('Replaced the pump');
   await expect(phone.getByLabel('Notes')).not.toBeEditable();
 });
@@ -230,14 +229,14 @@ test('a full device says so and keeps the form', async ({ day }) => {
   });
   const summary = 'A long story. '.repeat(200).trim();
   await phone.getByLabel('Summary').fill(summary);
-  await expect(shown(phone, 'Your draft could not be saved')).toBeVisible();
+  await expect(getVisibleText(phone, 'Your draft could not be saved')).toBeVisible();
 
-  await button(phone, 'Back').click();
-  await button(phone, 'Discard').click();
-  await expect(shown(phone, 'Your last changes to the report could not be saved')).toBeVisible();
+  await getButton(phone, 'Back').click();
+  await getButton(phone, 'Discard').click();
+  await expect(getVisibleText(phone, 'Your last changes to the report could not be saved')).toBeVisible();
   await openReport(phone);
   await phone.getByLabel('Summary').fill(summary);
-  await expect(shown(phone, 'Your draft could not be saved')).toBeVisible();
+  await expect(getVisibleText(phone, 'Your draft could not be saved')).toBeVisible();
 
   await phone.evaluate(() => localStorage.removeItem('ballast'));
   await submitReportForm(phone);

@@ -1,6 +1,7 @@
 import { addTemplate, createCatalogue, field } from '../support/setup';
 import { expect, expectAccessible, test } from './fixtures';
-import { addField, fillIn, pick, press } from './steps/setup';
+import { clickButton } from './steps/controls';
+import { addField, fillIn, pick } from './steps/setup';
 
 test('a copied template is rebuilt beside its preview, and wins for its scope', async ({
   server,
@@ -13,29 +14,29 @@ test('a copied template is rebuilt beside its preview, and wins for its scope', 
   const card = (number: number) => page.getByRole('group', { name: `Field ${number}` });
   const preview = page.getByRole('region', { name: 'What the technician sees' });
 
-  await press(page, 'Duplicate');
+  await clickButton(page, 'Duplicate');
   await expect(page.getByText('“Visit report” already applies to exactly this')).toBeVisible();
   await pick(page, page, 'Contract', 'Maintenance');
   await expect(page.getByRole('button', { name: 'Client, Acme Retail' })).toBeVisible();
 
-  await press(card(2), 'Remove');
-  await press(card(1), 'Duplicate');
+  await clickButton(card(2), 'Remove');
+  await clickButton(card(1), 'Duplicate');
   await fillIn(card(2), { Label: 'Spare part' });
   await addField(page, { type: 'Yes / no', label: 'Left working', required: true });
-  await press(card(3), 'Move up');
+  await clickButton(card(3), 'Move up');
   await expect(preview).toContainText(/Serial.*Left working.*Spare part/);
   await preview.getByRole('radio', { name: 'No' }).click();
   await expectAccessible(page);
-  await press(page, 'Save');
+  await clickButton(page, 'Save');
 
-  await press(page, /^Visit report \(copy\) 3 fields · Version 1/);
-  await press(page, 'Edit');
+  await clickButton(page, /^Visit report \(copy\) 3 fields · Version 1/);
+  await clickButton(page, 'Edit');
   await fillIn(page, { Name: 'Acme report' });
-  await press(page, 'Back');
-  await press(page, 'Keep editing');
-  await press(page, 'Save as version 2');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Keep editing');
+  await clickButton(page, 'Save as version 2');
 
-  await press(page, 'Which template wins?');
+  await clickButton(page, 'Which template wins?');
   await expect(page.getByRole('button', { name: /Visit report Wins/ })).toBeVisible();
   await pick(page, page, 'Contract', 'Maintenance');
   await expect(page.getByRole('button', { name: /Acme report Wins/ })).toBeVisible();
@@ -54,9 +55,9 @@ test('two people’s edits to a template never mix up its fields', async ({ serv
     params: template,
     body: { ...template, name: 'Renamed', fields: fields.toReversed() },
   });
-  await press(page, /^Save/);
+  await clickButton(page, /^Save/);
   await expect(page.getByLabel('Name')).toHaveValue('Renamed');
-  await press(page, 'Save as version 3');
+  await clickButton(page, 'Save as version 3');
 
   await expect
     .poll(() => admin.api.getTemplate({ params: template }))

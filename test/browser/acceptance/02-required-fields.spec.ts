@@ -1,7 +1,8 @@
 import { addTemplate, field } from '../../support/setup';
 import { expect, expectAccessible } from '../fixtures';
+import { getButton } from '../steps/controls';
 import { test } from '../steps/field-day';
-import { button, openJob, openReport, submitReportForm } from '../steps/technician';
+import { openJob, openReport, submitReportForm } from '../steps/technician';
 
 test('Required fields', async ({ day }) => {
   const remarks = Array.from({ length: 12 }, (_, index) => field(`remark${index}`));
@@ -13,7 +14,7 @@ test('Required fields', async ({ day }) => {
   const serial = phone.getByTestId('values.serial');
   await expect(serial).not.toBeInViewport();
 
-  await button(phone, 'Submit').click();
+  await getButton(phone, 'Submit').click();
 
   await expect(serial.getByRole('alert')).toBeInViewport();
   await expect(serial).toHaveCSS('border-top-color', 'rgb(239, 68, 68)');

@@ -1,8 +1,9 @@
 import { addDispatcher } from '../../support/setup';
 import { expect } from '../fixtures';
 import { expectLiveStatus, openLiveView } from '../steps/board';
+import { getButton, getVisibleText } from '../steps/controls';
 import { MORNING, test } from '../steps/field-day';
-import { button, openJob, shown, takeSteps } from '../steps/technician';
+import { openJob, takeSteps } from '../steps/technician';
 
 test('Offline status', async ({ day, openAs }) => {
   await day.assign();
@@ -15,13 +16,13 @@ test('Offline status', async ({ day, openAs }) => {
 
   await phone.context().setOffline(true);
   await takeSteps(phone, 'Arrived');
-  await button(phone, 'Back').click();
-  await expect(shown(phone, 'You are offline · 1 change pending')).toBeVisible();
-  await expect(shown(phone, '1 to send')).toBeVisible();
+  await getButton(phone, 'Back').click();
+  await expect(getVisibleText(phone, 'You are offline · 1 change pending')).toBeVisible();
+  await expect(getVisibleText(phone, '1 to send')).toBeVisible();
   await expectLiveStatus(desk, 'Bakery', 'Travelling');
 
   await phone.context().setOffline(false);
-  await expect(shown(phone, 'All sent')).toBeVisible();
-  await expect(shown(phone, 'pending')).toBeHidden();
+  await expect(getVisibleText(phone, 'All sent')).toBeVisible();
+  await expect(getVisibleText(phone, 'pending')).toBeHidden();
   await expectLiveStatus(desk, 'Bakery', 'On site');
 });

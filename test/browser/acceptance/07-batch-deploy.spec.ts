@@ -1,7 +1,8 @@
 import { addIntervention } from '../../support/dispatch';
 import { addDispatcher, addTechnician, createCatalogue } from '../../support/setup';
 import { expect, expectAccessible, test } from '../fixtures';
-import { deployAll, shownText } from '../steps/dispatch';
+import { getVisibleText } from '../steps/controls';
+import { deployAll } from '../steps/dispatch';
 
 const MONDAY = '2027-01-11';
 const now = '2027-01-11T06:00:00Z';
@@ -17,14 +18,14 @@ test('Batch deploy', async ({ server, openAs }) => {
   for (const { id } of [tom, tom, tom, tom, una])
     planned.push(await addIntervention(admin, catalogue, { technicianId: id }));
   const page = await openAs(await addDispatcher(admin), { path: '/deploy', now });
-  await expect(shownText(page, 'Ready')).toHaveCount(4);
+  await expect(getVisibleText(page, 'Ready', { exact: true })).toHaveCount(4);
   await expectAccessible(page);
 
   await deployAll(page);
 
-  await expect(shownText(page, '4 assigned and notified')).toBeVisible();
+  await expect(getVisibleText(page, '4 assigned and notified', { exact: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: '1 failed' })).toBeVisible();
-  await expect(shownText(page, 'Approved absence')).toBeVisible();
+  await expect(getVisibleText(page, 'Approved absence', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Reassign #5' })).toBeVisible();
   await expectAccessible(page);
   const told = server.notifications.filter(({ message }) => message.startsWith('New intervention'));

@@ -2,8 +2,9 @@ import { addAssigned } from '../../support/dispatch';
 import { driveVisit, submitReport } from '../../support/field';
 import { addSubcontractor } from '../../support/setup';
 import { expect, PHONE } from '../fixtures';
+import { getVisibleText } from '../steps/controls';
 import { test } from '../steps/field-day';
-import { jobCards, openJob, shown } from '../steps/technician';
+import { jobCards, openJob } from '../steps/technician';
 
 const AMOUNT = /€|EUR|\d\.\d\d\b/;
 
@@ -22,11 +23,11 @@ test('Subcontractor view', async ({ day, server, openAs }) => {
 
   await expect(jobCards(phone)).toHaveText([/School/, /Clinic/]);
   await openJob(phone, 'Clinic');
-  await expect(shown(phone, 'Maintenance')).toBeVisible();
+  await expect(getVisibleText(phone, 'Maintenance')).toBeVisible();
   await expect(phone.locator('body')).not.toContainText(AMOUNT);
   await expect(phone.locator('body')).not.toContainText('For colleagues only');
   expect(JSON.stringify(await sam.api.getMyWork({ query: {} }))).not.toMatch(/rate|cost|billable|\.\d\d"/i);
 
   await phone.goto(`/jobs/${tomsWork.visitId}`);
-  await expect(shown(phone, 'This intervention is not on your list')).toBeVisible();
+  await expect(getVisibleText(phone, 'This intervention is not on your list')).toBeVisible();
 });

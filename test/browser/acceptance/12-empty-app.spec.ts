@@ -1,6 +1,7 @@
 import { addManager } from '../../support/setup';
 import { expect, expectAccessible, PHONE, test } from '../fixtures';
-import { openConfiguration, press } from '../steps/setup';
+import { clickButton } from '../steps/controls';
+import { openConfiguration } from '../steps/setup';
 
 const EMPTY_LISTS = [
   ['Clients', 'No clients yet', 'Add a client'],
@@ -20,11 +21,11 @@ test('Empty app', async ({ server, openAs }) => {
   for (const [list, emptyState, action] of EMPTY_LISTS) {
     const create = page.getByRole('button', { name: action, exact: true });
     await expect(create).toBeVisible();
-    await press(page, `${list} ${emptyState}`);
+    await clickButton(page, `${list} ${emptyState}`);
     await expect(page.getByRole('searchbox')).toBeVisible();
     await expect(page.getByText(emptyState).filter({ visible: true })).toBeVisible();
     await expect(create).toBeVisible();
-    await press(page, 'Back');
+    await clickButton(page, 'Back');
   }
   await expect(page.getByRole('button', { name: 'Technicians No technicians yet' })).toBeVisible();
 });

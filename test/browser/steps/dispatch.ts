@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import { fillIn, pick, press } from './setup';
+import { clickButton, openDestination } from './controls';
+import { fillIn, pick } from './setup';
 
 interface NewIntervention {
   /** Choosing it fills in its client, and the contract if the client has only one. */
@@ -10,15 +11,6 @@ interface NewIntervention {
   technician?: string;
   window?: { date: string; from: string; to: string };
   reference?: string;
-}
-
-/** Screens under the top one stay in the page, hidden. */
-export function shownText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('link', { name }).or(page.getByRole('tab', { name })).click();
 }
 
 export function fillWindow(
@@ -34,8 +26,8 @@ export function fillWindow(
 
 /** From any main screen. Saves it as Planned, ends on its detail, and returns its number. */
 export async function createIntervention(page: Page, work: NewIntervention): Promise<number> {
-  await openTab(page, 'Interventions');
-  await press(page, 'New intervention');
+  await openDestination(page, 'Interventions');
+  await clickButton(page, 'New intervention');
   await pick(page, page, 'Site', work.site);
   if (work.contract) await pick(page, page, 'Contract', work.contract);
   await pick(page, page, 'Service', work.service);
@@ -43,7 +35,7 @@ export async function createIntervention(page: Page, work: NewIntervention): Pro
   if (work.reference) await fillIn(page, { 'Client’s reference': work.reference });
   if (work.technician) await pick(page, page, 'Technician', work.technician);
   await expect(page.getByRole('button', { name: /^Contract,/ })).toBeVisible();
-  await press(page, 'Save as Planned');
+  await clickButton(page, 'Save as Planned');
   const title = await page.getByRole('heading', { name: /^Intervention #\d+$/ }).innerText();
   return Number(title.split('#')[1]);
 }
@@ -51,5 +43,5 @@ export async function createIntervention(page: Page, work: NewIntervention): Pro
 /** On the Deploy screen: deploys all that it lists. */
 export async function deployAll(page: Page): Promise<void> {
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await press(page, /^Deploy [\d,]+ intervention/);
+  await clickButton(page, /^Deploy [\d,]+ intervention/);
 }

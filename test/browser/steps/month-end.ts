@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import type { Locator, Page } from '@playwright/test';
 import { readCsv } from '../../support/month-end';
+import { openDestination } from './controls';
 
 export async function openReports(page: Page): Promise<void> {
-  const name = /Reports/;
-  await page.getByRole('link', { name }).or(page.getByRole('tab', { name })).click();
+  await openDestination(page, 'Reports');
 }
 
 /** The tile, if it shows exactly this figure. */

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { press } from './setup';
+import { clickButton } from './controls';
 
 const PLANNING = { timeout: 90_000 };
 
@@ -9,12 +9,12 @@ export function expectProposal(page: Page): Promise<void> {
 
 /** On the Auto-plan screen: starts a plan with the options shown, and waits for its proposal. */
 export async function proposePlan(page: Page): Promise<void> {
-  await press(page, 'Propose a plan');
+  await clickButton(page, 'Propose a plan');
   await expectProposal(page);
 }
 
 export async function applyPlan(page: Page): Promise<void> {
-  await press(page, 'Apply the plan');
+  await clickButton(page, 'Apply the plan');
   await expect(page.getByRole('status').filter({ hasText: /^Plan applied$/ })).toBeVisible(PLANNING);
 }
 
@@ -22,5 +22,5 @@ export async function applyPlan(page: Page): Promise<void> {
 export async function planAndGoToDeploy(page: Page): Promise<void> {
   await proposePlan(page);
   await applyPlan(page);
-  await press(page, 'Go to Deploy');
+  await clickButton(page, 'Go to Deploy');
 }

@@ -1,15 +1,12 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { formatPosition, type Position } from '@roundbook/domain';
 import type { Login } from '../../support/people';
+import { clickButton, openDestination } from './controls';
 
 // Each step starts and ends on the Configuration screen.
 
 export function topSheet(page: Page): Locator {
   return page.getByRole('dialog').last();
-}
-
-export function press(within: Page | Locator, name: string | RegExp): Promise<void> {
-  return within.getByRole('button', { name, exact: true }).click();
 }
 
 export async function fillIn(within: Page | Locator, values: Record<string, string>): Promise<void> {
@@ -18,30 +15,29 @@ export async function fillIn(within: Page | Locator, values: Record<string, stri
 }
 
 export async function pick(page: Page, within: Page | Locator, label: string, choice: string): Promise<void> {
-  await press(within, new RegExp(`^${label}(,|$)`));
+  await clickButton(within, new RegExp(`^${label}(,|$)`));
   await topSheet(page).getByRole('radio', { name: choice }).click();
 }
 
 async function pickSkills(page: Page, sheet: Locator, label: string, skills: string[]): Promise<void> {
   if (skills.length === 0) return;
-  await press(sheet, label);
+  await clickButton(sheet, label);
   for (const name of skills) await topSheet(page).getByRole('checkbox', { name }).click();
-  await press(topSheet(page), 'Done');
+  await clickButton(topSheet(page), 'Done');
 }
 
 async function openSheet(page: Page, button: string | RegExp, title: string): Promise<Locator> {
-  await press(page, button);
+  await clickButton(page, button);
   return page.getByRole('dialog', { name: title });
 }
 
 export async function saveSheet(sheet: Locator): Promise<void> {
-  await press(sheet, 'Save');
+  await clickButton(sheet, 'Save');
   await expect(sheet).toBeHidden();
 }
 
 export async function openConfiguration(page: Page): Promise<void> {
-  const name = 'Configuration';
-  await page.getByRole('link', { name }).or(page.getByRole('tab', { name })).click();
+  await openDestination(page, 'Configuration');
 }
 
 export async function placeDepot(page: Page, depot: Position): Promise<void> {
@@ -107,7 +103,7 @@ interface BuiltField {
 
 /** In the template builder. */
 export async function addField(page: Page, { type, label, required, options }: BuiltField): Promise<void> {
-  await press(page, `Add a field: ${type}`);
+  await clickButton(page, `Add a field: ${type}`);
   const card = page.getByRole('group', { name: /^Field \d+$/ }).last();
   await fillIn(card, { Label: label, ...(options && { Options: options.join('\n') }) });
   if (required) await card.getByRole('checkbox', { name: 'Required' }).click();
@@ -115,10 +111,10 @@ export async function addField(page: Page, { type, label, required, options }: B
 
 /** The company's default template. */
 export async function createTemplate(page: Page, name: string, fields: BuiltField[]): Promise<void> {
-  await press(page, 'Create a template');
+  await clickButton(page, 'Create a template');
   await fillIn(page, { Name: name });
   for (const field of fields) await addField(page, field);
-  await press(page, 'Save');
+  await clickButton(page, 'Save');
   await expect(page.getByRole('button', { name: /^Report templates \d/ })).toBeVisible();
 }
 
@@ -131,7 +127,7 @@ export async function takeCredentials(page: Page): Promise<Login> {
     username: await read('Username'),
     password: await read('One-time password'),
   };
-  await press(sheet, 'Done');
+  await clickButton(sheet, 'Done');
   return login;
 }
 
@@ -141,7 +137,7 @@ export async function createTechnician(page: Page, fullName: string, skills: str
   await fillIn(sheet, { 'Full name': fullName });
   await pickSkills(page, sheet, 'Skills', skills);
   for (const name of ['Sat', 'Sun']) await sheet.getByRole('checkbox', { name }).click();
-  await press(sheet, 'Create');
+  await clickButton(sheet, 'Create');
   return takeCredentials(page);
 }
 
@@ -153,6 +149,6 @@ export async function createAccount(
   const sheet = await openSheet(page, 'Create an account', 'New account');
   await fillIn(sheet, { 'Full name': fullName });
   await sheet.getByLabel('Role').selectOption({ label: role });
-  await press(sheet, 'Create');
+  await clickButton(sheet, 'Create');
   return takeCredentials(page);
 }

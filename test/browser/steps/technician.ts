@@ -1,16 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { photoBytes } from '../../support/field';
+import { getButton, getVisibleText } from './controls';
 
 export const STEPS = ['Start travel', 'Arrived', 'Start work', 'Finish'] as const;
-
-export function button(within: Page | Locator, name: string): Locator {
-  return within.getByRole('button', { name, exact: true });
-}
-
-/** Text on the screen in view. The screens beneath it stay in the page, hidden. */
-export function shown(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export function jobCards(page: Page): Locator {
   return page.getByTestId('job-card').filter({ visible: true });
@@ -23,8 +15,8 @@ export async function openJob(page: Page, text: string | RegExp = ''): Promise<v
 
 export async function takeSteps(page: Page, ...steps: (typeof STEPS)[number][]): Promise<void> {
   for (const step of steps) {
-    await button(page, step).click();
-    await expect(button(page, step)).toBeHidden();
+    await getButton(page, step).click();
+    await expect(getButton(page, step)).toBeHidden();
   }
 }
 
@@ -43,7 +35,7 @@ export async function addPhotos(
   photos: number | Buffer[] = 1,
 ): Promise<void> {
   const buffers = typeof photos === 'number' ? Array<Buffer>(photos).fill(await photoBytes()) : photos;
-  const gallery = button(page, `${fieldLabel}, Gallery`);
+  const gallery = getButton(page, `${fieldLabel}, Gallery`);
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), gallery.click()]);
   await chooser.setFiles(
     buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
@@ -63,18 +55,18 @@ export async function drawSignature(page: Page): Promise<void> {
 
 export async function sign(page: Page, fieldLabel: string, signerName = 'Claire Martin'): Promise<void> {
   await page.getByLabel(`${fieldLabel}, Signer’s name`, { exact: true }).fill(signerName);
-  await button(page, `${fieldLabel}, Tap to sign`).click();
+  await getButton(page, `${fieldLabel}, Tap to sign`).click();
   await drawSignature(page);
-  await button(page, 'Done').click();
+  await getButton(page, 'Done').click();
 }
 
 export async function submitReportForm(page: Page): Promise<void> {
-  await button(page, 'Submit').click();
-  await expect(button(page, 'Submit')).toBeHidden();
+  await getButton(page, 'Submit').click();
+  await expect(getButton(page, 'Submit')).toBeHidden();
 }
 
 /** From an intervention at phone width, then waits until the server has everything. */
 export async function returnHomeSynced(page: Page): Promise<void> {
-  await button(page, 'Back').click();
-  await expect(shown(page, 'All sent')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await expect(getVisibleText(page, 'All sent')).toBeVisible();
 }

@@ -1,4 +1,5 @@
 import type { LocalDate, TimeOfDay } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ import { OverrideSheet } from './override-sheet';
 import { useChosenTechnician } from './use-chosen-technician';
 import { WorkToAssign } from './work-to-assign';
 import { Banner, Button, ClockInput, DateStepper, QueryView, Text } from '@/components/kit';
-import { useIsOnline, useToday } from '@/hooks';
+import { useIsNarrow, useIsOnline, useToday } from '@/hooks';
 import { usePendingInterventionIds } from '@/offline';
 
 export interface AssignFrameProps {
@@ -57,6 +58,7 @@ export function AssignFlow({
   const choices: Choice[] | undefined = isUnranked
     ? roster.map((technician) => ({ technician, warnings: [] }))
     : ranking?.candidates;
+  const isNarrow = useIsNarrow();
   const [chosenId, setChosenId] = useChosenTechnician(ranking);
   const chosen = choices?.find(({ technician }) => technician.id === chosenId);
 
@@ -117,9 +119,9 @@ export function AssignFlow({
       {(choices || date) && (
         <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2">
           <DateStepper className="grow" value={day} onChange={setDate} />
-          <View className="grow basis-48 flex-row items-center gap-2">
+          <View className={clsx('grow gap-2', isNarrow ? 'basis-full' : 'basis-48 flex-row items-center')}>
             <Text variant="label">{t('assign.notBefore')}</Text>
-            <View className="flex-1">
+            <View className={clsx(!isNarrow && 'flex-1')}>
               <ClockInput
                 mode="time"
                 label={t('assign.notBefore')}

@@ -58,7 +58,7 @@ function DeskLayout({ run, proposal }: ProposalProps): ReactNode {
         <Card flush className="mb-4 ml-4 flex-1">
           <ProposalBoard run={run} proposal={proposal} />
         </Card>
-        <View className="w-[380px]">
+        <View className="w-[24rem] max-w-[50%]">
           <Segmented
             className="mx-4"
             label={t('proposal.view')}

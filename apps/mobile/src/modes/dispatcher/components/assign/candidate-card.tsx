@@ -51,7 +51,7 @@ function Reasons({
         {isSkilled && <Tag icon="check" tone="success" label={t('assign.skilled')} />}
         <LateRiskTags risks={candidate.lateRisks.filter((risk) => risk !== 'window' || !warnsOfWindow)} />
       </View>
-      <View className="grow basis-36">
+      <View className="shrink grow basis-36">
         <Workload {...candidate} />
       </View>
     </View>

@@ -1,4 +1,5 @@
 import type { FieldType } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +7,7 @@ import { View } from 'react-native';
 import { FIELD_ICONS } from './field-icons';
 import type { TemplateForm } from './template-form';
 import { Card, Field, FieldError, IconButton, IconDisc, Input, Text, ToggleField } from '@/components/kit';
+import { useIsNarrow } from '@/hooks';
 
 function OptionsField({ form, index }: { form: TemplateForm; index: number }): ReactNode {
   const { t } = useTranslation('setup');
@@ -49,6 +51,7 @@ export function FieldCard({
   onRemove,
 }: FieldCardProps): ReactNode {
   const { t } = useTranslation(['setup', 'common']);
+  const isNarrow = useIsNarrow();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -56,11 +59,13 @@ export function FieldCard({
   return (
     <View role="group" aria-label={t('template.field', { number: index + 1 })}>
       <Card flush className="gap-1.5 px-4 pb-3 pt-1.5">
-        <View className="-mr-2.5 flex-row items-center">
-          <IconDisc name={FIELD_ICONS[type]} size={28} />
-          <Text variant="overline" className="ml-2 flex-1">
-            {t(`common:fieldTypes.${type}`)}
-          </Text>
+        <View className="-mr-2.5 flex-row flex-wrap items-center justify-end">
+          <View className={clsx('flex-row items-center gap-2', isNarrow ? 'w-full pt-2' : 'flex-1')}>
+            <IconDisc name={FIELD_ICONS[type]} size={28} />
+            <Text variant="overline" className="shrink">
+              {t(`common:fieldTypes.${type}`)}
+            </Text>
+          </View>
           <IconButton
             icon="arrow-upward"
             label={t('template.moveUp')}
@@ -79,7 +84,7 @@ export function FieldCard({
           <IconButton icon="delete-outline" label={t('common:actions.remove')} onPress={onRemove} />
         </View>
         <View className="flex-row flex-wrap items-start gap-x-4">
-          <View className="grow basis-56 gap-1.5">
+          <View className="shrink grow basis-56 gap-1.5">
             <Input
               ref={ref}
               label={t('template.label')}

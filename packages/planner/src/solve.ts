@@ -33,7 +33,11 @@ export function solve(problem: Problem, options: SolveOptions): Plan {
   const population = new Population(model.jobCount);
   do {
     population.addPlan(annealer.createInitialPlan());
-  } while (budget.progress < initialBudgetShare && population.size < MAX_POPULATION_SIZE);
+  } while (
+    !budget.isStopped &&
+    budget.progress < initialBudgetShare &&
+    population.size < MAX_POPULATION_SIZE
+  );
 
   const initialSize = population.size;
   const evolutionShare = 1 - budget.progress;

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { mend, solve } from '..';
+import { Annealer } from '../annealer';
 import { checkPlan } from './check-plan';
 import {
   anyFreshProblem,
@@ -166,4 +167,13 @@ test('a day that only just fits is filled completely', () => {
       jobAt(0, { duration, due: 1000 + ((index * 7) % 16), vehicles: [...vehicles.keys()] }),
     );
   expect(solveFor({ travel, vehicles, jobs }, 5000).leftOver).toEqual([]);
+});
+
+test('a stopped search creates no further initial plans', () => {
+  const createInitialPlan = jest.spyOn(Annealer.prototype, 'createInitialPlan');
+  const problem = { jobs: [jobAt(1), jobAt(2)], vehicles: [vehicleAt(0)], travel };
+
+  solve(problem, { seed: 1, progress: () => 0, isStopped: () => true });
+
+  expect(createInitialPlan).toHaveBeenCalledTimes(1);
 });

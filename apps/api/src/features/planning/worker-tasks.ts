@@ -1,3 +1,3 @@
 export { bestOrder } from '@roundbook/planner';
 export { writeProposal } from './proposals/write-proposal';
-export { mendPlan, searchPlan } from './solving/search-tasks';
+export { loadPlanner, mendPlan, searchPlan } from './solving/search-tasks';

@@ -4,7 +4,7 @@ import { inCompanyTransaction } from '../../../platform/database/company-db';
 import { travelMatrix } from '../../roads/matrices/travel-matrix';
 import type { writeProposal } from '../proposals/write-proposal';
 import { confirmLegs } from '../solving/confirm-legs';
-import { searchInParallel } from '../solving/search-in-parallel';
+import { searchInParallel, startSearchThreads } from '../solving/search-in-parallel';
 import type { SearchControls } from '../solving/search-tasks';
 import type { Situation } from '../solving/situation';
 import { reportRun, type RunReport } from './queries';
@@ -41,10 +41,13 @@ export class PlanRunner {
 
   private async workOut(situation: Situation): Promise<RunReport> {
     const { services, companyId, controls } = this;
-    const matrix = await travelMatrix(services, companyId, situation.positions, {
-      signal: this.stopAsked.signal,
-      onProgress: (share) => (controls.progress[0] = share),
-    });
+    const [matrix] = await Promise.all([
+      travelMatrix(services, companyId, situation.positions, {
+        signal: this.stopAsked.signal,
+        onProgress: (share) => (controls.progress[0] = share),
+      }),
+      startSearchThreads(services.workers, situation),
+    ]);
     this.status = 'searching';
     controls.progress[0] = 0;
     const ground = { situation, matrix };

@@ -1,13 +1,13 @@
 import { availableParallelism } from 'node:os';
 import type { Workers } from '../../../platform/workers';
-import type { Ground, SearchControls, searchPlan } from './search-tasks';
-import { everyWork, type Arrangement } from './situation';
+import type { Ground, loadPlanner, SearchControls, searchPlan } from './search-tasks';
+import { everyWork, type Arrangement, type Situation } from './situation';
 
 const MOST_THREADS = 6;
 /** Each thread holds its own copy of the travel times, so a very large plan takes fewer. */
 const MAX_MATRIX_CELLS = 3_000_000;
 const JOBS_WORTH_A_THREAD = 30;
-const JOBS_IN_ONE_SECOND = 220;
+const JOBS_IN_ONE_SECOND = 260;
 const DEFAULT_SECONDS = { min: 1, max: 10 };
 
 let threadsSearching = 0;
@@ -18,16 +18,30 @@ function getSearchSeconds({ situation }: Ground): number {
   return situation.request.seconds ?? Math.max(DEFAULT_SECONDS.min, Math.min(seconds, DEFAULT_SECONDS.max));
 }
 
-/** Searches with a different seed on each free core but one, which is left to answer requests. */
+/** Each free core but one, which is left to answer requests. */
+function getThreadCount(situation: Situation): number {
+  const freeCoreCount = availableParallelism() - 1 - threadsSearching;
+  const limitByJobs = Math.ceil(everyWork(situation).length / JOBS_WORTH_A_THREAD);
+  const limitByMemory = Math.floor(MAX_MATRIX_CELLS / situation.positions.length ** 2);
+  return Math.max(1, Math.min(MOST_THREADS, freeCoreCount, limitByMemory, limitByJobs));
+}
+
+/** Call it while the matrix is being measured, so that the search does not wait for thread startup. */
+export async function startSearchThreads(workers: Workers, situation: Situation): Promise<void> {
+  await Promise.all(
+    Array.from({ length: getThreadCount(situation) }, () =>
+      workers.run<typeof loadPlanner>('loadPlanner', undefined),
+    ),
+  );
+}
+
+/** Searches with a different seed on each thread. */
 export async function searchInParallel(
   workers: Workers,
   ground: Ground,
   controls: SearchControls,
 ): Promise<Arrangement> {
-  const freeCores = availableParallelism() - 1 - threadsSearching;
-  const worthStarting = Math.ceil(everyWork(ground.situation).length / JOBS_WORTH_A_THREAD);
-  const copies = Math.floor(MAX_MATRIX_CELLS / ground.situation.positions.length ** 2);
-  const threads = Math.max(1, Math.min(MOST_THREADS, freeCores, copies, worthStarting));
+  const threads = getThreadCount(ground.situation);
   const seconds = getSearchSeconds(ground);
   threadsSearching += threads;
   try {

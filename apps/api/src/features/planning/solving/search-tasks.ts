@@ -19,6 +19,9 @@ export interface SearchControls {
   progress: Float32Array;
 }
 
+/** A no-op task: running it makes a worker thread load this module. */
+export function loadPlanner(): void {}
+
 export function searchPlan(input: Ground & SearchControls & { seed: number; seconds: number }): {
   arrangement: Arrangement;
   score: number;

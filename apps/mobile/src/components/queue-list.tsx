@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { QueueRow } from './queue-row';
 import { Banner, Button, confirm, IconButton, ListGroup, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { PHOTO_GONE, useOffline, useQueue, type PendingOp } from '@/offline';
 
 const MOST_LISTED = 30;
@@ -45,7 +46,7 @@ function ResultRow({ op }: { op: PendingOp }): ReactNode {
   const { t } = useTranslation('sync');
   const { queue } = useOffline();
   const deployed = op.entity === 'deployInterventions' ? op.reply : null;
-  const failed = deployed?.failed.map(({ number }) => `#${number}`) ?? [];
+  const failed = deployed?.failed.map(({ number }) => formatInterventionNumber(number)) ?? [];
   const numbers = failed.length > MOST_LISTED ? [...failed.slice(0, MOST_LISTED), '…'] : failed;
 
   return (

@@ -1,6 +1,7 @@
 import {
   addDays,
   dateIn,
+  remembered,
   timeIn,
   unique,
   type Instant,
@@ -45,15 +46,10 @@ export interface Format {
   megabytes(bytes: number): string;
 }
 
-/** Intl formatters are slow to build, and a list asks for the same few thousands of times. */
-function remembered<Key extends unknown[], Value>(build: (...key: Key) => Value): (...key: Key) => Value {
-  const built: Record<string, Value> = {};
-  return (...key) => (built[key.join()] ??= build(...key));
-}
-
 function createFormat(language: Language, timeZone: string, currency: string): Format {
   const locale = LOCALES[language];
   const t = i18n.getFixedT(language);
+  // Intl formatters are slow to construct, and a list uses the same few thousands of times.
   const dates = remembered(
     (style: DateStyle) => new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
   );

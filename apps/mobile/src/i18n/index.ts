@@ -34,6 +34,10 @@ export function currentLanguage(): Language {
   return i18n.language as Language;
 }
 
+export function formatInterventionNumber(number: number): string {
+  return i18n.t('dispatch:number', { number });
+}
+
 /** Words a message that the contract holds in every language. */
 export function wordProblem({ wording, values }: Problem): string {
   const language = currentLanguage();

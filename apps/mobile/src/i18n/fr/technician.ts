@@ -39,13 +39,13 @@ export const technician: typeof en = {
   start: {
     title: 'Démarrer cette intervention maintenant\u00a0?',
     otherUnderWay:
-      'L’intervention #{{number}} ({{site}}) est toujours en cours. Son temps court tant que vous ne l’avez pas terminée.',
+      'L’intervention n°\u00a0{{number}} ({{site}}) est toujours en cours. Son temps court tant que vous ne l’avez pas terminée.',
     early: 'Elle est prévue le {{date}}.',
     anyway: 'Démarrer quand même',
   },
   job: {
     title: 'Intervention',
-    numbered: 'Intervention #{{number}}',
+    numbered: 'Intervention n°\u00a0{{number}}',
     navigate: 'Itinéraire',
     call: 'Appeler',
     access: 'Accès',

@@ -1,7 +1,7 @@
 import type { OfflineState } from '../storage/local-store';
 import { subjectOf } from '../work/about-visit';
 import { toast } from '@/components/kit';
-import { i18n } from '@/i18n';
+import { formatInterventionNumber, i18n } from '@/i18n';
 
 /** Work that dispatch takes back before it is started leaves no card behind to say so. */
 export function announceDepartures({ snapshot }: OfflineState, before: OfflineState): void {
@@ -12,6 +12,9 @@ export function announceDepartures({ snapshot }: OfflineState, before: OfflineSt
       ({ outcome, interventionId }) => !outcome && !kept.has(interventionId),
     ) ?? [];
   if (gone.length === 0) return;
-  const names = gone.length === 1 ? subjectOf(gone[0]) : gone.map(({ number }) => `#${number}`).join(', ');
+  const names =
+    gone.length === 1
+      ? subjectOf(gone[0])
+      : gone.map(({ number }) => formatInterventionNumber(number)).join(', ');
   toast.info(i18n.t('sync:toasts.left', { count: gone.length }), names);
 }

@@ -1,11 +1,12 @@
 import type { FieldJob } from '@roundbook/contract';
+import { formatInterventionNumber } from '../../i18n';
 import type { NewOp } from '../queue/pending-op';
 import type { LocalStore, OfflineState } from '../storage/local-store';
 
 export type AboutVisit = (visitId: string) => Pick<NewOp, 'interventionIds' | 'subject'>;
 
 export function subjectOf({ number, site }: FieldJob): string {
-  return `#${number} · ${site.label}`;
+  return `${formatInterventionNumber(number)} · ${site.label}`;
 }
 
 /** Remembers every job seen, since one can leave the snapshot while its screen is still open. */

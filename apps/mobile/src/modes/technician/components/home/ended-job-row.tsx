@@ -6,6 +6,7 @@ import { toneOf } from '../job-look';
 import type { JobCardProps } from './job-card';
 import { Card, Icon, Text, type IconName } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import type { Job } from '@/offline';
 import { colors, type Tone } from '@/theme';
 
@@ -45,7 +46,7 @@ export const EndedJobRow = memo(function EndedJobRow({
       <View className="flex-1">
         <View className="flex-row flex-wrap items-baseline gap-x-2">
           <Text variant="label" numberOfLines={1} className="shrink grow basis-28">
-            #{job.number} · {job.site.label}
+            {formatInterventionNumber(job.number)} · {job.site.label}
           </Text>
           <Text variant="caption" tabular>
             {showsDate ? format.date(job.scheduledStart, 'short') : format.time(job.scheduledStart)}

@@ -7,6 +7,7 @@ import { JobChip, toneOf } from '../job-look';
 import { JobTags } from './job-tags';
 import { Card, Icon, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import type { Job } from '@/offline';
 import { colors } from '@/theme';
 
@@ -57,7 +58,7 @@ function Briefing({ job, isOverdue }: Pick<JobCardProps, 'job' | 'isOverdue'>): 
       </View>
       <View className="flex-row flex-wrap items-center gap-1.5">
         <Text variant="label" className="shrink grow text-primary-pressed">
-          {job.serviceName} · #{job.number}
+          {job.serviceName} · {formatInterventionNumber(job.number)}
         </Text>
         {isOverdue && <Tag tone="danger" icon="alarm" label={t('home.overdue')} />}
         <JobTags job={job} />

@@ -10,6 +10,7 @@ import { Banner, FormScreen, Screen, Text } from '@/components/kit';
 import type { ReportHost } from '@/components/report-form/answer-props';
 import { ReportFields } from '@/components/report-form/report-fields';
 import { focusWithin } from '@/device/page';
+import { formatInterventionNumber } from '@/i18n';
 import type { Job } from '@/offline';
 
 export function ReportEditor({ job }: { job: Job }): ReactNode {
@@ -43,7 +44,7 @@ export function ReportEditor({ job }: { job: Job }): ReactNode {
           {template?.name ?? job.serviceName}
         </Text>
         <Text variant="secondary">
-          #{job.number} · {job.clientName} · {job.site.label}
+          {formatInterventionNumber(job.number)} · {job.clientName} · {job.site.label}
         </Text>
       </View>
       <JobNotices job={job} />

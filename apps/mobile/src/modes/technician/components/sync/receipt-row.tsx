@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useReceiptText } from '../../hooks/use-receipt-text';
 import { ListRow } from '@/components/kit';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 import type { Job } from '@/offline';
 
@@ -11,7 +12,7 @@ export function ReceiptRow({ job }: { job: Job }): ReactNode {
     <ListRow
       icon={isWhole ? 'done-all' : 'cloud-upload'}
       tone={isWhole ? 'success' : 'amber'}
-      title={`#${job.number} · ${job.site.label}`}
+      title={`${formatInterventionNumber(job.number)} · ${job.site.label}`}
       subtitle={useReceiptText(job)}
       onPress={() => navigation.navigate('JobReport', { visitId: job.visitId })}
     />

@@ -25,7 +25,7 @@ export function PeriodFilters({ filter, onChange }: PeriodFiltersProps): ReactNo
 
   return (
     <View className="flex-row flex-wrap gap-2 tablet:gap-3">
-      <View className="w-full tablet:w-auto tablet:flex-1">
+      <View className="w-full tablet:flex-1">
         <DateRangePicker looking="back" value={filter} onChange={changePeriod} />
       </View>
       <View className={pickerWidth}>

@@ -1,4 +1,4 @@
-import { ID, isolate } from './company-owned';
+import { COMPANY_ID, ID, isolate } from './company-owned';
 
 export const fieldWork = `
   -- status is how far the visit got, and outcome how it ended. An open visit has no outcome.
@@ -128,6 +128,30 @@ export const fieldWork = `
   create trigger status_noted after insert or update of status on reports
     for each row execute function note_report_status();
 
+  -- Incremented when a site's findings may have changed, so that a phone's poll need not read its history.
+  create table finding_revisions (
+    ${COMPANY_ID},
+    site_id uuid not null,
+    revision integer not null default 1,
+    primary key (company_id, site_id),
+    foreign key (company_id, site_id) references sites on delete cascade
+  );
+
+  create function increment_finding_revision() returns trigger language plpgsql as $$
+  begin
+    insert into public.finding_revisions as stored (company_id, site_id)
+    select distinct v.company_id, coalesce(v.former_site_id, i.site_id)
+    from public.visits v join public.interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id)
+    where v.company_id = new.company_id and v.intervention_id = new.intervention_id and v.ended_at is not null
+    on conflict (company_id, site_id) do update set revision = stored.revision + 1;
+    return null;
+  end $$;
+  create trigger finding_changed after update of ended_at, failure_reason, failure_note on visits for each row
+    when (coalesce(new.failure_reason, old.failure_reason, new.report_status) is not null)
+    execute function increment_finding_revision();
+  create trigger finding_changed after insert or update on reports for each row
+    when (new.status <> 'validated') execute function increment_finding_revision();
+
   create table files (
     ${ID},
     uploaded_by uuid not null,
@@ -151,5 +175,5 @@ export const fieldWork = `
   );
   create index on attachments (company_id, visit_id);
 
-  ${isolate('visits', 'status_events', 'reports', 'files', 'attachments')}
+  ${isolate('visits', 'status_events', 'reports', 'finding_revisions', 'files', 'attachments')}
 `;

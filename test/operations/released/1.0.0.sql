@@ -64,6 +64,17 @@ CREATE FUNCTION public.current_company() RETURNS uuid
 CREATE FUNCTION public.fold(text) RETURNS text
     LANGUAGE sql IMMUTABLE PARALLEL SAFE
     RETURN lower(public.unaccent('public.unaccent'::regdictionary, NORMALIZE($1)));
+CREATE FUNCTION public.increment_finding_revision() RETURNS trigger
+    LANGUAGE plpgsql
+    AS $$
+  begin
+    insert into public.finding_revisions as stored (company_id, site_id)
+    select distinct v.company_id, coalesce(v.former_site_id, i.site_id)
+    from public.visits v join public.interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id)
+    where v.company_id = new.company_id and v.intervention_id = new.intervention_id and v.ended_at is not null
+    on conflict (company_id, site_id) do update set revision = stored.revision + 1;
+    return null;
+  end $$;
 CREATE FUNCTION public.keep_former_terms() RETURNS trigger
     LANGUAGE plpgsql
     AS $$
@@ -220,6 +231,12 @@ CREATE TABLE public.files (
 );
 ALTER TABLE ONLY public.files ALTER COLUMN bytes SET STORAGE EXTERNAL;
 ALTER TABLE ONLY public.files FORCE ROW LEVEL SECURITY;
+CREATE TABLE public.finding_revisions (
+    company_id uuid DEFAULT public.current_company() NOT NULL,
+    site_id uuid NOT NULL,
+    revision integer DEFAULT 1 NOT NULL
+);
+ALTER TABLE ONLY public.finding_revisions FORCE ROW LEVEL SECURITY;
 CREATE TABLE public.frozen_open_work (
     company_id uuid DEFAULT public.current_company() NOT NULL,
     month date NOT NULL,
@@ -701,63 +718,66 @@ ALTER TABLE ONLY public.visits FORCE ROW LEVEL SECURITY;
 ALTER TABLE ONLY public.knex_migrations ALTER COLUMN id SET DEFAULT nextval('public.knex_migrations_id_seq'::regclass);
 ALTER TABLE ONLY public.knex_migrations_lock ALTER COLUMN index SET DEFAULT nextval('public.knex_migrations_lock_index_seq'::regclass);
 COPY public.absences (company_id, id, user_id, type, start_date, end_date, status, created_at, created_by) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	e0e3dcc2-1c4c-4fa5-b87e-b4dfa1d18c66	9ade867f-367a-4381-aa00-e3d9a06bb599	leave	2027-01-11	2027-01-12	approved	2027-01-05 08:35:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59
+802c8b46-0a8c-4949-afe7-b8144c729b77	d2cbeac9-b641-41c9-81bd-2d217e01a55f	ad364312-1382-4c14-823a-1b1a4c99d848	leave	2027-01-11	2027-01-12	approved	2027-01-05 08:35:00+00	280b7f7f-1622-4c81-9036-d04e486de13d
 \.
 COPY public.attachments (company_id, id, visit_id, kind, field_key, signer_name, signature_path, "position") FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	0063edb8-5008-4856-a6d0-d1cdad54ad73	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	photo	photos			0
-c43dbf1c-44f6-437d-a1ae-027aaabac598	328e0194-1a3a-4b4b-b6b5-22f846adbe92	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	signature	signature	Claire Martin	M60 160Q120 20 180 140Q240 220 320 90L520 130	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	52b52551-c32f-4f8b-9ac0-bf2b056da943	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	photo	photos			0
+802c8b46-0a8c-4949-afe7-b8144c729b77	cc88b5fa-5073-494a-892d-f225a02129a7	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	signature	signature	Claire Martin	M60 160Q120 20 180 140Q240 220 320 90L520 130	1
 \.
 COPY public.audit_entries (company_id, id, sequence, at, by_user_id, action, subject_id, details) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	714b6173-3539-450e-87e4-12900cc45090	1	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	user.passwordChanged	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	{}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	a6a51573-3fcb-4fc7-93af-35c13e66647b	2	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	company.changed	c43dbf1c-44f6-437d-a1ae-027aaabac598	{"after": {"id": "c43dbf1c-44f6-437d-a1ae-027aaabac598", "code": "co-a5ce3893", "name": "Northside Services", "depot": {"lat": 47.05, "lng": 2.05}, "version": 2, "currency": "EUR", "timeZone": "Europe/Paris"}, "before": {"id": "c43dbf1c-44f6-437d-a1ae-027aaabac598", "code": "co-a5ce3893", "name": "Northside Services", "depot": null, "version": 1, "currency": "EUR", "timeZone": "Europe/Paris"}}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	708a968f-9777-42af-bce3-6119553c817a	3	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	account.created	ce68a120-f1e7-4a83-b013-38bdc7a10c0c	{"role": "manager", "username": "manager-40acf5", "displayName": "Maya Rossi"}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	f25cf1b6-87b0-4052-b1ea-0bd7bca018be	4	2027-01-05 07:00:00+00	ce68a120-f1e7-4a83-b013-38bdc7a10c0c	user.passwordChanged	ce68a120-f1e7-4a83-b013-38bdc7a10c0c	{}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	ee0df112-19e9-4679-82cf-1fdd52d7246e	5	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	account.created	991dd683-6cab-4a5f-b964-10c97200e35c	{"role": "dispatcher", "username": "dispatcher-9e8454", "displayName": "Dana Weiss"}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	60e2a62f-60bd-463a-b14a-7b34ad786471	6	2027-01-05 07:00:00+00	991dd683-6cab-4a5f-b964-10c97200e35c	user.passwordChanged	991dd683-6cab-4a5f-b964-10c97200e35c	{}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	2fe41acc-c83b-4529-9fe7-119ba4dd054f	7	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	account.created	9ade867f-367a-4381-aa00-e3d9a06bb599	{"role": "technician", "username": "technician-49f168", "displayName": "Sam Okafor"}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	dae200eb-96f4-48f7-a980-2315a2d6c49c	8	2027-01-05 07:00:00+00	9ade867f-367a-4381-aa00-e3d9a06bb599	user.passwordChanged	9ade867f-367a-4381-aa00-e3d9a06bb599	{}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	6063ced5-1dd1-4371-ae7a-5e728c6d7458	9	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	intervention.override	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	cef3bb12-cb7c-4e51-bdce-877a8642778c	10	2027-01-05 08:35:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	intervention.override	66bf7635-b850-4ee5-aa87-54a255e83200	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
-c43dbf1c-44f6-437d-a1ae-027aaabac598	dc5fe8c7-57d0-4bcc-ba2f-230255a90eff	11	2027-01-05 08:35:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	absence.approved	e0e3dcc2-1c4c-4fa5-b87e-b4dfa1d18c66	{"end": "2027-01-12", "start": "2027-01-11", "userId": "9ade867f-367a-4381-aa00-e3d9a06bb599"}
+802c8b46-0a8c-4949-afe7-b8144c729b77	4af3f8c5-c379-4094-b2b0-2afc6a6f1894	1	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	user.passwordChanged	280b7f7f-1622-4c81-9036-d04e486de13d	{}
+802c8b46-0a8c-4949-afe7-b8144c729b77	2c2cac09-0e0e-4e93-99a7-168106f713da	2	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	company.changed	802c8b46-0a8c-4949-afe7-b8144c729b77	{"after": {"id": "802c8b46-0a8c-4949-afe7-b8144c729b77", "code": "co-a65907ac", "name": "Northside Services", "depot": {"lat": 47.05, "lng": 2.05}, "version": 2, "currency": "EUR", "timeZone": "Europe/Paris"}, "before": {"id": "802c8b46-0a8c-4949-afe7-b8144c729b77", "code": "co-a65907ac", "name": "Northside Services", "depot": null, "version": 1, "currency": "EUR", "timeZone": "Europe/Paris"}}
+802c8b46-0a8c-4949-afe7-b8144c729b77	749d38ad-2845-4b80-8fa9-a1a7fec01b40	3	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	account.created	fc6b0eaa-780e-4cad-acdf-5c8b4019f576	{"role": "manager", "username": "manager-5e6796", "displayName": "Maya Rossi"}
+802c8b46-0a8c-4949-afe7-b8144c729b77	bf7930bc-a5fb-4165-94c2-bc7f2cd88da9	4	2027-01-05 07:00:00+00	fc6b0eaa-780e-4cad-acdf-5c8b4019f576	user.passwordChanged	fc6b0eaa-780e-4cad-acdf-5c8b4019f576	{}
+802c8b46-0a8c-4949-afe7-b8144c729b77	491c7fcb-35e0-431b-956f-815a09d8eafb	5	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	account.created	cd799831-04d8-4ce4-b814-b04acbc7ad55	{"role": "dispatcher", "username": "dispatcher-0b9fbb", "displayName": "Dana Weiss"}
+802c8b46-0a8c-4949-afe7-b8144c729b77	05088782-d25d-4b82-bdac-0607b3c5c11c	6	2027-01-05 07:00:00+00	cd799831-04d8-4ce4-b814-b04acbc7ad55	user.passwordChanged	cd799831-04d8-4ce4-b814-b04acbc7ad55	{}
+802c8b46-0a8c-4949-afe7-b8144c729b77	92481446-b1a8-4106-8cc2-b5bf3a3daa71	7	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	account.created	ad364312-1382-4c14-823a-1b1a4c99d848	{"role": "technician", "username": "technician-48dc79", "displayName": "Sam Okafor"}
+802c8b46-0a8c-4949-afe7-b8144c729b77	25800053-e961-4192-bbaf-ea69d35a4f46	8	2027-01-05 07:00:00+00	ad364312-1382-4c14-823a-1b1a4c99d848	user.passwordChanged	ad364312-1382-4c14-823a-1b1a4c99d848	{}
+802c8b46-0a8c-4949-afe7-b8144c729b77	57b28e45-29f2-4eae-8279-1903b5f8c023	9	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	intervention.override	c92eb5a2-d2de-49b5-b69d-7fe75667b952	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
+802c8b46-0a8c-4949-afe7-b8144c729b77	5e03c6b5-01d8-4aa4-8fcf-147dc1f24fa3	10	2027-01-05 08:35:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	intervention.override	4d675fb5-91a7-421d-a8aa-7be80d1b7b30	{"type": "override", "warnings": [{"kind": "employmentMismatch", "employment": "subcontractor"}], "technicianName": "Sam Okafor"}
+802c8b46-0a8c-4949-afe7-b8144c729b77	00f00b58-bcf1-4530-81fa-e538c0e892d7	11	2027-01-05 08:35:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	absence.approved	d2cbeac9-b641-41c9-81bd-2d217e01a55f	{"end": "2027-01-12", "start": "2027-01-11", "userId": "ad364312-1382-4c14-823a-1b1a4c99d848"}
 \.
 COPY public.clients (company_id, id, name, billing_ref, archived, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	8d834d3f-6201-4219-96ef-3fe0e6249e28	Acme Retail	ACME-001	f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	Acme Retail	ACME-001	f	1
 \.
 COPY public.closed_months (company_id, month, closed_at, closed_by) FROM stdin;
 \.
 COPY public.companies (id, name, code, time_zone, currency, depot_lat, depot_lng, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	Northside Services	co-a5ce3893	Europe/Paris	EUR	47.05	2.05	2
+802c8b46-0a8c-4949-afe7-b8144c729b77	Northside Services	co-a65907ac	Europe/Paris	EUR	47.05	2.05	2
 \.
 COPY public.contract_rates (company_id, contract_id, effective_from, hourly_rate, overtime_rate, travel_rate_per_km) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	6b593a61-5a0a-44b2-aa99-56ffbcadad6f	1970-01-01 00:00:00+00	60.00	90.00	0.50
+802c8b46-0a8c-4949-afe7-b8144c729b77	5c83b60b-ae77-4f3b-bfae-014441d66c86	1970-01-01 00:00:00+00	60.00	90.00	0.50
 \.
 COPY public.contracts (company_id, id, client_id, name, sla_hours, hourly_rate, overtime_rate, travel_rate_per_km, start_date, end_date, archived, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	6b593a61-5a0a-44b2-aa99-56ffbcadad6f	8d834d3f-6201-4219-96ef-3fe0e6249e28	Maintenance	24	60.00	90.00	0.50	2020-01-01	\N	f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	5c83b60b-ae77-4f3b-bfae-014441d66c86	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	Maintenance	24	60.00	90.00	0.50	2020-01-01	\N	f	1
 \.
 COPY public.files (company_id, id, uploaded_by, content_type, bytes, created_at) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	0063edb8-5008-4856-a6d0-d1cdad54ad73	9ade867f-367a-4381-aa00-e3d9a06bb599	image/jpeg	\\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000004ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000006ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0088054260000000000000000000000000000000001fffd9	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	328e0194-1a3a-4b4b-b6b5-22f846adbe92	9ade867f-367a-4381-aa00-e3d9a06bb599	image/png	\\x89504e470d0a1a0a0000000d4948445200000258000000f00800000000f9dd45aa000000097048597300000b1300000b1301009a9c1800000b5349444154789ceddd7d7014f51dc7f1f75d48802410316d84216178129488a3714444c6b65294aa880a6d29e333b6daf1914e056aa95a9d525bb54a4b29f8343c28c5c13a5a1f3a55ea231544945214f10115b56215c2831b2110f2eb1cd851461e92bbdf77776feff3fa8b496e7fbbc3bcb37bb7b7fb5b9c88012c06155158624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505892a0b09a5e9e7ae5f707f7e95977f489174f7d6a7d24db20490b6bedcd433bf065e96326bf12fe6648a2c2da3aefe422f6a0efd420e42d910485d538ad66574735636ebae79955ab972d7df496b1038a77fea8d3f80f42dd16494c58dba777db79e43be1eef776fbf986b9dfeb98f945fb6b1a42dc1a494a584b8fc8d4d3e586357bf85d30ad4fe697d5739b5d7eb967ea421dc3230dabe1a76d80ceb77eb697dfef78644026ad21f9753cbc0528aa3d678aea8a2aac25bd80d2dfeceb58b7636617a0f22f2e7fbc5dfaff0f1faa2b9ab0a6b70586bebd9f576d1e9ff9c47861fe1c5b8641b7da2f3ee5aaae90c3faecdccca7be992d78e5c2ee405dbe1c0ee742d112172c9c728eea8a22ac0f33efdaebf6b7bbda65e318a0ebcb2e1fd41f04977ffe6fd5157e586ff400c66e69e9cbef2886f2875c1e180b359bbffc03d51566584baba0f88e562cf0642728bacbc5de3329d8c31f80ea0a27ac7f7480b2bfb56a9155bd213dc3c5dcd64360e4de7e1914fcfb2eebb09e2e85cac5ad5ce893a321f547176f93a0e23ffb7c4550c8751987b5b803d4ac6cf5621b07426a8a8bb365c5d092f68302adcb36ace50742d7d5592c187c1352717e9fb5fd2818b4a3a5af6e7c65d6e5c7957c5157bfb36f7b2ee1759986f55a1554bd96d5a29f1e0fc58fb9d8ba014adf68dd224141edbb2cc35ad71b2a5eca72e1cd7550fabc8ba995ede077d92cd85828fb2ec3b0b61e071d5afbbefd0b6b7b40d55b2e969a06c0c0a6ac170f0a60df651756f35950f4480e03bcfe35e8b3c1c5d16fa15deb3f9214545d76615d0fdc9ad3088b4ae1d416bf410ed1aaf6f06b2f230589adcb2cac075270718e63cc4fc12f5cec6c1f00476df7375e90c4baacc27aab02be9df37ffe44483de8e2e63a68bbc2f7a041c2ea320a6b4b1df4accf7998a693a06376e72bec2c690337d90c1d24a72ea3b02e82b64b3d8c53df0b6af776357334b6d4c2e0ec3f1116ca19099bb0ee05a679196979295ce6e2e432e8f88ef95a827cdf779984f56639fcc0d358d32195cb490bdf9e48c1dd21ad2bc8e3ba2cc26a3a160ef9d4d7686740d55a1717f5d53022d43506f95997455893a16499b7d1d67585936273bbe148a8fa6ff8ab0df2ae2e83b09695c0648fe33d9986dfbb789801a9c82e9b0ef2a92eff616ded0fc77afdd43411ca5b762b86b5574be192683721c893bafc87751594b5f28292fd68ec0f43e27030dc7238f46ff15d21855d97f7b05e2c823f791ef3e562b8dd45ef1268b7dcc54563accf77f90e6b7b1d0cf5be77190f15efbba83d9482e92e5e82b8eebb7c87750b9466732df2be6de90ba7ba88ada984335d1c0531accb73586bcae146e7dfa22298ef22b56d1054af73b1d518af23a3e7b04e86c3b7390397418db773ae59b9148affe9622e88cdbecb6f58f7413afb8b91f765636798e0223437e7eb160bab2eaf613574b3fbc6783694e47a35700e567584117138e5912f4746af614d822e9b9c8de6e361888bcaa78742dfdd2600c90b4174fb2e9f61bdd31e5a3209567656b481fb5c349a474399f78b46135d97cfb046c100c37b1fc6417544d32adf08cc71f92c08bb2e8f613d05a945cecea62e70838bc2a3e9c8bf22ccbbbafc85d574389ceb2cdd09e51fbaf0ad3a000637ba84680ce75dbdbfb06640f9bea7f5f191ee8f5ce836f481ee1fbb4409beb2ef9ad91cd3b01abaf8bd0a6b4f1e87a2d01fe7d4340ccafee51228d8adaed9310deb57506d7e3bcd30f88e0bd94f2015f1b749a1d415d3b03ea9803b9db51545f0840bd55460924bb860e1d439313d148e837e9637db7dee875017eaf9ef878be0cc38ce1f11779ec27ab72d84712ffcda32b8df856769190c8cd70db38515d6d9704c287b9209501bde0ee4fd6ae8f15168ab4b123f61ad48c3732e0ceb2b423c07bea1162a5785b5b664f113d67761b80bc775d0dbe48aafaf6a380eda85f3f7923c5ec2fa779a54588fbfd95419d68d158dc3203d2f9455259097b046c1e92e2c3742b7ad21ac67c768b29cc0563c8515e60ecbb986cef073fbd5345f045c67bf9ea4f211d6c8307758cefd2194dbdc27005798af25b93c84f54a9ad48b2e3c3b4e860ed657295f039ca513a3918615f20ecbb9f53de030db6b20af0646789cbfb6f0e41ed6ca34297f9316b5c8b2f630daf27cec44e0d4303e212457ee619d07a7b990cdb27d633d1e189e982bfbf234acf78a21fc47de5c0aa9594663378fcb1c07d555c4615d09df70a16b1a0ec53617d0348d054ed17130e2b0d69541eb1eccebc7e623e080570d066e38051815d2974609966b58d7c21191dc20fc4135747bd7fbb0f583808b42b8b22ce9720c2ba8843fbb482cef083d7d4f9af55e2db17c7c4fc185751bf48aeacf7b417be8eb77a2eee73b433a2e13e91672584ddda39ce3eeb112a8f5795fd69c765012d10e3869720b6b3e544538d9eb83c570d807be46db91392dfaf5677d0d57e0720b6b105ceb22745f11747fddcf58f5c381fef198f6bbd0c37a01da467b45f8bc12a8f2f19831f742f7cce9f6fc9ba92891618d86f35cb4fe5e0e1d1fcf7998e65b4b2035419733c422acccb73991df7bbeb8128a6ece7190f5a7039de2f72cd7020d6b3c9ce022b7b2061893d3c4590f76068ef17fb6b590e51056d0091e76d1fb68307064f693cbaf1b03a4c6e95be7b8847517f489c59b92c68b810e7764b9f4fc8380ae8f7adea682974358b361464cfeff6ecf4c24363c9b0fa82b4ec84ce173fe06838d2a6c3984d53cc7f70c25d95b7a68e6e4e6acd66ecffa4bda00d58f196d5521337a8a7de83ebb22050c5cd29a65364d3e1028be72a3dd6615aea484e5dc826e40fa82352d7dfd865f66b2e2c4089f4a9064c909cb0557b7cbec80ce6fd12c1e6f5d5591c9eae0c89ec39b74090acbb9d599f39ca4472dd8cf87d56df70f4d675ed967a6eef0b292a8b09c7bf25b3b276aadb9fab5bdbe64cbc31756ed7c51bf7b75a1a89d8485e5dcf3c333efe2e1e01f3ff0d573085b17dd7646d9ae09a84f7b2416e7e0122b716139b7e28a5d7b248a7a8ff8d9ec052fbd5d5ffff1ea379f9d7dfd05c7b6fd7ceae9ea6ba27f1070c225302ce7b6fd75e4aefdd21ef59bb8583b2b73890c2bf335cfd39306664e7eee2ed5f7dc696f44bd698521a96165342e9f3769f49023bb77ea54d5b3f7a0d113a73fbe3eea4d2a1c490e4b22a4b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0446149fed01e4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b9c85ff01010cb11e7336e3a90000000049454e44ae426082	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	52b52551-c32f-4f8b-9ac0-bf2b056da943	ad364312-1382-4c14-823a-1b1a4c99d848	image/jpeg	\\xffd8ffdb00430006040506050406060506070706080a100a0a09090a140e0f0c1017141818171416161a1d251f1a1b231c1616202c20232627292a29191f2d302d283025282928ffdb0043010707070a080a130a0a13281a161a2828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828282828ffc00011080030004003012200021101031101ffc4001500010100000000000000000000000000000004ffc40014100100000000000000000000000000000000ffc4001501010100000000000000000000000000000006ffc40014110100000000000000000000000000000000ffda000c03010002110311003f0088054260000000000000000000000000000000001fffd9	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	cc88b5fa-5073-494a-892d-f225a02129a7	ad364312-1382-4c14-823a-1b1a4c99d848	image/png	\\x89504e470d0a1a0a0000000d4948445200000258000000f00800000000f9dd45aa000000097048597300000b1300000b1301009a9c1800000b5349444154789ceddd7d7014f51dc7f1f75d48802410316d84216178129488a3714444c6b65294aa880a6d29e333b6daf1914e056aa95a9d525bb54a4b29f8343c28c5c13a5a1f3a55ea231544945214f10115b56215c2831b2110f2eb1cd851461e92bbdf77776feff3fa8b496e7fbbc3bcb37bb7b7fb5b9c88012c06155158624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505862426189098525261496985058624261890985252614969850586242618909852526149698505892a0b09a5e9e7ae5f707f7e95977f489174f7d6a7d24db20490b6bedcd433bf065e96326bf12fe6648a2c2da3aefe422f6a0efd420e42d910485d538ad66574735636ebae79955ab972d7df496b1038a77fea8d3f80f42dd16494c58dba777db79e43be1eef776fbf986b9dfeb98f945fb6b1a42dc1a494a584b8fc8d4d3e586357bf85d30ad4fe697d5739b5d7eb967ea421dc3230dabe1a76d80ceb77eb697dfef78644026ad21f9753cbc0528aa3d678aea8a2aac25bd80d2dfeceb58b7636617a0f22f2e7fbc5dfaff0f1faa2b9ab0a6b70586bebd9f576d1e9ff9c47861fe1c5b8641b7da2f3ee5aaae90c3faecdccca7be992d78e5c2ee405dbe1c0ee742d112172c9c728eea8a22ac0f33efdaebf6b7bbda65e318a0ebcb2e1fd41f04977ffe6fd5157e586ff400c66e69e9cbef2886f2875c1e180b359bbffc03d51566584baba0f88e562cf0642728bacbc5de3329d8c31f80ea0a27ac7f7480b2bfb56a9155bd213dc3c5dcd64360e4de7e1914fcfb2eebb09e2e85cac5ad5ce893a321f547176f93a0e23ffb7c4550c8751987b5b803d4ac6cf5621b07426a8a8bb365c5d092f68302adcb36ace50742d7d5592c187c1352717e9fb5fd2818b4a3a5af6e7c65d6e5c7957c5157bfb36f7b2ee1759986f55a1554bd96d5a29f1e0fc58fb9d8ba014adf68dd224141edbb2cc35ad71b2a5eca72e1cd7550fabc8ba995ede077d92cd85828fb2ec3b0b61e071d5afbbefd0b6b7b40d55b2e969a06c0c0a6ac170f0a60df651756f35950f4480e03bcfe35e8b3c1c5d16fa15deb3f9214545d76615d0fdc9ad3088b4ae1d416bf410ed1aaf6f06b2f230589adcb2cac075270718e63cc4fc12f5cec6c1f00476df7375e90c4baacc27aab02be9df37ffe44483de8e2e63a68bbc2f7a041c2ea320a6b4b1df4accf7998a693a06376e72bec2c690337d90c1d24a72ea3b02e82b64b3d8c53df0b6af776357334b6d4c2e0ec3f1116ca19099bb0ee05a679196979295ce6e2e432e8f88ef95a827cdf779984f56639fcc0d358d32195cb490bdf9e48c1dd21ad2bc8e3ba2cc26a3a160ef9d4d7686740d55a1717f5d53022d43506f95997455893a16499b7d1d67585936273bbe148a8fa6ff8ab0df2ae2e83b09695c0648fe33d9986dfbb789801a9c82e9b0ef2a92eff616ded0fc77afdd43411ca5b762b86b5574be192683721c893bafc87751594b5f28292fd68ec0f43e27030dc7238f46ff15d21855d97f7b05e2c823f791ef3e562b8dd45ef1268b7dcc54563accf77f90e6b7b1d0cf5be77190f15efbba83d9482e92e5e82b8eebb7c87750b9466732df2be6de90ba7ba88ada984335d1c0531accb73586bcae146e7dfa22298ef22b56d1054af73b1d518af23a3e7b04e86c3b7390397418db773ae59b9148affe9622e88cdbecb6f58f7413afb8b91f765636798e0223437e7eb160bab2eaf613574b3fbc6783694e47a35700e567584117138e5912f4746af614d822e9b9c8de6e361888bcaa78742dfdd2600c90b4174fb2e9f61bdd31e5a3209567656b481fb5c349a474399f78b46135d97cfb046c100c37b1fc6417544d32adf08cc71f92c08bb2e8f613d05a945cecea62e70838bc2a3e9c8bf22ccbbbafc85d574389ceb2cdd09e51fbaf0ad3a000637ba84680ce75dbdbfb06640f9bea7f5f191ee8f5ce836f481ee1fbb4409beb2ef9ad91cd3b01abaf8bd0a6b4f1e87a2d01fe7d4340ccafee51228d8adaed9310deb57506d7e3bcd30f88e0bd94f2015f1b749a1d415d3b03ea9803b9db51545f0840bd55460924bb860e1d439313d148e837e9637db7dee875017eaf9ef878be0cc38ce1f11779ec27ab72d84712ffcda32b8df856769190c8cd70db38515d6d9704c287b9209501bde0ee4fd6ae8f15168ab4b123f61ad48c3732e0ceb2b423c07bea1162a5785b5b664f113d67761b80bc775d0dbe48aafaf6a380eda85f3f7923c5ec2fa779a54588fbfd95419d68d158dc3203d2f9455259097b046c1e92e2c3742b7ad21ac67c768b29cc0563c8515e60ecbb986cef073fbd5345f045c67bf9ea4f211d6c8307758cefd2194dbdc27005798af25b93c84f54a9ad48b2e3c3b4e860ed657295f039ca513a3918615f20ecbb9f53de030db6b20af0646789cbfb6f0e41ed6ca34297f9316b5c8b2f630daf27cec44e0d4303e212457ee619d07a7b990cdb27d633d1e189e982bfbf234acf78a21fc47de5c0aa9594663378fcb1c07d555c4615d09df70a16b1a0ec53617d0348d054ed17130e2b0d69541eb1eccebc7e623e080570d066e38051815d2974609966b58d7c21191dc20fc4135747bd7fbb0f583808b42b8b22ce9720c2ba8843fbb482cef083d7d4f9af55e2db17c7c4fc185751bf48aeacf7b417be8eb77a2eee73b433a2e13e91672584ddda39ce3eeb112a8f5795fd69c765012d10e3869720b6b3e544538d9eb83c570d807be46db91392dfaf5677d0d57e0720b6b105ceb22745f11747fddcf58f5c381fef198f6bbd0c37a01da467b45f8bc12a8f2f19831f742f7cce9f6fc9ba92891618d86f35cb4fe5e0e1d1fcf7998e65b4b2035419733c422acccb73991df7bbeb8128a6ece7190f5a7039de2f72cd7020d6b3c9ce022b7b2061893d3c4590f76068ef17fb6b590e51056d0091e76d1fb68307064f693cbaf1b03a4c6e95be7b8847517f489c59b92c68b810e7764b9f4fc8380ae8f7adea682974358b361464cfeff6ecf4c24363c9b0fa82b4ec84ce173fe06838d2a6c3984d53cc7f70c25d95b7a68e6e4e6acd66ecffa4bda00d58f196d5521337a8a7de83ebb22050c5cd29a65364d3e1028be72a3dd6615aea484e5dc826e40fa82352d7dfd865f66b2e2c4089f4a9064c909cb0557b7cbec80ce6fd12c1e6f5d5591c9eae0c89ec39b74090acbb9d599f39ca4472dd8cf87d56df70f4d675ed967a6eef0b292a8b09c7bf25b3b276aadb9fab5bdbe64cbc31756ed7c51bf7b75a1a89d8485e5dcf3c333efe2e1e01f3ff0d573085b17dd7646d9ae09a84f7b2416e7e0122b716139b7e28a5d7b248a7a8ff8d9ec052fbd5d5ffff1ea379f9d7dfd05c7b6fd7ceae9ea6ba27f1070c225302ce7b6fd75e4aefdd21ef59bb8583b2b73890c2bf335cfd39306664e7eee2ed5f7dc696f44bd698521a96165342e9f3769f49023bb77ea54d5b3f7a0d113a73fbe3eea4d2a1c490e4b22a4b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0446149fed01e4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b4c282c31a1b0c484c212130a4b9c85ff01010cb11e7336e3a90000000049454e44ae426082	2027-01-05 08:35:00+00
+\.
+COPY public.finding_revisions (company_id, site_id, revision) FROM stdin;
+802c8b46-0a8c-4949-afe7-b8144c729b77	604f08cc-a270-4e2c-9167-93b2fe3f82b1	1
 \.
 COPY public.frozen_open_work (company_id, month, date, intervention_id, client_id, contract_id, status, overdue, reference, service_id, site_id, technician_id, planned_start, sla_due_at) FROM stdin;
 \.
 COPY public.import_columns (company_id, client_id, kind, header, field) FROM stdin;
 \.
 COPY public.intervention_counters (company_id, last_number) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	2
+802c8b46-0a8c-4949-afe7-b8144c729b77	2
 \.
 COPY public.interventions (company_id, id, number, client_id, contract_id, service_id, site_id, technician_id, status, reference, instructions, planned_start, planned_end, first_planned_start, first_planned_end, estimated_duration_min, required_skill_ids, subcontracted, booked_ahead, created_at, sla_due_at, scheduled_date, scheduled_start, not_before, round_order, pinned, travel_min_est, travel_km_est, travel_problem, overridden_skill_ids, return_reason, return_note, cancel_reason, done_at, version, rollout_id, recurring_plan_id, occurrence_date) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	1	8d834d3f-6201-4219-96ef-3fe0e6249e28	6b593a61-5a0a-44b2-aa99-56ffbcadad6f	0567a7f4-f5e8-4f0d-ad50-3c4996f25f3f	4bffc2e5-edb8-479d-8fbc-19c410f2e878	9ade867f-367a-4381-aa00-e3d9a06bb599	done			2027-01-05 07:00:00+00	2027-01-05 11:00:00+00	\N	\N	60	{}	f	f	2027-01-05 07:00:00+00	2027-01-06 07:00:00+00	2027-01-05	2027-01-05 07:30:00+00	\N	1	f	4	2	\N	{}	\N			2027-01-05 08:35:00+00	6	\N	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	66bf7635-b850-4ee5-aa87-54a255e83200	2	8d834d3f-6201-4219-96ef-3fe0e6249e28	6b593a61-5a0a-44b2-aa99-56ffbcadad6f	0567a7f4-f5e8-4f0d-ad50-3c4996f25f3f	a9f8ae9a-eb90-4056-9777-ce0b6afa772e	9ade867f-367a-4381-aa00-e3d9a06bb599	assigned			2027-01-05 08:35:00+00	2027-01-05 12:35:00+00	\N	\N	60	{}	f	f	2027-01-05 08:35:00+00	2027-01-06 08:35:00+00	2027-01-05	2027-01-05 08:41:00+00	\N	2	f	6	3	\N	{}	\N			\N	2	\N	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	c92eb5a2-d2de-49b5-b69d-7fe75667b952	1	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	5c83b60b-ae77-4f3b-bfae-014441d66c86	4347e87b-ac2a-40f5-a755-3edf32f26f5c	604f08cc-a270-4e2c-9167-93b2fe3f82b1	ad364312-1382-4c14-823a-1b1a4c99d848	done			2027-01-05 07:00:00+00	2027-01-05 11:00:00+00	\N	\N	60	{}	f	f	2027-01-05 07:00:00+00	2027-01-06 07:00:00+00	2027-01-05	2027-01-05 07:30:00+00	\N	1	f	4	2	\N	{}	\N			2027-01-05 08:35:00+00	6	\N	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	4d675fb5-91a7-421d-a8aa-7be80d1b7b30	2	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	5c83b60b-ae77-4f3b-bfae-014441d66c86	4347e87b-ac2a-40f5-a755-3edf32f26f5c	a7a26ad4-db49-41ce-84a6-bfd37ebac60d	ad364312-1382-4c14-823a-1b1a4c99d848	assigned			2027-01-05 08:35:00+00	2027-01-05 12:35:00+00	\N	\N	60	{}	f	f	2027-01-05 08:35:00+00	2027-01-06 08:35:00+00	2027-01-05	2027-01-05 08:41:00+00	\N	2	f	6	3	\N	{}	\N			\N	2	\N	\N	\N
 \.
 COPY public.knex_migrations (id, name, batch, migration_time) FROM stdin;
-1	001-companies-and-users	1	2027-01-09 05:57:54.002+00
-2	002-setup	1	2027-01-09 05:57:54.158+00
-3	003-interventions	1	2027-01-09 05:57:54.224+00
-4	004-field-work	1	2027-01-09 05:57:54.34+00
-5	005-month-end	1	2027-01-09 05:57:54.426+00
-6	006-roads	1	2027-01-09 05:57:54.47+00
-7	007-planning	1	2027-01-09 05:57:54.487+00
-8	008-rollouts	1	2027-01-09 05:57:54.613+00
+1	001-companies-and-users	1	2027-01-09 08:07:02.15+00
+2	002-setup	1	2027-01-09 08:07:02.211+00
+3	003-interventions	1	2027-01-09 08:07:02.236+00
+4	004-field-work	1	2027-01-09 08:07:02.311+00
+5	005-month-end	1	2027-01-09 08:07:02.382+00
+6	006-roads	1	2027-01-09 08:07:02.406+00
+7	007-planning	1	2027-01-09 08:07:02.418+00
+8	008-rollouts	1	2027-01-09 08:07:02.466+00
 \.
 COPY public.knex_migrations_lock (index, is_locked) FROM stdin;
 1	0
@@ -765,13 +785,13 @@ COPY public.knex_migrations_lock (index, is_locked) FROM stdin;
 COPY public.late_arrivals (company_id, month, visit_id, received_at, billable, overtime_min) FROM stdin;
 \.
 COPY public.operation_results (company_id, user_id, operation_id, endpoint, reply, created_at) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	2d01de69-1477-4d64-9f7c-17362d1499c8	assignIntervention	{"operationId":"2d01de69-1477-4d64-9f7c-17362d1499c8","intervention":{"id":"5a89a6d1-1cef-4107-9ed0-b8a1abae899f","number":1,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"Bakery","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"4 Mill Lane","plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z","slaDueAt":"2027-01-06T07:00:00.000Z","subcontracted":false,"technicianId":"9ade867f-367a-4381-aa00-e3d9a06bb599","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T07:04:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"8d834d3f-6201-4219-96ef-3fe0e6249e28","contractId":"6b593a61-5a0a-44b2-aa99-56ffbcadad6f","contractName":"Maintenance","serviceId":"0567a7f4-f5e8-4f0d-ad50-3c4996f25f3f","siteId":"4bffc2e5-edb8-479d-8fbc-19c410f2e878","position":{"lat":47.05,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T07:00:00.000Z","firstWindow":{"plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z"},"roundOrder":1,"pinned":false,"travelMinEst":4,"travelKmEst":2,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 07:00:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	d4d2ef6f-bac3-4bfe-b384-cb3bd9a09d35	postStatusEvent	{"operationId":"d4d2ef6f-bac3-4bfe-b384-cb3bd9a09d35","withdrawn":null,"at":"2027-01-05T07:00:00.000Z"}	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	e2d80a28-b7fd-409b-8f8b-077a7fe5a8a9	postStatusEvent	{"operationId":"e2d80a28-b7fd-409b-8f8b-077a7fe5a8a9","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	b7d3a9a8-5d1c-4083-b09b-ce1cc4ef0d62	postStatusEvent	{"operationId":"b7d3a9a8-5d1c-4083-b09b-ce1cc4ef0d62","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	476e8eaf-103a-4379-9a08-d1b3a901234b	postStatusEvent	{"operationId":"476e8eaf-103a-4379-9a08-d1b3a901234b","withdrawn":null,"at":"2027-01-05T08:35:00.000Z"}	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	870984b3-d564-43a0-a300-275adf331889	submitReport	{"operationId":"870984b3-d564-43a0-a300-275adf331889","withdrawn":null,"status":"submitted","revision":1}	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	59994797-621a-48fc-8ea5-c3ef61ecf564	assignIntervention	{"operationId":"59994797-621a-48fc-8ea5-c3ef61ecf564","intervention":{"id":"66bf7635-b850-4ee5-aa87-54a255e83200","number":2,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"School","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"6 North Road","plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z","slaDueAt":"2027-01-06T08:35:00.000Z","subcontracted":false,"technicianId":"9ade867f-367a-4381-aa00-e3d9a06bb599","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T08:41:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"8d834d3f-6201-4219-96ef-3fe0e6249e28","contractId":"6b593a61-5a0a-44b2-aa99-56ffbcadad6f","contractName":"Maintenance","serviceId":"0567a7f4-f5e8-4f0d-ad50-3c4996f25f3f","siteId":"a9f8ae9a-eb90-4056-9777-ce0b6afa772e","position":{"lat":47.077,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T08:35:00.000Z","firstWindow":{"plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z"},"roundOrder":2,"pinned":false,"travelMinEst":6,"travelKmEst":3,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	280b7f7f-1622-4c81-9036-d04e486de13d	5a337a5e-4cfd-4d70-b9c9-536abbc8ff6e	assignIntervention	{"operationId":"5a337a5e-4cfd-4d70-b9c9-536abbc8ff6e","intervention":{"id":"c92eb5a2-d2de-49b5-b69d-7fe75667b952","number":1,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"Bakery","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"4 Mill Lane","plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z","slaDueAt":"2027-01-06T07:00:00.000Z","subcontracted":false,"technicianId":"ad364312-1382-4c14-823a-1b1a4c99d848","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T07:04:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0","contractId":"5c83b60b-ae77-4f3b-bfae-014441d66c86","contractName":"Maintenance","serviceId":"4347e87b-ac2a-40f5-a755-3edf32f26f5c","siteId":"604f08cc-a270-4e2c-9167-93b2fe3f82b1","position":{"lat":47.05,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T07:00:00.000Z","firstWindow":{"plannedStart":"2027-01-05T07:00:00.000Z","plannedEnd":"2027-01-05T11:00:00.000Z"},"roundOrder":1,"pinned":false,"travelMinEst":4,"travelKmEst":2,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 07:00:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	075e5c7c-2276-4e23-916e-4f99e7e3a730	postStatusEvent	{"operationId":"075e5c7c-2276-4e23-916e-4f99e7e3a730","withdrawn":null,"at":"2027-01-05T07:00:00.000Z"}	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	38981b27-a6d1-44de-9ba2-e1ccf875530e	postStatusEvent	{"operationId":"38981b27-a6d1-44de-9ba2-e1ccf875530e","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	d39d280d-8227-4b4b-94bf-d10881068053	postStatusEvent	{"operationId":"d39d280d-8227-4b4b-94bf-d10881068053","withdrawn":null,"at":"2027-01-05T07:30:00.000Z"}	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	c628e1f0-3479-4614-b577-61b272c237c0	postStatusEvent	{"operationId":"c628e1f0-3479-4614-b577-61b272c237c0","withdrawn":null,"at":"2027-01-05T08:35:00.000Z"}	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	90864a2b-00d4-4428-8a8f-3eba61df9bdd	submitReport	{"operationId":"90864a2b-00d4-4428-8a8f-3eba61df9bdd","withdrawn":null,"status":"submitted","revision":1}	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	280b7f7f-1622-4c81-9036-d04e486de13d	0b20ec73-4418-426b-9023-2f66b8282efe	assignIntervention	{"operationId":"0b20ec73-4418-426b-9023-2f66b8282efe","intervention":{"id":"4d675fb5-91a7-421d-a8aa-7be80d1b7b30","number":2,"version":2,"status":"assigned","clientName":"Acme Retail","siteLabel":"School","serviceName":"Repair","estimatedDurationMin":60,"reference":"","address":"6 North Road","plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z","slaDueAt":"2027-01-06T08:35:00.000Z","subcontracted":false,"technicianId":"ad364312-1382-4c14-823a-1b1a4c99d848","technicianName":"Sam Okafor","scheduledDate":"2027-01-05","scheduledStart":"2027-01-05T08:41:00.000Z","returnReason":null,"returnNote":"","doneAt":null,"clientId":"3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0","contractId":"5c83b60b-ae77-4f3b-bfae-014441d66c86","contractName":"Maintenance","serviceId":"4347e87b-ac2a-40f5-a755-3edf32f26f5c","siteId":"a7a26ad4-db49-41ce-84a6-bfd37ebac60d","position":{"lat":47.077,"lng":2.0764},"contactName":"","contactPhone":"","accessNotes":"","instructions":"","requiredSkillIds":[],"overriddenSkillIds":[],"bookedAhead":false,"createdAt":"2027-01-05T08:35:00.000Z","firstWindow":{"plannedStart":"2027-01-05T08:35:00.000Z","plannedEnd":"2027-01-05T12:35:00.000Z"},"roundOrder":2,"pinned":false,"travelMinEst":6,"travelKmEst":3,"cancelReason":""},"warnings":[{"kind":"employmentMismatch","employment":"subcontractor"}],"notified":true}	2027-01-05 08:35:00+00
 \.
 COPY public.plan_runs (company_id, id, created_at, request, status, progress, stop_requested, heard_at, proposal, board, changes, outcome) FROM stdin;
 \.
@@ -780,85 +800,85 @@ COPY public.recurring_plan_sites (company_id, plan_id, client_id, site_id) FROM 
 COPY public.recurring_plans (company_id, id, name, client_id, contract_id, service_id, all_sites, rhythm, start_date, end_date, start_time, end_time, window_days, lead_days, instructions, booked_ahead, active, removed, version) FROM stdin;
 \.
 COPY public.report_templates (company_id, id, name, client_id, contract_id, service_id, archived, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	18176942-c5aa-46d3-8e5d-e1e4c2aa37cb	Visit report	8d834d3f-6201-4219-96ef-3fe0e6249e28	\N	\N	f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	d02991b4-9612-4b52-ad3c-9429ee447b82	Visit report	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	\N	\N	f	1
 \.
 COPY public.reports (company_id, id, visit_id, intervention_id, template_id, template_version, "values", notes, status, revision, submitted_at, validated_at, validated_by, return_comment) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	88dc124a-b29f-457e-ab3f-5195b403fdcd	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	18176942-c5aa-46d3-8e5d-e1e4c2aa37cb	1	{"summary": "Fusible remplacé"}	All in order	submitted	1	2027-01-05 08:35:00+00	\N	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	f3dde33d-792d-4186-bae6-db3913e2b8ab	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	c92eb5a2-d2de-49b5-b69d-7fe75667b952	d02991b4-9612-4b52-ad3c-9429ee447b82	1	{"summary": "Fusible remplacé"}	All in order	submitted	1	2027-01-05 08:35:00+00	\N	\N	\N
 \.
 COPY public.road_legs (company_id, roads_version, trip, seconds, metres, created_at) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	tiles-6dafda11740821ed	47.050000,2.050000 47.050000,2.076400	240	2004	2027-01-05 07:00:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	tiles-6dafda11740821ed	47.050000,2.050000 47.077000,2.076400	606	5006	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	tiles-6dafda11740821ed	47.050000,2.076400 47.077000,2.076400	360	3006	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	tiles-6dafda11740821ed	47.077000,2.076400 47.050000,2.076400	360	3006	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	tiles-6dafda11740821ed	47.050000,2.050000 47.050000,2.076400	240	2004	2027-01-05 07:00:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	tiles-6dafda11740821ed	47.050000,2.076400 47.077000,2.076400	360	3006	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	tiles-6dafda11740821ed	47.050000,2.050000 47.077000,2.076400	606	5006	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	tiles-6dafda11740821ed	47.077000,2.076400 47.050000,2.076400	360	3006	2027-01-05 08:35:00+00
 \.
 COPY public.road_matrices (company_id, id, roads_version, places, seconds, metres, created_at) FROM stdin;
 \.
 COPY public.rollouts (company_id, id, name, client_id, contract_id, created_at) FROM stdin;
 \.
 COPY public.services (company_id, id, name, default_duration_min, required_skill_ids, archived, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	0567a7f4-f5e8-4f0d-ad50-3c4996f25f3f	Repair	60	{}	f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	4347e87b-ac2a-40f5-a755-3edf32f26f5c	Repair	60	{}	f	1
 \.
 COPY public.sessions (company_id, id, user_id, token_hash, last_active_at) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	e23e97e4-652e-4d0e-9e41-ce1ac68f9ffe	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	\\x83c39ffc0f9b8ae4dc34011376665d6146c0832a1aa00a0293961e2388e62c3c	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	7e8ab18c-7759-4895-bc28-d5b9a763fd15	ce68a120-f1e7-4a83-b013-38bdc7a10c0c	\\x7638ab16298c4488cd9a85fbd53bec0c0fd14f7bc1391fbd9f6b3e3a76794c0e	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	8730d157-9b6a-45b2-922c-d0daf6767825	991dd683-6cab-4a5f-b964-10c97200e35c	\\xc78f6fb7efa2031761adaaee0cd250e27c522860496e0b14b53478b8387ab3f3	2027-01-05 08:35:00+00
-c43dbf1c-44f6-437d-a1ae-027aaabac598	eac5ab4a-b502-42c1-8eca-e43dc2eecd5e	9ade867f-367a-4381-aa00-e3d9a06bb599	\\xc76671a5ba84b0067fcd36f2d75a6360300674b0c97580824752acbe8fd72a45	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	4095fe4c-55c9-4692-a12a-5904b1b91e71	280b7f7f-1622-4c81-9036-d04e486de13d	\\x65dbe29d828352402c7d912e014e2b7a2b1e5ef02682be4240f160378c19f5c4	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	aae1fc71-fa76-406b-ba38-1085beea345f	fc6b0eaa-780e-4cad-acdf-5c8b4019f576	\\x9345efd6260cf8ceda0848de909ed7affe0854b1e2dda9cf5208e80f511af119	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	b59c9b9e-6be7-4f44-9df9-4163218200ca	cd799831-04d8-4ce4-b814-b04acbc7ad55	\\x0890f16edf6595868f6a5315c7410a86062ad9d0d7480de3ae3160f2c22de3ee	2027-01-05 08:35:00+00
+802c8b46-0a8c-4949-afe7-b8144c729b77	46fba557-7c35-49a1-b251-6c33b4a31b2a	ad364312-1382-4c14-823a-1b1a4c99d848	\\x58a5127b299764934b3c42f8a4e3bbf238747bb15e3ad3a84962072aa597d83c	2027-01-05 08:35:00+00
 \.
 COPY public.sign_in_attempts (key, points, expire) FROM stdin;
-rlflx:8c8e48f65d573159f70a34fcc7e40e228c0eeffc42bbb8b50b68540af4ee92a6	0	1799475174821
-rlflx:e57bd94b69a72819f7fc70ef1465710fabd9b82b8ddc6d7fd9628acdfbe25e07	0	1799475174838
-rlflx:6f1c8e1f9bfb7e18fb88aea8d35822983f0d65ee9bdc7d83d0cea76755fa516b	0	1799475175632
-rlflx:73907bf74f83ec5d2ebad4ae6968119e68f5a7894401bab0c61211e8cbff3d6f	0	1799475175623
-rlflx:276b1b7f5d7863724c46d7c456140fa46e4c1641c721464c885b39410174e325	0	1799475175737
-rlflx:ec55ebbd07d4e1b7cd7dba7491d69e797cef89737806fdd980e40b669d5d75b8	0	1799475175742
-rlflx:1056d36965d37c2b5e1e9c40672a50e077ea1bfff0d31f7b5ac609b6dd5af189	0	1799475175879
-rlflx:3d604d517009e203a297ece842d58d6ac9acbb65861ac10d11e8e14d26607fe4	0	1799475175890
-rlflx:b309a0134773b80571c2f1bc7e563fdcbd3786fa27e00f66ee7aff1ccd6a8a9e	0	1799475174831
+rlflx:10b3a21e1c4a0c7b50ab20abbe8cc7026858df4257f77c43b1d2942594ebdc31	0	1799482922611
+rlflx:44977975984ed3e655ee8d8118d71fc5afde807e0dbd1ca3edeb00a2ba22fd20	0	1799482922616
+rlflx:9da4f7370d68060b3ea1e9a5279bcb98d56bfb76dbda3c535143497ef759fbf1	0	1799482922985
+rlflx:4f27712eaec701484c19b87c4d66ed102723a410d9762d2bbd1cf5ae2d167f09	0	1799482922989
+rlflx:3a6305f19f1d9b6546ce5b110bbfd591336821eac2668a5220bc7f19f3f62a52	0	1799482923068
+rlflx:8699676adcc95beb038e50cb7007066a870b40d9ee4c06778c49d5edf32e080e	0	1799482923071
+rlflx:25ba6140b5a06a9fd97cc7035572edb6f4bf3fdbf01e46dff9c41081d7751d58	0	1799482923168
+rlflx:b309a0134773b80571c2f1bc7e563fdcbd3786fa27e00f66ee7aff1ccd6a8a9e	0	1799482922614
+rlflx:e02dcf3cdbfec00603a7647113df69a187fa154ba2d2bfb429a72eaba42812e6	0	1799482923172
 \.
 COPY public.sites (company_id, id, client_id, reference, label, address, lat, lng, contact_name, contact_phone, access_notes, archived, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	4bffc2e5-edb8-479d-8fbc-19c410f2e878	8d834d3f-6201-4219-96ef-3fe0e6249e28		Bakery	4 Mill Lane	47.05	2.0764				f	1
-c43dbf1c-44f6-437d-a1ae-027aaabac598	a9f8ae9a-eb90-4056-9777-ce0b6afa772e	8d834d3f-6201-4219-96ef-3fe0e6249e28		School	6 North Road	47.077	2.0764				f	1
-c43dbf1c-44f6-437d-a1ae-027aaabac598	a6e4efc5-062b-483d-b601-aa2b3c85c02d	8d834d3f-6201-4219-96ef-3fe0e6249e28		Clinic	14 East Street	47.077	2.1424				f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	604f08cc-a270-4e2c-9167-93b2fe3f82b1	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0		Bakery	4 Mill Lane	47.05	2.0764				f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	a7a26ad4-db49-41ce-84a6-bfd37ebac60d	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0		School	6 North Road	47.077	2.0764				f	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	8e358154-553c-468f-b015-637dd66c40c8	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0		Clinic	14 East Street	47.077	2.1424				f	1
 \.
 COPY public.skills (company_id, id, name, archived, version) FROM stdin;
 \.
 COPY public.status_events (company_id, id, sequence, intervention_id, visit_id, status, at, received_at, by_user_id, lat, lng) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	34b3a20c-4dc0-4b34-9cfd-dda04c166a0a	1	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	\N	planned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	0bceb495-35e7-4e94-9ef8-a9154a787645	2	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	assigned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	35773b5c-8d62-4241-8826-e5b5716f320d	3	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	travelling	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	9ade867f-367a-4381-aa00-e3d9a06bb599	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	6d69f0d4-9d4e-4922-8505-748b7b3cff19	4	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	onsite	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	9ade867f-367a-4381-aa00-e3d9a06bb599	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	3a25a39a-b1e8-4b9d-8184-a0a88dfbcb15	5	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	working	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	9ade867f-367a-4381-aa00-e3d9a06bb599	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	7f5b458e-f893-4d77-a87f-db5bdd616b47	6	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	done	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	9ade867f-367a-4381-aa00-e3d9a06bb599	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	01411b63-39d9-4450-8753-e071fcde806c	7	66bf7635-b850-4ee5-aa87-54a255e83200	\N	planned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	\N	\N
-c43dbf1c-44f6-437d-a1ae-027aaabac598	bd45de73-4a00-4727-a408-19a74102efe0	8	66bf7635-b850-4ee5-aa87-54a255e83200	0ca30856-f6b1-42ce-9b20-0638d39ac568	assigned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	06715fcf-418c-42a6-b962-24f5e6dcbc50	1	c92eb5a2-d2de-49b5-b69d-7fe75667b952	\N	planned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	618f4a8e-5306-4bc1-84b5-d929c32a0df4	2	c92eb5a2-d2de-49b5-b69d-7fe75667b952	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	assigned	2027-01-05 07:00:00+00	2027-01-05 07:00:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	9853d1f3-4de5-4014-88b2-ef8fcfd8d5d2	3	c92eb5a2-d2de-49b5-b69d-7fe75667b952	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	travelling	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	ad364312-1382-4c14-823a-1b1a4c99d848	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	e6659a3c-ffc1-4f89-bf52-e2ada07a510a	4	c92eb5a2-d2de-49b5-b69d-7fe75667b952	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	onsite	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	ad364312-1382-4c14-823a-1b1a4c99d848	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	74b841fd-32aa-4677-9ad5-ac19ade5dc1a	5	c92eb5a2-d2de-49b5-b69d-7fe75667b952	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	working	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	ad364312-1382-4c14-823a-1b1a4c99d848	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	0ce07ad9-8dc4-410d-baf5-c95a12a3f8bf	6	c92eb5a2-d2de-49b5-b69d-7fe75667b952	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	done	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	ad364312-1382-4c14-823a-1b1a4c99d848	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	b21b454c-6382-4366-8189-6ec66d2a6d3d	7	4d675fb5-91a7-421d-a8aa-7be80d1b7b30	\N	planned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	\N	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	f36a79bf-3e14-4223-804c-b93d62fdb49b	8	4d675fb5-91a7-421d-a8aa-7be80d1b7b30	065c2720-0b0f-47c8-87a7-d9d8f383617b	assigned	2027-01-05 08:35:00+00	2027-01-05 08:35:00+00	280b7f7f-1622-4c81-9036-d04e486de13d	\N	\N
 \.
 COPY public.technician_rates (company_id, user_id, effective_from, employment, firm, daily_hours, subcontract_rate) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	1970-01-01 00:00:00+00	subcontractor	Okafor Electrics	8	35.00
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	1970-01-01 00:00:00+00	subcontractor	Okafor Electrics	8	35.00
 \.
 COPY public.template_changes (company_id, sequence, template_id, version, client_id, contract_id, service_id, archived) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	1	18176942-c5aa-46d3-8e5d-e1e4c2aa37cb	1	8d834d3f-6201-4219-96ef-3fe0e6249e28	\N	\N	f
+802c8b46-0a8c-4949-afe7-b8144c729b77	1	d02991b4-9612-4b52-ad3c-9429ee447b82	1	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	\N	\N	f
 \.
 COPY public.template_versions (company_id, template_id, version, name, fields) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	18176942-c5aa-46d3-8e5d-e1e4c2aa37cb	1	Visit report	[{"key": "summary", "type": "text", "label": "Summary", "options": [], "required": false}, {"key": "photos", "type": "photo", "label": "Photos", "options": [], "required": false}, {"key": "signature", "type": "signature", "label": "Signature", "options": [], "required": false}]
+802c8b46-0a8c-4949-afe7-b8144c729b77	d02991b4-9612-4b52-ad3c-9429ee447b82	1	Visit report	[{"key": "summary", "type": "text", "label": "Summary", "options": [], "required": false}, {"key": "photos", "type": "photo", "label": "Photos", "options": [], "required": false}, {"key": "signature", "type": "signature", "label": "Signature", "options": [], "required": false}]
 \.
 COPY public.time_entries (company_id, id, intervention_id, user_id, client_id, contract_id, outcome, travelling_at, ended_at, work_date, ended_date, sla_met, travel_min, work_min, onsite_min, overtime_min, km, km_entered, from_site_id, hourly_rate, overtime_rate, travel_rate_per_km, employment, firm, daily_hours, subcontract_rate, billed, labour, overtime_premium, travel, billable, subcontract_cost, flags, accepted_flags, report_status) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	9ade867f-367a-4381-aa00-e3d9a06bb599	8d834d3f-6201-4219-96ef-3fe0e6249e28	6b593a61-5a0a-44b2-aa99-56ffbcadad6f	done	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	2027-01-05	2027-01-05	t	30	65	65	0	2	f	\N	60.00	90.00	0.50	subcontractor	Okafor Electrics	8	35.00	t	65.00	0.00	1.00	66.00	55.42	{}	{}	submitted
+802c8b46-0a8c-4949-afe7-b8144c729b77	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	c92eb5a2-d2de-49b5-b69d-7fe75667b952	ad364312-1382-4c14-823a-1b1a4c99d848	3e1ecaa8-6e4e-422d-9cf5-b5f1a77118c0	5c83b60b-ae77-4f3b-bfae-014441d66c86	done	2027-01-05 07:00:00+00	2027-01-05 08:35:00+00	2027-01-05	2027-01-05	t	30	65	65	0	2	f	\N	60.00	90.00	0.50	subcontractor	Okafor Electrics	8	35.00	t	65.00	0.00	1.00	66.00	55.42	{}	{}	submitted
 \.
 COPY public.user_syncs (company_id, user_id, last_sync_at, language) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	ce68a120-f1e7-4a83-b013-38bdc7a10c0c	2027-01-05 07:00:00+00	en
-c43dbf1c-44f6-437d-a1ae-027aaabac598	991dd683-6cab-4a5f-b964-10c97200e35c	2027-01-05 07:00:00+00	en
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	2027-01-05 08:35:00+00	en
-c43dbf1c-44f6-437d-a1ae-027aaabac598	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	2027-01-05 08:35:00+00	en
+802c8b46-0a8c-4949-afe7-b8144c729b77	fc6b0eaa-780e-4cad-acdf-5c8b4019f576	2027-01-05 07:00:00+00	en
+802c8b46-0a8c-4949-afe7-b8144c729b77	cd799831-04d8-4ce4-b814-b04acbc7ad55	2027-01-05 07:00:00+00	en
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	2027-01-05 08:35:00+00	en
+802c8b46-0a8c-4949-afe7-b8144c729b77	280b7f7f-1622-4c81-9036-d04e486de13d	2027-01-05 08:35:00+00	en
 \.
 COPY public.users (company_id, id, username, password_hash, must_change_password, role, display_name, employment, firm, skill_ids, daily_hours, subcontract_rate, shift_start, working_weekdays, base_lat, base_lng, active, version) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	79aa2228-60c8-4c57-b0e6-7a7dc44f6d59	admin	$2b$04$fTObv3LBFHJiAo9A1OCboOYQW9MSw0MjbX8RKCSo8c779eAGOmKC.	f	admin	admin	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
-c43dbf1c-44f6-437d-a1ae-027aaabac598	ce68a120-f1e7-4a83-b013-38bdc7a10c0c	manager-40acf5	$2b$04$nj4YioyE7DjJIfhCl8gf/.SO/Msl5FSV4Gy8hwCABiPuRYW1gCQb.	f	manager	Maya Rossi	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
-c43dbf1c-44f6-437d-a1ae-027aaabac598	991dd683-6cab-4a5f-b964-10c97200e35c	dispatcher-9e8454	$2b$04$pW3rJ0eE7WJVVFLIcfwP2uqLDxQUDT2GkhAKgwcazoRRJGHfI1ghO	f	dispatcher	Dana Weiss	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
-c43dbf1c-44f6-437d-a1ae-027aaabac598	9ade867f-367a-4381-aa00-e3d9a06bb599	technician-49f168	$2b$04$ftBeHAw3eH.dcy5KKBgiUu8nPgTC4SJPGYcjMoMBaFGx21FGoTu2u	f	technician	Sam Okafor	subcontractor	Okafor Electrics	{}	8	35.00	08:00	{1,2,3,4,5,6,7}	\N	\N	t	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	280b7f7f-1622-4c81-9036-d04e486de13d	admin	$2b$04$6g7RPj6KPckrgfQ.v0QFKeNcHvCOUlJ8t6gA1RPz.4WTlTZmZqdWK	f	admin	admin	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	fc6b0eaa-780e-4cad-acdf-5c8b4019f576	manager-5e6796	$2b$04$DDWVW4jUN1CMpDSxjsd0VucOVMdz765b1MO.3tRHlKE67ba2e5/oq	f	manager	Maya Rossi	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	cd799831-04d8-4ce4-b814-b04acbc7ad55	dispatcher-0b9fbb	$2b$04$bvXFKqRJxr9pVnySsmyp9euwUm56F/m7Rq6Mts8jtmfzRB.meFccK	f	dispatcher	Dana Weiss	employee		{}	8	\N	08:00	{1,2,3,4,5}	\N	\N	t	1
+802c8b46-0a8c-4949-afe7-b8144c729b77	ad364312-1382-4c14-823a-1b1a4c99d848	technician-48dc79	$2b$04$jlvjXStq0OiaptWAGLm6ouwXwg1VNZHab5gEoD5trfcrtnt0dwzYa	f	technician	Sam Okafor	subcontractor	Okafor Electrics	{}	8	35.00	08:00	{1,2,3,4,5,6,7}	\N	\N	t	1
 \.
 COPY public.visits (company_id, id, intervention_id, technician_id, status, outcome, failure_reason, failure_note, assigned_at, opened_at, opened_tag, travelling_at, onsite_at, working_at, ended_at, work_date, clock_suspect, former_site_id, former_contract_id, former_service_id, template_sequence, previous_scopes, report_status) FROM stdin;
-c43dbf1c-44f6-437d-a1ae-027aaabac598	eed7eb6d-ea9b-419d-bde0-d8012ff8aa28	5a89a6d1-1cef-4107-9ed0-b8a1abae899f	9ade867f-367a-4381-aa00-e3d9a06bb599	done	done	\N		2027-01-05 07:00:00+00	\N	\N	2027-01-05 07:00:00+00	2027-01-05 07:30:00+00	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	2027-01-05	f	\N	\N	\N	1	[]	submitted
-c43dbf1c-44f6-437d-a1ae-027aaabac598	0ca30856-f6b1-42ce-9b20-0638d39ac568	66bf7635-b850-4ee5-aa87-54a255e83200	9ade867f-367a-4381-aa00-e3d9a06bb599	assigned	\N	\N		2027-01-05 08:35:00+00	\N	\N	\N	\N	\N	\N	\N	f	\N	\N	\N	1	[]	\N
+802c8b46-0a8c-4949-afe7-b8144c729b77	15b9db7b-881b-4b6f-84e3-dd65feab3d6a	c92eb5a2-d2de-49b5-b69d-7fe75667b952	ad364312-1382-4c14-823a-1b1a4c99d848	done	done	\N		2027-01-05 07:00:00+00	\N	\N	2027-01-05 07:00:00+00	2027-01-05 07:30:00+00	2027-01-05 07:30:00+00	2027-01-05 08:35:00+00	2027-01-05	f	\N	\N	\N	1	[]	submitted
+802c8b46-0a8c-4949-afe7-b8144c729b77	065c2720-0b0f-47c8-87a7-d9d8f383617b	4d675fb5-91a7-421d-a8aa-7be80d1b7b30	ad364312-1382-4c14-823a-1b1a4c99d848	assigned	\N	\N		2027-01-05 08:35:00+00	\N	\N	\N	\N	\N	\N	\N	f	\N	\N	\N	1	[]	\N
 \.
 SELECT pg_catalog.setval('public.audit_entries_sequence_seq', 11, true);
 SELECT pg_catalog.setval('public.knex_migrations_id_seq', 8, true);
@@ -887,6 +907,8 @@ ALTER TABLE ONLY public.contracts
     ADD CONSTRAINT contracts_pkey PRIMARY KEY (company_id, id);
 ALTER TABLE ONLY public.files
     ADD CONSTRAINT files_pkey PRIMARY KEY (company_id, id);
+ALTER TABLE ONLY public.finding_revisions
+    ADD CONSTRAINT finding_revisions_pkey PRIMARY KEY (company_id, site_id);
 ALTER TABLE ONLY public.frozen_open_work
     ADD CONSTRAINT frozen_open_work_pkey PRIMARY KEY (company_id, date, intervention_id);
 ALTER TABLE ONLY public.import_columns
@@ -998,6 +1020,8 @@ CREATE INDEX visits_company_id_technician_id_work_date_idx ON public.visits USIN
 CREATE UNIQUE INDEX visits_open_key ON public.visits USING btree (company_id, intervention_id) WHERE (outcome IS NULL);
 CREATE INDEX visits_under_way ON public.visits USING btree (company_id, travelling_at) WHERE ((outcome IS NULL) AND (travelling_at IS NOT NULL));
 CREATE TRIGGER change_logged AFTER INSERT OR UPDATE ON public.report_templates FOR EACH ROW EXECUTE FUNCTION public.log_template_change();
+CREATE TRIGGER finding_changed AFTER INSERT OR UPDATE ON public.reports FOR EACH ROW WHEN ((new.status <> 'validated'::text)) EXECUTE FUNCTION public.increment_finding_revision();
+CREATE TRIGGER finding_changed AFTER UPDATE OF ended_at, failure_reason, failure_note ON public.visits FOR EACH ROW WHEN ((COALESCE(new.failure_reason, old.failure_reason, new.report_status) IS NOT NULL)) EXECUTE FUNCTION public.increment_finding_revision();
 CREATE TRIGGER skills_exist BEFORE INSERT OR UPDATE OF required_skill_ids ON public.interventions FOR EACH ROW WHEN ((new.required_skill_ids <> '{}'::uuid[])) EXECUTE FUNCTION public.check_skills_exist('required_skill_ids');
 CREATE TRIGGER skills_exist BEFORE INSERT OR UPDATE OF required_skill_ids ON public.services FOR EACH ROW WHEN ((new.required_skill_ids <> '{}'::uuid[])) EXECUTE FUNCTION public.check_skills_exist('required_skill_ids');
 CREATE TRIGGER skills_exist BEFORE INSERT OR UPDATE OF skill_ids ON public.users FOR EACH ROW WHEN ((new.skill_ids <> '{}'::uuid[])) EXECUTE FUNCTION public.check_skills_exist('skill_ids');
@@ -1038,6 +1062,10 @@ ALTER TABLE ONLY public.files
     ADD CONSTRAINT files_company_id_fkey FOREIGN KEY (company_id) REFERENCES public.companies(id);
 ALTER TABLE ONLY public.files
     ADD CONSTRAINT files_company_id_uploaded_by_fkey FOREIGN KEY (company_id, uploaded_by) REFERENCES public.users(company_id, id);
+ALTER TABLE ONLY public.finding_revisions
+    ADD CONSTRAINT finding_revisions_company_id_fkey FOREIGN KEY (company_id) REFERENCES public.companies(id);
+ALTER TABLE ONLY public.finding_revisions
+    ADD CONSTRAINT finding_revisions_company_id_site_id_fkey FOREIGN KEY (company_id, site_id) REFERENCES public.sites(company_id, id) ON DELETE CASCADE;
 ALTER TABLE ONLY public.frozen_open_work
     ADD CONSTRAINT frozen_open_work_company_id_client_id_contract_id_fkey FOREIGN KEY (company_id, client_id, contract_id) REFERENCES public.contracts(company_id, client_id, id);
 ALTER TABLE ONLY public.frozen_open_work
@@ -1193,6 +1221,7 @@ CREATE POLICY backup ON public.closed_months FOR SELECT TO CURRENT_USER USING ((
 CREATE POLICY backup ON public.contract_rates FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
 CREATE POLICY backup ON public.contracts FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
 CREATE POLICY backup ON public.files FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
+CREATE POLICY backup ON public.finding_revisions FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
 CREATE POLICY backup ON public.frozen_open_work FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
 CREATE POLICY backup ON public.import_columns FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
 CREATE POLICY backup ON public.intervention_counters FOR SELECT TO CURRENT_USER USING ((current_setting('application_name'::text) = 'pg_dump'::text));
@@ -1226,6 +1255,7 @@ ALTER TABLE public.contract_rates ENABLE ROW LEVEL SECURITY;
 ALTER TABLE public.contracts ENABLE ROW LEVEL SECURITY;
 CREATE POLICY directory ON public.companies FOR SELECT USING ((public.current_company() IS NULL));
 ALTER TABLE public.files ENABLE ROW LEVEL SECURITY;
+ALTER TABLE public.finding_revisions ENABLE ROW LEVEL SECURITY;
 ALTER TABLE public.frozen_open_work ENABLE ROW LEVEL SECURITY;
 ALTER TABLE public.import_columns ENABLE ROW LEVEL SECURITY;
 ALTER TABLE public.intervention_counters ENABLE ROW LEVEL SECURITY;
@@ -1241,6 +1271,7 @@ CREATE POLICY own_company ON public.companies USING ((id = public.current_compan
 CREATE POLICY own_company ON public.contract_rates USING ((company_id = ( SELECT public.current_company() AS current_company)));
 CREATE POLICY own_company ON public.contracts USING ((company_id = ( SELECT public.current_company() AS current_company)));
 CREATE POLICY own_company ON public.files USING ((company_id = ( SELECT public.current_company() AS current_company)));
+CREATE POLICY own_company ON public.finding_revisions USING ((company_id = ( SELECT public.current_company() AS current_company)));
 CREATE POLICY own_company ON public.frozen_open_work USING ((company_id = ( SELECT public.current_company() AS current_company)));
 CREATE POLICY own_company ON public.import_columns USING ((company_id = ( SELECT public.current_company() AS current_company)));
 CREATE POLICY own_company ON public.intervention_counters USING ((company_id = ( SELECT public.current_company() AS current_company)));

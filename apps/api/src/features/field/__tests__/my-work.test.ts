@@ -107,6 +107,22 @@ test('an amended report at the same site invalidates another technician’s tag'
   expect(work.findings).toMatchObject([{ answers: [{ label: 'Safe', value: false }] }]);
 });
 
+test.each([
+  ['fails', (job) => cantComplete(tom, job, { reason: 'noAccess' })],
+  ['is finished', (job) => driveVisit(server, tom, job)],
+])('a reported visit that %s at the same site invalidates another technician’s tag', async (_, endVisit) => {
+  const earlierJob = await addJob();
+  await submitReport(tom, earlierJob, { notes: 'Worn cable' });
+  const colleague = await addTechnician(admin);
+  await addJob({}, colleague);
+  const { tag } = await colleague.api.getMyWork({ query: {} });
+
+  await endVisit(earlierJob);
+
+  const { work } = await colleague.api.getMyWork({ query: { tag } });
+  expect(work.findings).toMatchObject([{ visitId: earlierJob.visitId }]);
+});
+
 test('a reassigned job stays in view, without the site’s access notes', async () => {
   const site = await addSite(admin, catalogue.client.id, { label: 'Vault', accessNotes: 'Code 4711' });
   const job = await addJob({ siteId: site.id });

@@ -1,23 +1,30 @@
 import type { SiteFinding, TemplatePin } from '@roundbook/contract';
 import { addDays, LIMITS, type LocalDate, type ReportValue, type TemplateField } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
-import type { CompanyDb } from '../../../platform/database/company-db';
 import { TEMPLATE_PIN_JSON } from '../reports/queries';
 import { asVisited } from '../visits/as-visited';
 import { WITHIN_REACH } from './job-query';
 
-export interface FindingRow extends Omit<SiteFinding, 'answers'> {
-  /** Changes with the report's values, so that a tag computed from this row does too. */
-  reportRevision: number | null;
+interface FindingRow extends Omit<SiteFinding, 'answers'> {
+  values: Record<string, ReportValue>;
   template: TemplatePin | null;
 }
-
-type ReportValues = Record<string, ReportValue>;
 
 const SITES_AHEAD = `
   select distinct i.site_id as id
   from visits v join interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id)
   where v.company_id = :companyId and v.technician_id = :userId and v.outcome is null and ${WITHIN_REACH}`;
+
+/** Changes whenever `readFindingRows` would return other visits or answers. */
+export async function readFindingsRevision({ db, actor }: Context, today: LocalDate): Promise<number | null> {
+  if (actor.employment !== 'employee') return null;
+  const [{ revision }] = await db.rows<{ revision: number }>(
+    `select coalesce(sum(revision), 0) as revision from finding_revisions
+     where company_id = :companyId and site_id = any(array(${SITES_AHEAD}))`,
+    { userId: actor.id, lastDay: addDays(today, LIMITS.daysAheadOnPhone) },
+  );
+  return revision;
+}
 
 /** What the last few visits to each site found: their submitted reports, or why they could not be completed. */
 export async function readFindingRows({ db, actor }: Context, today: LocalDate): Promise<FindingRow[]> {
@@ -27,7 +34,7 @@ export async function readFindingRows({ db, actor }: Context, today: LocalDate):
        (select display_name from users where company_id = :companyId and id = earlier.technician_id) as technician_name,
        (select name from services where company_id = :companyId and id = earlier.service_id) as service_name,
        concat_ws(chr(10), nullif(earlier.failure_note, ''), nullif(r.notes, '')) as notes,
-       r.revision as report_revision, ${TEMPLATE_PIN_JSON} as template
+       coalesce(r."values", '{}') as "values", ${TEMPLATE_PIN_JSON} as template
      from (${SITES_AHEAD}) site
      cross join lateral (
        select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id,
@@ -44,24 +51,9 @@ export async function readFindingRows({ db, actor }: Context, today: LocalDate):
   );
 }
 
-export async function readValuesByVisitId(
-  db: CompanyDb,
-  findings: readonly FindingRow[],
-): Promise<Map<string, ReportValues>> {
-  const rows = await db.rows<{ visitId: string; values: ReportValues }>(
-    'select visit_id, "values" from reports where company_id = :companyId and visit_id = any(:visitIds)',
-    { visitIds: findings.map(({ visitId }) => visitId) },
-  );
-  return new Map(rows.map(({ visitId, values }) => [visitId, values]));
-}
-
-export function toSiteFinding(
-  row: FindingRow,
-  fields: readonly TemplateField[] = [],
-  values: ReportValues = {},
-): SiteFinding {
+export function toSiteFinding(row: FindingRow, fields: readonly TemplateField[] = []): SiteFinding {
   const answers = fields
-    .filter(({ key }) => Object.hasOwn(values, key))
-    .map(({ key, label }) => ({ label, value: values[key] }));
+    .filter(({ key }) => Object.hasOwn(row.values, key))
+    .map(({ key, label }) => ({ label, value: row.values[key] }));
   return { answers, ...row };
 }

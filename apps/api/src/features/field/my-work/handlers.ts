@@ -4,27 +4,27 @@ import type { Context } from '../../../platform/context';
 import type { Handlers } from '../../../platform/http/handlers';
 import { ownAbsences } from '../../setup/absences/queries';
 import { listActiveTemplateScopes, readTemplateVersions } from '../../setup/templates/queries';
-import { readFindingRows, readValuesByVisitId, toSiteFinding, type FindingRow } from './findings';
+import { readFindingRows, readFindingsRevision, toSiteFinding } from './findings';
 import { jobRows } from './job-query';
 import { tagOf, toFieldJob } from './jobs';
 
-/** `MyWork` without template fields and earlier answers: enough for the tag, which is all that most polls need. */
+/** `MyWork` without template fields and findings: enough for the tag, which is all that most polls need. */
 interface WorkSummary extends Pick<MyWork, 'jobs' | 'absences'> {
-  findings: FindingRow[];
+  findingsRevision: number | null;
 }
 
 async function readWorkSummary(context: Context, today: LocalDate): Promise<WorkSummary> {
-  const [rows, templateScopes, findings, absences] = await Promise.all([
+  const [rows, templateScopes, findingsRevision, absences] = await Promise.all([
     jobRows(context, today),
     listActiveTemplateScopes(context.db),
-    readFindingRows(context, today),
+    readFindingsRevision(context, today),
     ownAbsences(context, addMonths(today, -12)),
   ]);
   const jobs = rows.map((row) => {
     const template = row.report ? row.report.template : resolveTemplate(templateScopes, row);
     return toFieldJob(row, template, context.company.timeZone);
   });
-  return { jobs, findings, absences };
+  return { jobs, findingsRevision, absences };
 }
 
 function isSameVersion(template: TemplatePin, pin: TemplatePin | null): boolean {
@@ -32,23 +32,18 @@ function isSameVersion(template: TemplatePin, pin: TemplatePin | null): boolean 
 }
 
 async function expandWorkSummary(
-  { db }: Context,
-  { jobs, findings, absences }: WorkSummary,
+  context: Context,
+  today: LocalDate,
+  { jobs, absences }: WorkSummary,
 ): Promise<MyWork> {
-  const pins = [...jobs, ...findings].flatMap(({ template }) => template ?? []);
-  const [templates, valuesByVisitId] = await Promise.all([
-    readTemplateVersions(db, pins),
-    readValuesByVisitId(db, findings),
-  ]);
+  const findingRows = await readFindingRows(context, today);
+  const pins = [...jobs, ...findingRows].flatMap(({ template }) => template ?? []);
+  const templates = await readTemplateVersions(context.db, pins);
   return {
     jobs,
     templates: templates.filter((template) => jobs.some((job) => isSameVersion(template, job.template))),
-    findings: findings.map((row) =>
-      toSiteFinding(
-        row,
-        templates.find((template) => isSameVersion(template, row.template))?.fields,
-        valuesByVisitId.get(row.visitId),
-      ),
+    findings: findingRows.map((row) =>
+      toSiteFinding(row, templates.find((template) => isSameVersion(template, row.template))?.fields),
     ),
     absences,
   };
@@ -59,7 +54,7 @@ export const myWorkHandlers: Handlers<typeof myWorkEndpoints> = {
     const today = dateIn(context.now, context.company.timeZone);
     const summary = await readWorkSummary(context, today);
     const tag = tagOf(summary);
-    const work = tag === query.tag ? null : await expandWorkSummary(context, summary);
+    const work = tag === query.tag ? null : await expandWorkSummary(context, today, summary);
     return { serverTime: context.now, today, tag, work };
   },
 };

@@ -92,7 +92,7 @@ test('each status carries the position of its own moment, or none when location 
         .table('status_events')
         .where({ visitId })
         .whereNot({ status: 'assigned' })
-        .orderBy('at')
+        .orderBy('sequence')
         .select('lat', 'lng'),
     );
   const phone = await day.openPhone({ permissions: ['geolocation'], geolocation: fix(PLACES.depot) });

@@ -1,12 +1,12 @@
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { ToolButton } from '../work/tool-button';
 import { FilterSheet } from './filter-sheet';
 import type { BoardView } from './use-board-view';
 import { DateStepper, Segmented } from '@/components/kit';
+import { useIsPhone } from '@/hooks';
 import { ScreenHeader, useAppNavigation } from '@/navigation';
-import { widths } from '@/theme';
 
 const LAYOUT_ICONS = { day: 'schedule', team: 'group', week: 'view-week' } as const;
 
@@ -33,7 +33,7 @@ export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: 
   const [isFiltering, setIsFiltering] = useState(false);
   const { date, layout, from, to, filterCount } = view;
   // Not a `tablet:w-auto` class, which NativeWind drops on iOS and Android.
-  const isPhoneWidth = useWindowDimensions().width < widths.tablet;
+  const isPhone = useIsPhone();
 
   return (
     <View className="flex-row flex-wrap items-center gap-2 border-b border-line bg-card px-3 py-2 desk:px-4 desk:py-2.5">
@@ -42,7 +42,7 @@ export function BoardToolbar({ view, pencilled }: { view: BoardView; pencilled: 
         value={date}
         step={layout === 'week' ? 'week' : 'day'}
         onChange={(day) => view.change({ date: day })}
-        className={isPhoneWidth ? 'w-full' : undefined}
+        className={isPhone ? 'w-full' : undefined}
       />
       <Segmented
         label={t('board.view')}

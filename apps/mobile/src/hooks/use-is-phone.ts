@@ -1,0 +1,6 @@
+import { useWindowDimensions } from 'react-native';
+import { widths } from '@/theme';
+
+export function useIsPhone(): boolean {
+  return useWindowDimensions().width < widths.tablet;
+}

@@ -17,23 +17,29 @@ import type { Handlers } from '../../../platform/http/handlers';
 import { settleVisits } from '../../month-end/entries/settle-visits';
 import { attachFailurePhoto } from '../files/attachments';
 import { keepRoundInStep } from './keep-round-in-step';
-import { followVisit, lockOwnVisit, saveVisit, type Visit, type VisitLink } from './queries';
+import {
+  followVisit,
+  lockOwnVisit,
+  saveVisit,
+  type LockedVisit,
+  type Visit,
+  type VisitLink,
+} from './queries';
 import { returnToDispatch } from './return-to-dispatch';
 import { recordStatusEvents } from './status-events';
 
-async function recordTap(
+function recordTap(
   context: Context,
   before: Visit,
   tap: PhoneClockReading & { status: FieldStep | 'failed' },
-  apply: (at: Instant) => Visit,
-): Promise<{ after: Visit; at: Instant }> {
+  apply: (at: Instant) => LockedVisit,
+): { after: LockedVisit; at: Instant } {
   const { at, suspect } = correctTapTime(tap, { previous: lastStepAt(before), now: context.now });
   const after = { ...apply(at), clockSuspect: before.clockSuspect || suspect };
   saveVisit(context, after);
   recordStatusEvents(context, [
     { interventionId: after.interventionId, visitId: after.id, status: tap.status, at },
   ]);
-  if (after.outcome) await settleVisits(context, [after.id]);
   return { after, at };
 }
 
@@ -44,7 +50,7 @@ async function wasEnteredByManager({ db }: Context, visit: Visit, status: FieldS
 }
 
 /** A manager may have taken silence for a forgotten Finish. Only the technician knows that the work was not done. */
-async function visitToFail(context: Context, visitId: string): Promise<Visit> {
+async function visitToFail(context: Context, visitId: string): Promise<LockedVisit> {
   const visit = await lockOwnVisit(context, visitId);
   if (!endedByTechnician(visit)) return visit;
   if (visit.outcome !== 'done' || !(await wasEnteredByManager(context, visit, 'done')))
@@ -75,12 +81,14 @@ export const visitHandlers: Handlers<typeof visitEndpoints> = {
     const visit = await lockOwnVisit(context, body.visitId);
     if (!acceptsStep(visit, body.status))
       return { at: await recordLateTap(context, visit, body), withdrawn: withdrawalOf(visit) };
-    const { after, at } = await recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
+    const { after, at } = recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
     const withdrawn = withdrawalOf(visit);
-    if (!withdrawn) {
-      followVisit(context, after);
-      await keepRoundInStep(context, after);
-    }
+    if (!withdrawn) followVisit(context, after);
+    // Pricing and rescheduling are independent, so they share their round trips.
+    await Promise.all([
+      after.outcome && settleVisits(context, [after.id]),
+      !withdrawn && keepRoundInStep(context, after),
+    ]);
     return { at, withdrawn };
   },
 
@@ -88,9 +96,10 @@ export const visitHandlers: Handlers<typeof visitEndpoints> = {
     const { reason, note, photoId } = body.failure;
     const visit = await visitToFail(context, body.visitId);
     if (photoId) await attachFailurePhoto(context, visit.id, photoId);
-    const { at } = await recordTap(context, visit, { ...body, status: 'failed' }, (at) =>
+    const { at } = recordTap(context, visit, { ...body, status: 'failed' }, (at) =>
       afterFailure({ ...visit, failureNote: note }, reason, at),
     );
+    await settleVisits(context, [visit.id]);
     const withdrawn = withdrawalOf(visit);
     if (!withdrawn) await returnToDispatch(context, visit, body.failure);
     return { at, withdrawn };

@@ -1,4 +1,4 @@
-import { dateIn, type VisitProgress } from '@roundbook/domain';
+import { dateIn, type Instant, type LocalDate, type VisitProgress } from '@roundbook/domain';
 import { found } from '../../../platform/app-error';
 import type { CompanyContext, Context } from '../../../platform/context';
 import { lockTechnicians } from '../../../platform/database/technician-locks';
@@ -14,6 +14,14 @@ export interface Visit extends VisitLink, VisitProgress {
   clockSuspect: boolean;
 }
 
+/** With its intervention's place in the round, which means nothing once the visit is withdrawn. */
+export interface LockedVisit extends Visit {
+  scheduledDate: LocalDate;
+  scheduledStart: Instant;
+  estimatedDurationMin: number;
+  roundHasPendingStops: boolean;
+}
+
 export const VISIT_COLUMNS = `v.id, v.intervention_id, v.technician_id, v.status, v.outcome, v.failure_reason,
   v.failure_note, v.assigned_at, v.travelling_at, v.onsite_at, v.working_at, v.ended_at, v.clock_suspect`;
 
@@ -22,11 +30,14 @@ export async function lockVisit(
   { db }: CompanyContext,
   visitId: string,
   technicianId: string,
-): Promise<Visit> {
+): Promise<LockedVisit> {
   const [, [visit]] = await Promise.all([
     lockTechnicians(db, [technicianId]),
-    db.rows<Visit>(
-      `select ${VISIT_COLUMNS}
+    db.rows<LockedVisit>(
+      `select ${VISIT_COLUMNS}, i.scheduled_date, i.scheduled_start, i.estimated_duration_min, exists (
+         select from interventions where company_id = :companyId and scheduled_date = i.scheduled_date
+           and technician_id = i.technician_id and id <> i.id and status in ('planned', 'assigned')
+       ) as round_has_pending_stops
        from interventions i join visits v on (v.company_id, v.intervention_id) = (i.company_id, i.id)
        where v.company_id = :companyId and v.id = :visitId
        for no key update of i, v`,
@@ -36,7 +47,7 @@ export async function lockVisit(
   return found(visit?.technicianId === technicianId ? visit : null);
 }
 
-export function lockOwnVisit(context: Context, visitId: string): Promise<Visit> {
+export function lockOwnVisit(context: Context, visitId: string): Promise<LockedVisit> {
   return lockVisit(context, visitId, context.actor.id);
 }
 

@@ -83,7 +83,8 @@ export const fieldHandlers: FakeHandlers = {
       absences: world.absences.filter(({ userId }) => userId === actor.id),
     };
     const tag = hash('sha256', JSON.stringify(work));
-    return { serverTime: world.now, today: world.today, tag, work: tag === query.tag ? null : work };
+    const changes = tag === query.tag ? null : { ...work, visitIds: work.jobs.map(({ visitId }) => visitId) };
+    return { serverTime: world.now, today: world.today, tag, work: changes };
   },
 
   postStatusEvent(world, { actor, body }) {

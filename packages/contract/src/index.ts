@@ -12,4 +12,5 @@ export * from './primitives';
 export * from './roads';
 export * from './rollouts';
 export * from './setup';
+export * from './tags';
 export * from './validation';

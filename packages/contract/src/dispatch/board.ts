@@ -2,9 +2,9 @@ import { EMPLOYMENTS, LATE_RISKS, OFFICE } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { id, instant, localDate, pageOf, pageQuery, timeOfDay } from '../primitives';
+import { knownTags } from '../tags';
 import { dispatchTechnician } from './assignments';
 import { INTERVENTION_TOPICS, interventionBrief, interventionSummary } from './interventions';
-import { knownTags } from './tagged';
 
 /** Whether someone is away, never why. */
 export const dayAbsence = z.enum(['approved', 'requested']).nullable();

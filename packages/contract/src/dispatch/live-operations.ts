@@ -2,10 +2,10 @@ import { LATE_RISKS, OFFICE } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
 import { instant, localDate, position } from '../primitives';
+import { knownTags } from '../tags';
 import { dispatchTechnician } from './assignments';
 import { dayAbsence } from './board';
 import { INTERVENTION_TOPICS, interventionBrief } from './interventions';
-import { knownTags } from './tagged';
 
 const liveJob = interventionBrief.extend({
   address: z.string(),

@@ -1,20 +1,4 @@
-import { z } from 'zod';
-
-/*
- * One tap changes one technician of hundreds, so the board and the live view tag each with a hash of what
- * is shown of them. A caller sends the tags that it holds, and gets in full only the technicians it lacks.
- */
-
-export const TECHNICIAN_TAG_LENGTH = 8;
-
-// Keeps the address within the 8 kB that proxies allow.
-const KNOWN_TAGS_LENGTH = 800 * TECHNICIAN_TAG_LENGTH;
-
-export const knownTags = z
-  .string()
-  .max(KNOWN_TAGS_LENGTH)
-  .default('')
-  .describe('Tags already held, run together');
+import { MAX_KNOWN_TAGS_LENGTH } from '../tags';
 
 export interface TaggedTechnicians {
   /** Every technician's, in order. */
@@ -24,7 +8,7 @@ export interface TaggedTechnicians {
 }
 
 export function knownTagsOf(held: TaggedTechnicians | undefined): string {
-  return held?.tags.join('').slice(0, KNOWN_TAGS_LENGTH) ?? '';
+  return held?.tags.join('').slice(0, MAX_KNOWN_TAGS_LENGTH) ?? '';
 }
 
 export function withHeldTechnicians<Reply extends TaggedTechnicians>(

@@ -6,6 +6,7 @@ import { visitEndpoints } from './visits';
 
 export * from './backlog';
 export * from './files';
+export * from './merge-work';
 export * from './my-work';
 export * from './report-content';
 export * from './reports';

@@ -1,6 +1,5 @@
 import {
   FAILURE_REASONS,
-  LIMITS,
   REPORT_STATUSES,
   TECHNICIANS,
   VISIT_OUTCOMES,
@@ -8,8 +7,9 @@ import {
 } from '@roundbook/domain';
 import { z } from 'zod';
 import { endpoint } from '../endpoint';
-import { id, instant, localDate, position, text } from '../primitives';
+import { id, instant, localDate, position } from '../primitives';
 import { absence } from '../setup/absences';
+import { knownTags } from '../tags';
 import { reportContent } from './report-content';
 import { pinnedTemplate, reportValue, templatePin } from './reports';
 
@@ -85,11 +85,17 @@ export const myWork = z.object({
   /** In order of scheduled start. */
   jobs: z.array(fieldJob),
   templates: z.array(pinnedTemplate),
-  /** Latest first. Subcontractors get none. */
+  /** For the sites of open jobs, each site's latest first. Subcontractors get none. */
   findings: z.array(siteFinding),
   absences: z.array(absence.omit({ userId: true, userName: true })),
 });
 export type MyWork = z.output<typeof myWork>;
+
+/** The jobs that the caller's tag does not cover, with their templates and findings, and every absence. */
+const workChanges = myWork.extend({
+  visitIds: z.array(id).describe('Every job, changed or not, in order of scheduled start'),
+});
+export type WorkChanges = z.output<typeof workChanges>;
 
 export const myWorkEndpoints = {
   getMyWork: endpoint({
@@ -97,12 +103,14 @@ export const myWorkEndpoints = {
     path: '/field/work',
     summary: 'Your work for today and the next seven days, anything unfinished, and your absences',
     roles: TECHNICIANS,
-    query: z.object({ tag: text(LIMITS.nameLength).optional() }),
+    query: z.object({
+      tag: knownTags.describe('An earlier reply’s, to get only the jobs that changed since'),
+    }),
     response: z.object({
       serverTime: instant,
       today: localDate,
       tag: z.string(),
-      work: myWork.nullable().describe('Null when the `tag` that you sent is still current'),
+      work: workChanges.nullable().describe('Null when the `tag` that you sent is still current'),
     }),
     reads: ['interventions', 'reports', 'absences', 'templates', 'sites'],
   }),

@@ -9,6 +9,10 @@ import { visitOperation, visitReceipt } from './visits';
 export const templatePin = z.object({ id, version });
 export type TemplatePin = z.output<typeof templatePin>;
 
+export function isSameTemplateVersion(template: TemplatePin, pin: TemplatePin | null): boolean {
+  return template.id === pin?.id && template.version === pin.version;
+}
+
 /** One version of a template, which never changes. */
 export const pinnedTemplate = templatePin.extend({
   name: z.string(),

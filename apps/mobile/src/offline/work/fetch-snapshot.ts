@@ -1,3 +1,4 @@
+import { MAX_KNOWN_TAGS_LENGTH, mergeWork } from '@roundbook/contract';
 import type { OfflinePorts } from '../ports';
 import { isDispatchOp } from '../queue/pending-op';
 import type { LocalStore } from '../storage/local-store';
@@ -15,7 +16,8 @@ export async function fetchSnapshot(
   const known = store.state.snapshot.latest;
   const shown = Object.values(store.state.ops).filter((op) => op.state === 'delivered' && !isDispatchOp(op));
   const askedAt = clock.now();
-  const { serverTime, tag, work } = await api.getMyWork({ query: { tag: known?.tag } });
+  const query = { tag: known?.tag.slice(0, MAX_KNOWN_TAGS_LENGTH) };
+  const { serverTime, tag, work: changes } = await api.getMyWork({ query });
   const roundTripMs = clock.now() - askedAt;
 
   const overtaken = await store.inTurn(async () => {
@@ -27,8 +29,9 @@ export async function fetchSnapshot(
       const offsetMs = Math.round(Date.parse(serverTime) - askedAt - roundTripMs / 2);
       await store.note('clock', { latest: { offsetMs, measuredAt: serverTime } });
     }
-    if (work || shown.length > 0) {
-      const { stored } = await store.note('snapshot', { latest: work ? { tag, work } : known });
+    if (changes || shown.length > 0) {
+      const latest = changes ? { tag, work: mergeWork(known?.work, changes) } : known;
+      const { stored } = await store.note('snapshot', { latest });
       if (stored)
         await store.remove(
           'ops',

@@ -1,4 +1,4 @@
-import type { BoardDay, boardEndpoints, BoardFilters } from '@roundbook/contract';
+import type { BoardDay, boardEndpoints } from '@roundbook/contract';
 import {
   absenceOver,
   addDays,
@@ -9,18 +9,11 @@ import {
   type Instant,
 } from '@roundbook/domain';
 import type { Handlers } from '../../../platform/http/handlers';
+import { allOf } from '../interventions/queries';
 import { ON_DATES, readRoundsOf, type Round } from '../rounds/read-rounds';
-import { readTechnicians, type Technician } from '../rounds/technicians';
 import { briefOf } from './brief';
 import { tagTechnicians } from './tags';
 import { readUnassigned } from './unassigned';
-
-function passes(
-  technician: Technician,
-  { skillId, employment = technician.employment }: BoardFilters,
-): boolean {
-  return technician.employment === employment && (!skillId || technician.skillIds.includes(skillId));
-}
 
 export function boardDay(
   { technician, date, day, stops }: Round,
@@ -43,12 +36,16 @@ export function boardDay(
 
 export const boardHandlers: Handlers<typeof boardEndpoints> = {
   async getBoard(context, { query }) {
-    const { from, days, clientId, known } = query;
+    const { from, days, clientId, skillId, employment, known } = query;
     const dates = datesBetween(from, addDays(from, days - 1));
-    const chosen = (await readTechnicians(context, from)).filter((technician) => passes(technician, query));
-    const { tags, unknown } = await tagTechnicians(context, chosen, {
-      work: ON_DATES,
-      bindings: { dates, clientId: clientId ?? null },
+    const { tags, unknown } = await tagTechnicians(context, {
+      workCondition: ON_DATES,
+      technicianCondition: allOf(
+        skillId && ':skillId = any(u.skill_ids)',
+        employment && 'u.employment = :employment',
+      ),
+      bindings: { dates, clientId, skillId, employment },
+      firstDate: from,
       known,
     });
     const weeks = await readRoundsOf(context, unknown, dates);

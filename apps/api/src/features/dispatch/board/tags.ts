@@ -1,52 +1,76 @@
-import { hash } from 'node:crypto';
-import { TECHNICIAN_TAG_LENGTH } from '@roundbook/contract';
-import { MINUTE_MS } from '@roundbook/domain';
+import { splitTags } from '@roundbook/contract';
+import type { LocalDate } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
-import type { Technician } from '../rounds/technicians';
+import type { Bindings } from '../../../platform/database/statement';
+import { buildTagSql } from '../../../platform/database/tag-sql';
+import { allOf } from '../interventions/queries';
+import { readTechnicians, type Technician } from '../rounds/technicians';
 
 interface View {
   /** SQL for which of `interventions i` it shows. */
-  work: string;
-  bindings: Record<string, unknown>;
+  workCondition: string;
+  /** SQL for which of `users u` it shows. */
+  technicianCondition?: string;
+  /** SQL expressions for whatever else it shows of `users u`. */
+  extraExpressions?: string[];
+  bindings: Bindings;
+  firstDate: LocalDate;
   known: string;
 }
 
 // Joined, the two large tables would be read whole.
-const LAST_WRITES = `concat_ws(' ', i.number, i.xmin, c.xmin, sv.xmin,
+const WORK_WRITES = `concat_ws(' ', i.number, i.xmin, c.xmin, sv.xmin,
   (select xmin from sites where company_id = :companyId and id = i.site_id),
   array(select xmin from visits where company_id = :companyId and intervention_id = i.id))`;
 
-/**
- * Tags each technician without reading their work: a row's `xmin` changes with every write, and
- * expected times with every minute. Someone deactivated is kept only while work is on them.
- */
-export async function tagTechnicians<Shown extends Technician>(
-  { db, now }: CompanyContext,
-  technicians: readonly Shown[],
-  { work, bindings, known }: View,
-): Promise<{ tags: string[]; unknown: (Shown & { tag: string })[] }> {
-  const rows = await db.rows<{ technicianId: string; writes: string }>(
-    `select i.technician_id, sum(hashtextextended(${LAST_WRITES}, 0)) as writes
-     from interventions i
-     join clients c on (c.company_id, c.id) = (i.company_id, i.client_id)
-     join services sv on (sv.company_id, sv.id) = (i.company_id, i.service_id)
-     where i.company_id = :companyId and ${work} group by 1`,
-    bindings,
+// Expected times move with the clock. Each technician's minute starts at another second, to spread the refreshes.
+const STAGGERED_MINUTE = `(cast(:epochSeconds as bigint) + get_byte(uuid_send(u.id), 0)) / 60`;
+
+/** A row's `xmin` changes with every write. Someone deactivated is listed only while work is on them. */
+function listTags(
+  { db, now, company }: CompanyContext,
+  { workCondition, technicianCondition, extraExpressions = [], bindings, firstDate }: View,
+): Promise<{ id: string; tag: string }[]> {
+  const shown = ['u.id', 'u.xmin', 'work.writes', 'absence.writes', ...extraExpressions];
+  return db.rows(
+    `select u.id, ${buildTagSql(...shown, STAGGERED_MINUTE, 'cast(:viewKey as text)')} as tag
+     from users u
+     left join (
+       select i.technician_id, sum(hashtextextended(${WORK_WRITES}, 0)) as writes
+       from interventions i
+       join clients c on (c.company_id, c.id) = (i.company_id, i.client_id)
+       join services sv on (sv.company_id, sv.id) = (i.company_id, i.service_id)
+       where i.company_id = :companyId and ${workCondition} group by 1
+     ) work on work.technician_id = u.id
+     left join (
+       select user_id, sum(hashtextextended(concat(id, xmin), 0)) as writes
+       from absences where company_id = :companyId and end_date >= :firstDate group by 1
+     ) absence on absence.user_id = u.id
+     where u.company_id = :companyId
+       and ${allOf(`u.role = 'technician'`, '(u.active or work.writes is not null)', technicianCondition)}
+     order by fold(u.display_name), u.id`,
+    {
+      ...bindings,
+      firstDate,
+      epochSeconds: Math.floor(Date.parse(now) / 1000),
+      viewKey: JSON.stringify([bindings, company.timeZone, company.depot]),
+    },
   );
-  const writes = new Map(rows.map((row) => [row.technicianId, row.writes]));
-  const minute = Math.ceil(Date.parse(now) / MINUTE_MS);
-  const shown = technicians.filter(({ id, active }) => active || writes.has(id));
-  const tags = shown.map((technician) =>
-    hash(
-      'sha256',
-      JSON.stringify([technician, writes.get(technician.id), bindings, minute]),
-      'base64url',
-    ).slice(0, TECHNICIAN_TAG_LENGTH),
+}
+
+/** Tags every technician of a view without reading their work, and reads those whose tag is not `known`. */
+export async function tagTechnicians(
+  context: CompanyContext,
+  view: View,
+): Promise<{ tags: string[]; unknown: (Technician & { tag: string })[] }> {
+  const rows = await listTags(context, view);
+  const knownTags = new Set(splitTags(view.known));
+  const unknownTagsById = new Map(
+    rows.filter(({ tag }) => !knownTags.has(tag)).map(({ id, tag }) => [id, tag]),
   );
+  const technicians = await readTechnicians(context, view.firstDate, [...unknownTagsById.keys()]);
   return {
-    tags,
-    unknown: shown.flatMap((technician, index) =>
-      known.includes(tags[index]) ? [] : { ...technician, tag: tags[index] },
-    ),
+    tags: rows.map(({ tag }) => tag),
+    unknown: technicians.map((technician) => ({ tag: unknownTagsById.get(technician.id)!, ...technician })),
   };
 }

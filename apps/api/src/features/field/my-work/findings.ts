@@ -1,41 +1,31 @@
 import type { SiteFinding, TemplatePin } from '@roundbook/contract';
-import { addDays, LIMITS, type LocalDate, type ReportValue, type TemplateField } from '@roundbook/domain';
+import { LIMITS, type ReportValue, type TemplateField } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
 import { TEMPLATE_PIN_JSON } from '../reports/queries';
 import { asVisited } from '../visits/as-visited';
-import { WITHIN_REACH } from './job-query';
 
 interface FindingRow extends Omit<SiteFinding, 'answers'> {
   values: Record<string, ReportValue>;
   template: TemplatePin | null;
 }
 
-const SITES_AHEAD = `
-  select distinct i.site_id as id
-  from visits v join interventions i on (i.company_id, i.id) = (v.company_id, v.intervention_id)
-  where v.company_id = :companyId and v.technician_id = :userId and v.outcome is null and ${WITHIN_REACH}`;
-
-/** Changes whenever `readFindingRows` would return other visits or answers. */
-export async function readFindingsRevision({ db, actor }: Context, today: LocalDate): Promise<number | null> {
-  if (actor.employment !== 'employee') return null;
-  const [{ revision }] = await db.rows<{ revision: number }>(
-    `select coalesce(sum(revision), 0) as revision from finding_revisions
-     where company_id = :companyId and site_id = any(array(${SITES_AHEAD}))`,
-    { userId: actor.id, lastDay: addDays(today, LIMITS.daysAheadOnPhone) },
-  );
-  return revision;
-}
+/** SQL that changes with the findings at the site of an open visit `v` of `interventions i`. */
+export const FINDINGS_REVISION = `(
+  select revision from finding_revisions where company_id = :companyId and site_id = i.site_id and v.outcome is null)`;
 
 /** What the last few visits to each site found: their submitted reports, or why they could not be completed. */
-export async function readFindingRows({ db, actor }: Context, today: LocalDate): Promise<FindingRow[]> {
-  if (actor.employment !== 'employee') return [];
+export async function readFindingRows(
+  { db, actor }: Context,
+  siteIds: readonly string[],
+): Promise<FindingRow[]> {
+  if (actor.employment !== 'employee' || siteIds.length === 0) return [];
   return db.rows(
     `select earlier.visit_id, site.id as site_id, earlier.ended_at, earlier.failure_reason,
        (select display_name from users where company_id = :companyId and id = earlier.technician_id) as technician_name,
        (select name from services where company_id = :companyId and id = earlier.service_id) as service_name,
        concat_ws(chr(10), nullif(earlier.failure_note, ''), nullif(r.notes, '')) as notes,
        coalesce(r."values", '{}') as "values", ${TEMPLATE_PIN_JSON} as template
-     from (${SITES_AHEAD}) site
+     from unnest(cast(:siteIds as uuid[])) site (id)
      cross join lateral (
        select v.id as visit_id, v.ended_at, v.failure_reason, v.failure_note, v.technician_id,
          ${asVisited('service_id')} as service_id
@@ -47,7 +37,7 @@ export async function readFindingRows({ db, actor }: Context, today: LocalDate):
      ) earlier
      left join reports r on r.company_id = :companyId and r.visit_id = earlier.visit_id and r.status <> 'draft'
      order by earlier.ended_at desc, earlier.visit_id`,
-    { userId: actor.id, lastDay: addDays(today, LIMITS.daysAheadOnPhone), perSite: LIMITS.findingsPerSite },
+    { siteIds, perSite: LIMITS.findingsPerSite },
   );
 }
 

@@ -5,8 +5,10 @@ import type { JobRow, ReportRow } from './job-query';
 
 const NO_LONGER_NEEDED = { contactName: '', contactPhone: '', accessNotes: '' };
 
-export function tagOf(value: unknown): string {
-  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, 22);
+const BRIEF_TAG_LENGTH = 22;
+
+export function hashValue(value: unknown, length: number): string {
+  return hash('sha256', JSON.stringify(value), 'base64url').slice(0, length);
 }
 
 function toJobReport({ status, values, notes, returnComment, attachments }: ReportRow): FieldJob['report'] {
@@ -23,7 +25,10 @@ function toJobReport({ status, values, notes, returnComment, attachments }: Repo
 function briefTagOf(row: JobRow): string {
   const { scheduledDate, plannedStart, plannedEnd, estimatedDurationMin, instructions } = row;
   const what = [row.serviceId, row.skillNames, row.site, instructions];
-  return tagOf([...what, scheduledDate, plannedStart, plannedEnd, estimatedDurationMin]);
+  return hashValue(
+    [...what, scheduledDate, plannedStart, plannedEnd, estimatedDurationMin],
+    BRIEF_TAG_LENGTH,
+  );
 }
 
 function markOf(row: JobRow, briefTag: string): FieldJob['mark'] {

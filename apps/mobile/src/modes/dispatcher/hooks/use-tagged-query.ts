@@ -5,19 +5,14 @@ import {
   type ApiRequest,
   type TaggedTechnicians,
 } from '@roundbook/contract';
-import { MINUTE_MS } from '@roundbook/domain';
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { use } from 'react';
 import { useApi } from '@/api';
 import { callEndpoint } from '@/api/call-endpoint';
 import { InView } from '@/api/in-view';
 
-const CLOCK_TOLERANCE_MS = 500;
-
-/** Every tag expires with the minute. Refetching then keeps that full reload from delaying the next status. */
-function getTagExpiryDelayMs(): number {
-  return MINUTE_MS - ((Date.now() - CLOCK_TOLERANCE_MS) % MINUTE_MS);
-}
+/** Expected times move with the clock even when nobody taps. */
+const REFETCH_INTERVAL_MS = 20_000;
 
 /** Lets structural sharing keep a technician of whom only the tag changed, so that their row does not render. */
 function clearTags<Reply extends TaggedTechnicians>(reply: Reply): Reply {
@@ -49,7 +44,7 @@ export function useTaggedQuery<Name extends 'getBoard' | 'getLiveOperations'>(
     },
     ...options,
     select: clearTags,
-    refetchInterval: getTagExpiryDelayMs,
+    refetchInterval: REFETCH_INTERVAL_MS,
     // A covered screen still loads once: assigning offline needs the board's technicians.
     enabled: ({ state }) => inView || state.data === undefined,
   });

@@ -1,0 +1,7 @@
+import { TAG_LENGTH } from '@roundbook/contract';
+
+/** SQL for a URL-safe hash of these SQL expressions. A table's alias stands for its whole row. */
+export function buildTagSql(...expressions: string[]): string {
+  const hash = `int8send(hashtextextended(cast(row(${expressions.join(', ')}) as text), 0))`;
+  return `translate(left(encode(${hash}, 'base64'), ${TAG_LENGTH}), '+/', '-_')`;
+}

@@ -6,6 +6,7 @@ import { monthEnd } from './005-month-end';
 import { roads } from './006-roads';
 import { planning } from './007-planning';
 import { rollouts } from './008-rollouts';
+import { impliedCompanyKeys } from './009-implied-company-keys';
 
 /** Run in this order, each once. A released migration never changes: add another. */
 export const migrations: Record<string, string> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, string> = {
   '006-roads': roads,
   '007-planning': planning,
   '008-rollouts': rollouts,
+  '009-implied-company-keys': impliedCompanyKeys,
 };

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { API_PREFIX } from '@roundbook/contract';
 import compression from 'compression';
@@ -9,6 +9,7 @@ import { handlers } from './features';
 import type { Config } from './platform/config';
 import type { Services } from './platform/context';
 import { apiRouter } from './platform/http/api-router';
+import { createExpressServer } from './platform/http/express-server';
 import { requestLog } from './platform/http/request-log';
 import { sendError } from './platform/http/send-error';
 import { LiveSockets } from './platform/live/live-sockets';
@@ -16,8 +17,6 @@ import { OperatorError } from './platform/operator-error';
 import { openServices, type Adapters } from './platform/services';
 
 const DRAIN_MS = 20_000;
-// Longer than a proxy keeps its idle connections, so that it never reuses one that we just closed.
-const KEEP_ALIVE_MS = 125_000;
 
 export interface ServerOptions extends Adapters {
   /** Answers whatever is outside the API. */
@@ -51,10 +50,7 @@ async function drain(server: Server): Promise<void> {
 
 export async function startServer(config: Config, options: ServerOptions): Promise<RunningServer> {
   const { services, hints, close: closeServices } = await openServices(config, options);
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS },
-    createApp(config, services, options.pages),
-  );
+  const server = createExpressServer(createApp(config, services, options.pages));
   const sockets = new LiveSockets(server, services);
   await hints.listen(sockets);
 

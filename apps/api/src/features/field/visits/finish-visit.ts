@@ -3,7 +3,7 @@ import { AppError, found } from '../../../platform/app-error';
 import type { Context } from '../../../platform/context';
 import { settleVisits } from '../../month-end/entries/settle-visits';
 import { keepRoundInStep } from './keep-round-in-step';
-import { followVisit, lockVisit, saveVisit, type VisitLink } from './queries';
+import { lockVisit, saveVisit, type VisitLink } from './queries';
 import { recordStatusEvents } from './status-events';
 
 type VisitTimes = Record<'travellingAt' | 'onsiteAt' | 'workingAt' | 'endedAt', Instant>;
@@ -20,7 +20,6 @@ export async function finishVisit(context: Context, visitId: string, times: Visi
   const finished = afterStep({ ...visit, travellingAt, onsiteAt, workingAt }, 'done', endedAt);
   const timeOf = { travelling: travellingAt, onsite: onsiteAt, working: workingAt, done: endedAt };
   saveVisit(context, finished);
-  followVisit(context, finished);
   recordStatusEvents(
     context,
     FIELD_STEPS.slice(VISIT_STATUSES.indexOf(visit.status)).map((status) => ({

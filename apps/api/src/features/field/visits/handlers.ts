@@ -17,14 +17,7 @@ import type { Handlers } from '../../../platform/http/handlers';
 import { settleVisits } from '../../month-end/entries/settle-visits';
 import { attachFailurePhoto } from '../files/attachments';
 import { keepRoundInStep } from './keep-round-in-step';
-import {
-  followVisit,
-  lockOwnVisit,
-  saveVisit,
-  type LockedVisit,
-  type Visit,
-  type VisitLink,
-} from './queries';
+import { lockOwnVisit, saveVisit, type LockedVisit, type Visit, type VisitLink } from './queries';
 import { returnToDispatch } from './return-to-dispatch';
 import { recordStatusEvents } from './status-events';
 
@@ -83,7 +76,6 @@ export const visitHandlers: Handlers<typeof visitEndpoints> = {
       return { at: await recordLateTap(context, visit, body), withdrawn: withdrawalOf(visit) };
     const { after, at } = recordTap(context, visit, body, (at) => afterStep(visit, body.status, at));
     const withdrawn = withdrawalOf(visit);
-    if (!withdrawn) followVisit(context, after);
     // Pricing and rescheduling are independent, so they share their round trips.
     await Promise.all([
       after.outcome && settleVisits(context, [after.id]),

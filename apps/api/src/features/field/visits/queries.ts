@@ -51,21 +51,16 @@ export function lockOwnVisit(context: Context, visitId: string): Promise<LockedV
   return lockVisit(context, visitId, context.actor.id);
 }
 
+/** The intervention takes the visit's status, unless the visit failed or was withdrawn. */
 export function saveVisit({ db, company }: CompanyContext, visit: Visit): void {
   db.write(
-    `update visits set status = :status, outcome = :outcome, failure_reason = :failureReason,
-       failure_note = :failureNote, travelling_at = :travellingAt, onsite_at = :onsiteAt, working_at = :workingAt,
-       ended_at = :endedAt, work_date = :workDate, clock_suspect = :clockSuspect
-     where company_id = :companyId and id = :id`,
+    `with saved as (
+       update visits set status = :status, outcome = :outcome, failure_reason = :failureReason,
+         failure_note = :failureNote, travelling_at = :travellingAt, onsite_at = :onsiteAt, working_at = :workingAt,
+         ended_at = :endedAt, work_date = :workDate, clock_suspect = :clockSuspect
+       where company_id = :companyId and id = :id)
+     update interventions set status = :status, done_at = :endedAt, version = version + 1
+     where company_id = :companyId and id = :interventionId and coalesce(:outcome, 'done') = 'done'`,
     { ...visit, workDate: visit.travellingAt && dateIn(visit.travellingAt, company.timeZone) },
-  );
-}
-
-/** An intervention's status is that of its open visit. */
-export function followVisit({ db }: CompanyContext, { interventionId, status, endedAt }: Visit): void {
-  db.write(
-    `update interventions set status = :status, done_at = :endedAt, version = version + 1
-     where company_id = :companyId and id = :interventionId`,
-    { interventionId, status, endedAt },
   );
 }

@@ -10,7 +10,10 @@ export interface LateVisit {
 }
 
 export async function closedMonths(db: CompanyDb): Promise<Set<LocalDate>> {
-  return new Set(await db.table('closed_months').pluck('month'));
+  const rows = await db.rows<{ month: LocalDate }>(
+    'select month from closed_months where company_id = :companyId',
+  );
+  return new Set(rows.map(({ month }) => month));
 }
 
 /** The closed months, which stay so until the transaction ends. Take it after the technicians' locks. */

@@ -3,6 +3,7 @@ import {
   billingRatesAt,
   dateIn,
   groupBy,
+  indexById,
   meetsSla,
   priceWorkDay,
   reviewFlagsOf,
@@ -66,10 +67,12 @@ export async function computeEntries(
   }
 
   const byTechnician = groupBy(visits, (visit) => visit.technicianId);
-  return days.flatMap((day) =>
-    priceWorkDay(day.map((visit) => ({ visit, ...unpriced(visit) }))).map(({ visit, ...entry }) => ({
-      ...entry,
-      flags: reviewFlagsOf({ ...visit, ...entry }, byTechnician.get(entry.userId)!),
-    })),
-  );
+  const visitsById = indexById(visits);
+  return days
+    .flatMap((day) => priceWorkDay(day.map(unpriced)))
+    .map((entry) => {
+      const { estimatedDurationMin, clockSuspect } = visitsById.get(entry.id)!;
+      const reviewed = { estimatedDurationMin, clockSuspect, ...entry };
+      return { flags: reviewFlagsOf(reviewed, byTechnician.get(entry.userId)!), ...entry };
+    });
 }

@@ -71,7 +71,11 @@ export const test = base.extend<Fixtures & { server: TestServer }, { workerServe
 });
 
 export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The default mode opens a second page to merge the results of cross-origin frames, and the app has none.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(
     grave.flatMap(({ id, nodes }) =>

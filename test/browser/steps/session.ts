@@ -11,14 +11,13 @@ export async function submitSignIn(page: Page, { companyCode, username, password
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
-/** Signs in through the screen, then opens `path`. */
+/** Opens `path` and signs in through the screen, which then leads to `path`. */
 export async function enterApp(
   page: Page,
   { serverUrl, login }: { serverUrl: string; login: Login },
-  path?: string,
+  path = '',
 ): Promise<void> {
-  await page.goto(serverUrl);
+  await page.goto(serverUrl + path);
   await submitSignIn(page, login);
   await page.getByLabel('Company code').waitFor({ state: 'detached' });
-  if (path) await page.goto(serverUrl + path);
 }

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Far from the test companies' Paris, so that a use of the server's own zone shows.
 process.env.TZ = 'Pacific/Auckland';
 
@@ -9,7 +11,14 @@ const node = {
   transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   transformIgnorePatterns: ['/node_modules/(?!temporal-)'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' },
+  // A global lookup is slow inside Jest's sandbox, and the planner's inner loops make millions.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['<rootDir>/test/support/seed-properties.ts'],
 };
 
-module.exports = { projects: [node, ...require('./apps/mobile/jest.projects')], testTimeout: 60_000 };
+module.exports = {
+  projects: [node, ...require('./apps/mobile/jest.projects')],
+  testTimeout: 60_000,
+  // The default leaves a core idle, which is half of a two-core machine. The cap limits database connections.
+  maxWorkers: Math.min(6, availableParallelism()),
+};

@@ -14,6 +14,15 @@ const UNCOMPILED_PACKAGES = [
   'temporal-',
 ];
 
+// These need none of the app's Babel plugins under Jest, and SWC compiles them many times faster.
+const SWC_PACKAGES = [
+  'react-native-(reanimated|worklets|gesture-handler|screens|svg)',
+  '@react-navigation',
+  '@shopify',
+  'temporal-',
+];
+const SWC_OPTIONS = { jsc: { target: 'es2022', transform: { react: { runtime: 'automatic' } } } };
+
 module.exports = ['ios', 'android'].map((platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
@@ -21,6 +30,7 @@ module.exports = ['ios', 'android'].map((platform) => ({
   roots: ['<rootDir>/src', path.join(repository, 'test/native')],
   testMatch: ['**/*.test.tsx'],
   transform: {
+    [`/node_modules/(${SWC_PACKAGES.join('|')}).*\\.[jt]sx?$`]: ['@swc/jest', SWC_OPTIONS],
     '\\.[jt]sx?$': [
       'babel-jest',
       {

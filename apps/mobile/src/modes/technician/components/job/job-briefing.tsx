@@ -30,7 +30,7 @@ const CantComplete = memo(function CantComplete({
 });
 
 /** The report moves up once the technician is on site. */
-export const JobBriefing = memo(function JobBriefing({ job }: { job: Job }): ReactNode {
+export function JobBriefing({ job }: { job: Job }): ReactNode {
   const { t } = useTranslation('technician');
   const { visitId, outcome } = job;
 
@@ -54,4 +54,4 @@ export const JobBriefing = memo(function JobBriefing({ job }: { job: Job }): Rea
       <CantComplete visitId={visitId} isOffered={outcome === null} />
     </>
   );
-});
+}

@@ -9,52 +9,44 @@ import { LiveJob } from './live-job';
 import { MainAction } from './main-action';
 import { TapGuard } from './tap-guard';
 import { Screen } from '@/components/kit';
-import { useJob } from '@/offline';
+import { useJob, type Job } from '@/offline';
+
+type ScrollRef = RefObject<ScrollView | null>;
 
 interface JobDetailProps {
   visitId: string;
   onOpen(visitId: string): void;
 }
 
-/** After a tap the status is drawn first, and the briefing follows. */
-function Cards({
-  visitId,
-  scroller,
-}: {
-  visitId: string;
-  scroller: RefObject<ScrollView | null>;
-}): ReactNode {
-  const job = useJob(visitId);
-  const briefedJob = useDeferredValue(job);
-
+const Cards = memo(function Cards({ job, scrollRef }: { job: Job; scrollRef: ScrollRef }): ReactNode {
   // The notice that says why is at the top.
-  const isCutShort = Boolean(job?.outcome && job.outcome !== 'done');
+  const isCutShort = Boolean(job.outcome && job.outcome !== 'done');
   useEffect(() => {
-    if (isCutShort) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [isCutShort, scroller]);
+    if (isCutShort) scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [isCutShort, scrollRef]);
 
-  if (!job) return null;
   return (
     <>
       <ChangeNotice job={job} />
       <JobNotices job={job} />
-      <JobHeading
-        visitId={visitId}
-        start={job.scheduledStart}
-        client={job.clientName}
-        service={job.serviceName}
-      />
-      <JobBriefing job={briefedJob ?? job} />
+      <JobHeading job={job} />
+      <JobBriefing job={job} />
     </>
   );
+});
+
+/** After a tap, the receipt and the status chip render first, and the cards follow. */
+function DeferredCards({ visitId, scrollRef }: { visitId: string; scrollRef: ScrollRef }): ReactNode {
+  const job = useDeferredValue(useJob(visitId));
+  return job && <Cards job={job} scrollRef={scrollRef} />;
 }
 
 export const JobDetail = memo(function JobDetail({ visitId, onOpen }: JobDetailProps): ReactNode {
   const refresh = useRefresh();
-  const scroller = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   return (
     <Screen
-      scrollRef={scroller}
+      scrollRef={scrollRef}
       onRefresh={refresh}
       footer={
         <TapGuard>
@@ -62,7 +54,7 @@ export const JobDetail = memo(function JobDetail({ visitId, onOpen }: JobDetailP
         </TapGuard>
       }
     >
-      <Cards visitId={visitId} scroller={scroller} />
+      <DeferredCards visitId={visitId} scrollRef={scrollRef} />
     </Screen>
   );
 });

@@ -1,5 +1,5 @@
 import { stepAfter, type FieldStep } from '@roundbook/domain';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { nextJobIn } from '../../day/agenda';
@@ -16,7 +16,12 @@ import { colors } from '@/theme';
 // Steps cannot be undone. For this long the button gives way to a receipt, which a second tap cannot press.
 const RECEIPT_MS = 1000;
 
-const StepReceipt = memo(function StepReceipt(): ReactNode {
+interface MainActionProps {
+  job: Job;
+  onOpen(visitId: string): void;
+}
+
+function StepReceipt(): ReactNode {
   const { t } = useTranslation();
   return (
     <View
@@ -29,16 +34,15 @@ const StepReceipt = memo(function StepReceipt(): ReactNode {
       </Text>
     </View>
   );
-});
+}
 
 /** The one thing to do next: a step, then the report, then the next stop. */
-export function MainAction({ job, onOpen }: { job: Job; onOpen(visitId: string): void }): ReactNode {
+function NextActionButton({ job, onOpen }: MainActionProps): ReactNode {
   const { t } = useTranslation('technician');
   const format = useFormat();
   const navigation = useAppNavigation();
   const agenda = useAgenda();
   const { advance } = useVisitActions(job.visitId);
-  const hasJustMoved = useDebounced(job.status, RECEIPT_MS) !== job.status;
   const next = agenda && nextJobIn(agenda);
 
   function doubtAboutStarting(): string | undefined {
@@ -75,5 +79,10 @@ export function MainAction({ job, onOpen }: { job: Job; onOpen(visitId: string):
     return { label, icon: 'arrow-forward', variant: 'secondary', onPress: () => onOpen(next.visitId) };
   }
 
-  return hasJustMoved ? <StepReceipt /> : <Button large {...action()} />;
+  return <Button large {...action()} />;
+}
+
+export function MainAction({ job, onOpen }: MainActionProps): ReactNode {
+  const hasStatusJustChanged = useDebounced(job.status, RECEIPT_MS) !== job.status;
+  return hasStatusJustChanged ? <StepReceipt /> : <NextActionButton job={job} onOpen={onOpen} />;
 }

@@ -42,6 +42,40 @@ it('prints a report’s answers, ten photos and both signatures', async () => {
   expect(readPdf(file).pictures).toBe(12);
 });
 
+it.each([
+  ['en', 'Page 1 of 1'],
+  ['fr', 'Page 1 sur 1'],
+])('fits six short answers, photos, notes and a signature on one page in %s', async (language, expected) => {
+  const keys = ['a', 'b', 'c', 'd', 'e', 'f'];
+  await addTemplate(admin, {
+    fields: [...keys.map((key) => field(key, 'bool')), field('views', 'photo'), field('client', 'signature')],
+  });
+  const visit = await work('03-15 08:00');
+  await submitReport(technician, visit, {
+    values: Object.fromEntries(keys.map((key) => [key, true])),
+    notes: 'Replaced the faulty unit and tested it with the site manager.',
+    photos: { views: [await uploadPhoto(technician), await uploadPhoto(technician)] },
+    signatures: { client: SIGNATURE },
+  });
+
+  const api = apiAt(server.url, admin.token, { 'accept-language': language });
+  const file = await api.exportReportPdf({ params: { id: visit.visitId } });
+
+  expect(readPdf(file).lines).toContain(expected);
+});
+
+it('prints short and long answers in the template’s order', async () => {
+  const values = { first: 'A-1', second: 'Replaced the faulty unit and tested it.', third: 'C-3' };
+  const expected = Object.values(values);
+  await addTemplate(admin, { fields: Object.keys(values).map((key) => field(key, 'text')) });
+  const visit = await work('03-15 08:00');
+  await submitReport(technician, visit, { values });
+
+  const file = await admin.api.exportReportPdf({ params: { id: visit.visitId } });
+
+  expect(readPdf(file).lines.filter((line) => expected.includes(line))).toEqual(expected);
+});
+
 it('prints a period’s KPIs and missed SLAs, and no subcontract cost', async () => {
   const by = await addSubcontractor(admin);
   await work('03-15 08:00', { by });

@@ -42,7 +42,7 @@ export class Printer {
   }
 
   banner(title: string, subtitle: string): void {
-    const padding = 28;
+    const padding = 20;
     const lines = [
       [this.issuer.company.name, STYLES.brand],
       [title, STYLES.title],

@@ -10,8 +10,8 @@ import {
 import sharp from 'sharp';
 import { LABELS, STATUS_LABELS } from '../exports/labels';
 import type { VisitFacts } from '../review/review-items';
-import type { Issuer } from './print-format';
-import { INK, PAGE, STYLES } from './print-theme';
+import type { Issuer, PrintFormat } from './print-format';
+import { INK, PAGE, STYLES, type TextStyle } from './print-theme';
 import { Printer } from './printer';
 
 const WORDS = {
@@ -24,7 +24,6 @@ const WORDS = {
   no: { en: 'No', fr: 'Non' },
   unanswered: { en: 'Not answered', fr: 'Sans réponse' },
   photoPending: { en: 'Photo not received yet', fr: 'Photo pas encore reçue' },
-  signatures: { en: 'Signatures', fr: 'Signatures' },
   unsigned: { en: 'Not signed', fr: 'Non signé' },
 } satisfies Record<string, Wording>;
 
@@ -36,7 +35,9 @@ const MOMENTS: Record<VisitMoment, Wording> = {
 };
 
 const PHOTO = { columns: 3, height: 122, pixels: 1000 };
-const SIGNATURE_HEIGHT = 90;
+const SIGNATURE = { columns: 3, height: 60 };
+/** Consecutive answers of up to `maxLength` characters share a row. */
+const SHORT_ANSWER = { columns: 3, maxLength: 30 };
 
 interface VisitReportContent {
   issuer: Issuer;
@@ -49,6 +50,14 @@ interface VisitReportContent {
 type Picture = ReportAttachment & { image: Buffer | undefined };
 type Fact = [label: Wording, value: string | null];
 
+interface LabelledText {
+  label: string;
+  text: string;
+  style: TextStyle;
+}
+
+type Answer = LabelledText & { photos: Picture[] };
+
 /** Photos are shrunk so that a report with ten of them still goes by mail. */
 async function withImage(attachment: ReportAttachment, bytes: Uint8Array | undefined): Promise<Picture> {
   const image =
@@ -59,27 +68,34 @@ async function withImage(attachment: ReportAttachment, bytes: Uint8Array | undef
   return { ...attachment, image };
 }
 
-function printFacts(printer: Printer, columns: number, facts: Fact[]): void {
+function printTextGrid(printer: Printer, columns: number, cells: LabelledText[]): void {
   printer.grid(
-    facts.flatMap(([label, value]) => (value ? { label: printer.format.say(label), value } : [])),
+    cells,
     columns,
-    ({ label, value }, width) =>
-      printer.heightOf(label, STYLES.label, width) + printer.heightOf(value, STYLES.body, width),
-    ({ label, value }, { x, y, width }) => {
+    ({ label, text, style }, width) =>
+      printer.heightOf(label, STYLES.label, width) + printer.heightOf(text, style, width),
+    ({ label, text, style }, { x, y, width }) => {
       printer.write(label, STYLES.label, { x, y, width });
-      printer.write(value, STYLES.body, { x, width });
+      printer.write(text, style, { x, width });
     },
   );
+}
+
+function printFacts(printer: Printer, columns: number, facts: Fact[]): void {
+  const cells = facts.flatMap(([label, text]) =>
+    text ? { label: printer.format.say(label), text, style: STYLES.body } : [],
+  );
+  printTextGrid(printer, columns, cells);
 }
 
 function printVisit(printer: Printer, visit: VisitFacts): void {
   const { say, moment, duration } = printer.format;
   const { onsiteAt, endedAt, outcome, slaDueAt } = visit;
-  printFacts(printer, 2, [
+  printFacts(printer, 3, [
     [LABELS.client, visit.clientName],
     [LABELS.contract, visit.contractName],
-    [LABELS.site, `${visit.siteLabel}\n${visit.siteAddress}`],
     [LABELS.service, visit.serviceName],
+    [LABELS.site, `${visit.siteLabel}\n${visit.siteAddress}`],
     [LABELS.technician, visit.technicianName],
     [LABELS.reference, visit.reference],
   ]);
@@ -101,21 +117,24 @@ function printLabel(printer: Printer, label: string, roomBelow: number): void {
   printer.write(label, STYLES.label);
 }
 
-function printAnswer(
-  printer: Printer,
-  label: string,
+function formatValue(
+  { say, number }: PrintFormat,
   value: VisitReport['values'][string] | undefined,
-): void {
-  const { say, number } = printer.format;
-  printLabel(printer, label, STYLES.body.size);
-  if (typeof value === 'boolean') printer.write(say(value ? WORDS.yes : WORDS.no), STYLES.body);
-  else if (typeof value === 'number') printer.write(number(value), STYLES.body);
-  else if (typeof value === 'string' && value !== '') printer.write(value, STYLES.body);
-  else printer.write(say(WORDS.unanswered), { ...STYLES.body, color: INK.subtle });
+): Omit<LabelledText, 'label'> {
+  const style = STYLES.body;
+  if (typeof value === 'boolean') return { text: say(value ? WORDS.yes : WORDS.no), style };
+  if (typeof value === 'number') return { text: number(value), style };
+  if (typeof value === 'string' && value !== '') return { text: value, style };
+  return { text: say(WORDS.unanswered), style: { ...style, color: INK.subtle } };
+}
+
+function printLongAnswer(printer: Printer, { label, text, style }: Answer): void {
+  printLabel(printer, label, style.size);
+  printer.write(text, style);
   printer.pdf.y += PAGE.gap;
 }
 
-function printPhotos(printer: Printer, label: string, photos: Picture[]): void {
+function printPhotos(printer: Printer, { label, photos }: Answer): void {
   printLabel(printer, label, PHOTO.height);
   printer.pdf.y += 3;
   printer.grid(
@@ -137,28 +156,42 @@ function printPhotos(printer: Printer, label: string, photos: Picture[]): void {
   );
 }
 
+function printAnswers(printer: Printer, answers: Answer[]): void {
+  let shortAnswers: Answer[] = [];
+  for (const answer of answers) {
+    if (answer.photos.length === 0 && answer.text.length <= SHORT_ANSWER.maxLength) {
+      shortAnswers.push(answer);
+      continue;
+    }
+    printTextGrid(printer, SHORT_ANSWER.columns, shortAnswers);
+    shortAnswers = [];
+    if (answer.photos.length > 0) printPhotos(printer, answer);
+    else printLongAnswer(printer, answer);
+  }
+  printTextGrid(printer, SHORT_ANSWER.columns, shortAnswers);
+}
+
 function printSignatures(printer: Printer, fields: TemplateField[], pictures: Picture[]): void {
   const { pdf, format } = printer;
   const signatures = fields.map(({ key, label }) => {
     const signed = pictures.find(({ fieldKey }) => fieldKey === key);
     return { label, image: signed?.image, name: signed?.signerName ?? format.say(WORDS.unsigned) };
   });
-  const frameWidth = (SIGNATURE_HEIGHT * SIGNATURE_BOX.width) / SIGNATURE_BOX.height;
-  printer.heading(format.say(WORDS.signatures), SIGNATURE_HEIGHT + 5 * PAGE.gap);
+  const frameWidth = (SIGNATURE.height * SIGNATURE_BOX.width) / SIGNATURE_BOX.height;
   printer.grid(
     signatures,
-    2,
+    SIGNATURE.columns,
     ({ label, name }, width) =>
       printer.heightOf(label, STYLES.label, width) +
       printer.heightOf(name, STYLES.body, width) +
-      SIGNATURE_HEIGHT +
+      SIGNATURE.height +
       3,
     ({ label, name, image }, { x, y, width }) => {
       printer.write(label, STYLES.label, { x, y, width });
       printer.write(name, STYLES.body, { x, width });
       const top = pdf.y + 3;
-      if (image) pdf.image(image, x, top, { fit: [frameWidth, SIGNATURE_HEIGHT] });
-      pdf.roundedRect(x, top, frameWidth, SIGNATURE_HEIGHT, 4).lineWidth(0.8).stroke(INK.line);
+      if (image) pdf.image(image, x, top, { fit: [frameWidth, SIGNATURE.height] });
+      pdf.roundedRect(x, top, frameWidth, SIGNATURE.height, 4).lineWidth(0.8).stroke(INK.line);
     },
   );
 }
@@ -176,16 +209,20 @@ export async function renderVisitReport({
   const signatureFields = fields.filter(({ type }) => type === 'signature');
   const printer = new Printer(issuer);
   const { say } = printer.format;
+  const answers = fields
+    .filter(({ type }) => type !== 'signature')
+    .map(({ key, label }) => ({
+      label,
+      ...formatValue(printer.format, report.values[key]),
+      photos: pictures.filter(({ fieldKey }) => fieldKey === key),
+    }));
+  if (report.notes !== '' || fields.length === 0)
+    answers.push({ label: say(WORDS.notes), ...formatValue(printer.format, report.notes), photos: [] });
 
   printer.banner(say(WORDS.title, { number: visit.number }), `${visit.serviceName} · ${visit.siteLabel}`);
   printVisit(printer, visit);
   printer.heading(report.template?.name ?? say(WORDS.report));
-  for (const { key, label } of fields.filter((field) => !signatureFields.includes(field))) {
-    const photos = pictures.filter(({ fieldKey }) => fieldKey === key);
-    if (photos.length > 0) printPhotos(printer, label, photos);
-    else printAnswer(printer, label, report.values[key]);
-  }
-  if (report.notes !== '' || fields.length === 0) printAnswer(printer, say(WORDS.notes), report.notes);
-  if (signatureFields.length > 0) printSignatures(printer, signatureFields, pictures);
+  printAnswers(printer, answers);
+  printSignatures(printer, signatureFields, pictures);
   return printer.finish();
 }

@@ -23,11 +23,13 @@ const STAGES: Record<InterventionStage, string> = {
   cancelled: `i.status = 'cancelled'`,
 };
 
-const SITES_WITH_CLIENT = `sites s join (
-  select id, fold(name) as folded_name from clients where company_id = :companyId offset 0
-) c on c.id = s.client_id and s.company_id = :companyId`;
-
 const REFERENCE_MATCHES = `(i.reference_head ^@ fold(:search) or i.reference_tail ^@ reverse(fold(:search)))`;
+
+/** SQL for whether `sites s` or its client holds the word. A join on clients would double the cost of the scan. */
+function buildSiteMatchSql(wordBinding: string): string {
+  return `(strpos(s.search_text, fold(:${wordBinding})) > 0 or s.client_id = any(array(
+    select id from clients where company_id = :companyId and strpos(fold(name), fold(:${wordBinding})) > 0)))`;
+}
 
 function filtersOf({ stage, siteId, rolloutId }: Query): string {
   return allOf(
@@ -44,9 +46,7 @@ function filtersOf({ stage, siteId, rolloutId }: Query): string {
  */
 async function matchingNumbers(db: CompanyDb, query: Query, count: number): Promise<number[]> {
   const words = Object.fromEntries(query.search.split(/\s+/).map((word, index) => [`word${index}`, word]));
-  const siteMatches = Object.keys(words)
-    .map((word) => `(strpos(s.search_text, fold(:${word})) > 0 or strpos(c.folded_name, fold(:${word})) > 0)`)
-    .join(' and ');
+  const siteMatches = Object.keys(words).map(buildSiteMatchSql).join(' and ');
   const filtered = `from interventions i where ${filtersOf(query)}`;
   const number = TYPED_NUMBER.exec(query.search)?.[1] ?? null;
   const newest = async (sql: string): Promise<number[]> => {
@@ -62,15 +62,15 @@ async function matchingNumbers(db: CompanyDb, query: Query, count: number): Prom
   const exact = number ? await newest(`select number ${filtered} and number = :number`) : [];
   const recent = await newest(
     `select number from (select * ${filtered} order by number desc limit ${RECENT_ROWS}) i
-     join (${SITES_WITH_CLIENT}) on s.id = i.site_id where ${REFERENCE_MATCHES} or ${siteMatches}`,
+     join sites s on (s.company_id, s.id) = (i.company_id, i.site_id) where ${REFERENCE_MATCHES} or ${siteMatches}`,
   );
   if (recent.length === count) return unique([...exact, ...recent]);
   const indexed = await newest(
     `select number ${filtered} and ${REFERENCE_MATCHES}
      union
-     select found.number from ${SITES_WITH_CLIENT},
+     select found.number from sites s,
        lateral (select number ${filtered} and i.site_id = s.id order by number desc limit :count) found
-     where ${siteMatches}`,
+     where s.company_id = :companyId and ${siteMatches}`,
   );
   return unique([...exact, ...indexed]);
 }

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { knownTagsOf, withHeldTechnicians } from '@roundbook/contract';
+import { addMinutes } from '@roundbook/domain';
 import { assign, cancel, unassign } from '@roundbook/test/support/dispatch';
-import { cantComplete, driveVisit, submitReport, tap } from '@roundbook/test/support/field';
+import { cantComplete, driveVisit, jobFor, submitReport, tap } from '@roundbook/test/support/field';
+import { addTechnician } from '@roundbook/test/support/setup';
 import { suiteServer } from '@roundbook/test/support/suite-server';
 import { at, between, MONDAY, openDesk, TUESDAY, WITHOUT_OVERRIDE } from './desk';
 
@@ -74,6 +77,32 @@ test.each(['getLiveOperations', 'getBoard'])(
     }
   },
 );
+
+test('opening a job on the phone invalidates its technician’s tag', async () => {
+  const { api, add, dispatcher, tom } = await openDesk(server);
+  const { visitId, briefTag } = await jobFor(tom, await assign(dispatcher, await add(), tom));
+  const known = knownTagsOf(await api.getLiveOperations({ query: {} }));
+
+  await tom.api.markVisitOpened({ body: { operationId: randomUUID(), visitId, briefTag } });
+
+  const { technicians } = await api.getLiveOperations({ query: { known } });
+  expect(technicians).toMatchObject([{ id: tom.id, stops: [{ unopened: false }] }]);
+});
+
+test('technicians’ tags expire at different seconds of the minute', async () => {
+  const { admin, api } = await openDesk(server);
+  for (let count = 2; count < 6; count++) await addTechnician(admin);
+  let board = await api.getBoard({ query: { from: MONDAY } });
+
+  const expiredCounts = [];
+  for (let second = 1; second <= 60; second++) {
+    await server.setClock(addMinutes(at('07:00'), second / 60));
+    board = await api.getBoard({ query: { from: MONDAY, known: knownTagsOf(board) } });
+    if (board.technicians.length > 0) expiredCounts.push(board.technicians.length);
+  }
+
+  expect(expiredCounts.length).toBeGreaterThan(1);
+});
 
 describe('work under way', () => {
   test('takes new instructions, but neither another window nor another day', async () => {

@@ -18,10 +18,12 @@ interface View {
   known: string;
 }
 
-// Joined, the two large tables would be read whole.
+// Subqueries, since joins would read the two large tables whole. Opening a visit is the one step shown that
+// does not write its intervention.
 const WORK_WRITES = `concat_ws(' ', i.number, i.xmin, c.xmin, sv.xmin,
   (select xmin from sites where company_id = :companyId and id = i.site_id),
-  array(select xmin from visits where company_id = :companyId and intervention_id = i.id))`;
+  case when i.status = 'assigned' then
+    (select xmin from visits where company_id = :companyId and intervention_id = i.id and outcome is null) end)`;
 
 // Expected times move with the clock. Each technician's minute starts at another second, to spread the refreshes.
 const STAGGERED_MINUTE = `(cast(:epochSeconds as bigint) + get_byte(uuid_send(u.id), 0)) / 60`;

@@ -4,6 +4,8 @@ import { chromiumOptions } from './support/chromium';
 
 // The server, the browser and the test companies each get a zone of their own.
 process.env.TZ = 'Pacific/Auckland';
+// Throw-away databases need not survive a PostgreSQL crash, so commits do not wait for the disk.
+process.env.PGOPTIONS ??= '-c synchronous_commit=off';
 
 export default defineConfig({
   testDir: 'browser',

@@ -8,6 +8,7 @@ import type { WorkBrief } from '../components/work/work-brief';
 import { useApiQuery } from '@/api';
 import { innerSheetClosed, toast } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { useOffline } from '@/offline';
 
 export interface Assignment {
@@ -39,7 +40,7 @@ export function useCandidates(
 }
 
 export function useAssign(onSent?: () => void): Assigner {
-  const { t } = useTranslation(['board', 'dispatch']);
+  const { t } = useTranslation('board');
   const format = useFormat();
   const textOf = useWarningText();
   const { dispatch } = useOffline();
@@ -59,7 +60,7 @@ export function useAssign(onSent?: () => void): Assigner {
     try {
       const reply = await dispatch.assign(
         { id: work.id, version: work.version, technicianId: technician.id, overrides, ...placing },
-        `${t('dispatch:number', { number: work.number })} → ${technician.displayName}`,
+        `${formatInterventionNumber(work.number)} → ${technician.displayName}`,
       );
       ask(undefined);
       await innerSheetClosed();

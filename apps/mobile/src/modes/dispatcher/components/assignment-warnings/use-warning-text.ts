@@ -1,6 +1,7 @@
 import type { AssignmentWarning } from '@roundbook/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 
 export function useWarningText(): (warning: AssignmentWarning) => string {
   const { t } = useTranslation('dispatch');
@@ -14,7 +15,7 @@ export function useWarningText(): (warning: AssignmentWarning) => string {
         });
       case 'clash':
         return t('warnings.clash', {
-          numbers: warning.numbers.map((number) => t('number', { number })).join(', '),
+          numbers: warning.numbers.map((number) => formatInterventionNumber(number)).join(', '),
         });
       case 'overload':
         return t('warnings.overload', {

@@ -9,6 +9,7 @@ import { Movable } from './drag/movable';
 import { STATUS_ICONS } from './status-icons';
 import { Icon, Text, Touchable } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { colors, STATUS_TONES } from '@/theme';
 
 interface StopBlockProps {
@@ -20,7 +21,7 @@ interface StopBlockProps {
 }
 
 export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactNode {
-  const { t } = useTranslation(['board', 'dispatch', 'common']);
+  const { t } = useTranslation(['board', 'common']);
   const format = useFormat();
   const actions = use(ActionsContext);
   const isPending = useIsPending(stop.id);
@@ -28,7 +29,7 @@ export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactN
   const tone = isGreyed || isPending ? 'neutral' : STATUS_TONES[stop.status];
   const isLate = stop.lateRisks.length > 0;
   const times = `${format.time(stop.scheduledStart)} – ${format.time(stop.scheduledEnd)}`;
-  const number = t('dispatch:number', { number: stop.number });
+  const number = formatInterventionNumber(stop.number);
   const status = isPending ? t('work.pending') : t(`common:statuses.${stop.status}`);
 
   const site = (

@@ -7,6 +7,7 @@ import { ActionsContext, useIsPending } from './board-context';
 import { Movable } from './drag/movable';
 import { Card, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 
 export const UnassignedCard = memo(function UnassignedCard({
   work,
@@ -30,7 +31,7 @@ export const UnassignedCard = memo(function UnassignedCard({
             {work.siteLabel}
           </Text>
           <Text variant="caption" tabular>
-            {t('dispatch:number', { number: work.number })}
+            {formatInterventionNumber(work.number)}
           </Text>
         </View>
         <Text variant="caption" numberOfLines={2} className="font-normal">

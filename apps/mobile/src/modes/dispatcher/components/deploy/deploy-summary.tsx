@@ -6,6 +6,7 @@ import { useDeployable } from '../../hooks/use-deploy';
 import { ReasonTag } from './readiness-tag';
 import { WorkName } from './work-name';
 import { Button, Card, IconDisc, PagedList, Screen, Tag, Text } from '@/components/kit';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation, useParams } from '@/navigation';
 
 function Headline({ result }: { result: DeployResult }): ReactNode {
@@ -53,7 +54,7 @@ function FailureCard({ failure, mended }: { failure: DeployFailure; mended: bool
           compact
           variant="secondary"
           label={label}
-          aria-label={`${label} ${t('number', { number })}`}
+          aria-label={`${label} ${formatInterventionNumber(number)}`}
           onPress={() =>
             reason === 'changed'
               ? navigation.navigate('Intervention', { id })

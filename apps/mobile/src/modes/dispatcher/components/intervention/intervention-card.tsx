@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDatedTime } from './use-dated-time';
 import { Card, StatusChip, Tag, Text } from '@/components/kit';
+import { formatInterventionNumber } from '@/i18n';
 import { STATUS_TONES } from '@/theme';
 
 interface InterventionCardProps {
@@ -22,7 +23,7 @@ export function InterventionCard({ work, now, selected, onPress }: InterventionC
     <Card tone={STATUS_TONES[work.status]} selected={selected} onPress={onPress} className="gap-1">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <Text variant="label" tabular>
-          {t('number', { number: work.number })} ·{' '}
+          {formatInterventionNumber(work.number)} ·{' '}
           {datedTime(work.doneAt ?? work.scheduledStart ?? work.plannedStart)}
         </Text>
         <StatusChip status={work.status} />

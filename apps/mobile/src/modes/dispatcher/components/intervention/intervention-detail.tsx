@@ -11,6 +11,7 @@ import { TimelineCard } from './timeline-card';
 import { VisitReports, VisitReviews } from './visit-cards';
 import { Banner, Columns, QueryView, Screen, StatusChip, Text } from '@/components/kit';
 import { SlaCountdown } from '@/components/sla-countdown';
+import { formatInterventionNumber } from '@/i18n';
 import { usePendingInterventionIds } from '@/offline';
 
 function Heading({ work }: { work: Intervention }): ReactNode {
@@ -21,7 +22,7 @@ function Heading({ work }: { work: Intervention }): ReactNode {
       <View className="gap-1">
         <View className="flex-row items-center gap-3">
           <Text variant="label" tabular>
-            {t('number', { number: work.number })}
+            {formatInterventionNumber(work.number)}
           </Text>
           <StatusChip status={work.status} />
         </View>

@@ -6,6 +6,7 @@ import { LateRiskTags } from '../work/late-risk-tags';
 import { Card, IconButton, StatusChip, Tag, Text, Touchable } from '@/components/kit';
 import { PinFace } from '@/device/map';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { STATUS_TONES } from '@/theme';
 
 interface StopCardProps {
@@ -45,7 +46,7 @@ export function StopCard({
           <Text variant="heading">{stop.siteLabel}</Text>
           <Text variant="secondary">{stop.address}</Text>
           <Text variant="caption" className="font-normal">
-            {t('dispatch:number', { number: stop.number })} · {stop.clientName} · {stop.serviceName}
+            {formatInterventionNumber(stop.number)} · {stop.clientName} · {stop.serviceName}
           </Text>
           <View className="flex-row flex-wrap gap-1.5 pt-1">
             <Tag

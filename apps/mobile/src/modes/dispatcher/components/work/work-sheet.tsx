@@ -11,6 +11,7 @@ import { LateRiskTags } from './late-risk-tags';
 import type { WorkBrief } from './work-brief';
 import { Button, Fact, Facts, QueryView, Sheet, SkeletonCards, StatusChip, Tag } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 function WorkFacts({
@@ -87,7 +88,7 @@ export function WorkSheet({
   date?: LocalDate;
   onClose(): void;
 }): ReactNode {
-  const { t } = useTranslation(['board', 'dispatch']);
+  const { t } = useTranslation('board');
   const query = useIntervention(tapped.id);
   const [isMoving, setIsMoving] = useState(false);
   const work = query.data ?? tapped;
@@ -96,7 +97,7 @@ export function WorkSheet({
   return (
     <Sheet
       title={work.siteLabel}
-      subtitle={`${t('dispatch:number', { number: work.number })} · ${work.clientName} · ${work.serviceName}`}
+      subtitle={`${formatInterventionNumber(work.number)} · ${work.clientName} · ${work.serviceName}`}
       onClose={onClose}
       footer={
         !isOver(work.status) && (

@@ -8,9 +8,14 @@ import type { PlaceMinutes } from '../day/day-sizes';
 import { Text } from '@/components/kit';
 import { colors } from '@/theme';
 
+// Apart from DropPreview, which mounts in every cell, because `useTranslation` is slow to mount.
+function AbsentLabel(): ReactNode {
+  const { t } = useTranslation('board');
+  return t('day.approved');
+}
+
 /** Marks where the carried work would land on this day: at a time, or else anywhere in it. */
 export function DropPreview({ day, place }: { day: BoardDay; place?: PlaceMinutes }): ReactNode {
-  const { t } = useTranslation('board');
   const slot = useDragState(({ target }) =>
     typeof target === 'object' && target.day === day ? target : undefined,
   );
@@ -36,9 +41,11 @@ export function DropPreview({ day, place }: { day: BoardDay; place?: PlaceMinute
       ]}
     >
       <Text variant="caption" tabular numberOfLines={1} className="font-bold text-white">
-        {isAway
-          ? t('day.approved')
-          : `${clockTime(slot.minute)} – ${clockTime(slot.minute + work.estimatedDurationMin)}`}
+        {isAway ? (
+          <AbsentLabel />
+        ) : (
+          `${clockTime(slot.minute)} – ${clockTime(slot.minute + work.estimatedDurationMin)}`
+        )}
       </Text>
       <Text variant="caption" numberOfLines={1} className="text-white">
         {work.siteLabel}

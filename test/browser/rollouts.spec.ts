@@ -144,3 +144,13 @@ test('a recurring plan shows its next dates, and is started, paused and removed'
   await clickButton(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), 'Remove the plan');
   await expect(getVisibleText(page, 'No recurring plans yet', { exact: true })).toBeVisible();
 });
+
+for (const path of ['/rollouts/new', '/recurring-plans/edit']) {
+  test(`${path} sends a company with no contract to Configuration`, async ({ server, openAs }) => {
+    const page = await openAs(await server.newCompany(), { path });
+
+    await clickButton(page, 'Open Configuration');
+
+    await expect(page).toHaveURL(/\/configuration$/);
+  });
+}

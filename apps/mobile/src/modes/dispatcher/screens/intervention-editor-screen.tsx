@@ -1,9 +1,10 @@
 import { localDate } from '@roundbook/contract';
-import { isOver, MANAGERS } from '@roundbook/domain';
+import { isOver } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BLANK_VALUES, valuesOf } from '../components/editor/editor-values';
 import { InterventionForm } from '../components/editor/intervention-form';
+import { SetupNeeded } from '../components/editor/setup-needed';
 import { startingWindow, type WorkWindow } from '../components/editor/windows';
 import { useLacksSetup, useStartingSite } from '../hooks/use-editor-data';
 import { useIntervention } from '../hooks/use-interventions';
@@ -12,30 +13,16 @@ import { useNow } from '@/hooks';
 import { ScreenHeader, useAppNavigation, useParams } from '@/navigation';
 import { useIdentity } from '@/stores/session';
 
-function Waiting({ query }: { query: { error: unknown; refetch(): unknown } }): ReactNode {
-  return (
-    <Screen>
-      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <SkeletonCards />}
-    </Screen>
-  );
+interface WaitingProps {
+  query: { error: unknown; refetch(): unknown };
+  title?: string;
 }
 
-function SetupNeeded(): ReactNode {
-  const { t } = useTranslation('dispatch');
-  const navigation = useAppNavigation();
-  const { user } = useIdentity();
-  const configure = {
-    label: t('editor.openConfiguration'),
-    onPress: () => navigation.navigate('Configuration'),
-  };
+function Waiting({ query, title }: WaitingProps): ReactNode {
   return (
     <Screen>
-      <EmptyState
-        icon="tune"
-        title={t('editor.needsSetup')}
-        hint={t('editor.needsSetupHint')}
-        action={MANAGERS.includes(user.role) ? configure : undefined}
-      />
+      <ScreenHeader title={title} />
+      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <SkeletonCards />}
     </Screen>
   );
 }
@@ -72,7 +59,7 @@ function EditedIntervention({ id }: { id: string }): ReactNode {
   const navigation = useAppNavigation();
   const query = useIntervention(id);
   const work = query.data;
-  if (!work) return <Waiting query={query} />;
+  if (!work) return <Waiting query={query} title={t('detail.title')} />;
   const duplicate = {
     label: t('detail.duplicate'),
     onPress: () => navigation.replace('InterventionEditor', { copyOf: id }),

@@ -3,8 +3,10 @@ import { addDays, startOfWeek } from '@roundbook/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { SetupNeeded } from '../../components/editor/setup-needed';
 import { BLANK_SITE_WORK, SiteWorkCard, WindowHoursFields } from '../../components/rollouts/site-work-fields';
 import { useContractSites } from '../../hooks/use-contract-sites';
+import { useLacksSetup } from '../../hooks/use-editor-data';
 import { useRolloutAction } from '../../hooks/use-rollouts';
 import { Columns, DateField, FormScreen, SectionCard, useAppForm } from '@/components/kit';
 import { useToday } from '@/hooks';
@@ -30,6 +32,7 @@ export function NewRolloutScreen(): ReactNode {
   const { siteCount } = useContractSites(contractId);
   const count = allSites ? siteCount : siteIds?.length;
 
+  if (useLacksSetup()) return <SetupNeeded />;
   return (
     <FormScreen form={form} submitLabel={count ? t('confirm.title', { count }) : t('common:actions.create')}>
       <SiteWorkCard form={form} />

@@ -1,7 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { assign } from '../support/dispatch';
 import { cantComplete, tap } from '../support/field';
 import { PLACES } from '../support/roads';
-import { addSite, addSubcontractor } from '../support/setup';
+import { addSite, addSubcontractor, addTechnician } from '../support/setup';
 import { expect, expectAccessible, PHONE } from './fixtures';
 import { MONDAY, test } from './monday';
 import {
@@ -19,6 +20,7 @@ import {
 
 const HOUR_PX = 72;
 const TEAM_HOUR_PX = 84;
+const NAME_LINE_PX = 17;
 
 test('dragging assigns, moves, reassigns and unassigns', async ({ monday: { admin, plan, open } }) => {
   await addSubcontractor(admin);
@@ -207,4 +209,49 @@ test('live operations follow the field on a map that calls no outside host', asy
 
   await page.context().setOffline(true);
   await expect(page.getByText('Live updates are disconnected')).toBeVisible();
+});
+
+for (const view of ['Day', 'Week']) {
+  test(`the ${view} view keeps a long surname on one line`, async ({ monday: { admin, open } }) => {
+    await addTechnician(admin, { displayName: 'Ana Andrianampoinimerina' });
+    const page = await open(PHONE);
+
+    await page.getByRole('radio', { name: view }).click();
+
+    await expect(page.getByText('Andrianampoinimerina')).toHaveJSProperty('clientHeight', NAME_LINE_PX);
+  });
+}
+
+test('a narrow Team view keeps the name of a technician who needs cover', async ({
+  monday: { admin, tom, plan, open },
+}) => {
+  await assign(admin, await plan('Bakery'), tom);
+  await tom.api.requestAbsence({
+    body: { operationId: randomUUID(), type: 'sick', start: MONDAY, end: MONDAY },
+  });
+  const page = await open({ viewport: { width: 1024, height: 768 } });
+  await page.evaluate(() => localStorage.setItem('roundbook.language', 'fr'));
+
+  await page.goto('/board?view=team');
+
+  await expect(page.getByText('Tom Leroy')).toBeInViewport({ ratio: 1 });
+});
+
+test('an empty Unassigned panel says that filters are active', async ({ monday: { plan, open } }) => {
+  await plan('Bakery');
+
+  const page = await open({ path: '/board?employment=subcontractor' });
+
+  await expect(page.getByRole('region', { name: 'Unassigned' })).toContainText('Nothing matches the filters');
+});
+
+test('live operations offer to clear filters that match nothing', async ({ monday: { plan, open } }) => {
+  await plan('Bakery');
+  const page = await open({ ...PHONE, path: '/live' });
+  await page.getByRole('radio', { name: 'Done' }).click();
+  await page.getByLabel('Find a technician').fill('Nobody');
+
+  await page.getByRole('button', { name: 'Clear filters' }).click();
+
+  await expectLiveStatus(page, 'Bakery', 'Planned');
 });

@@ -61,6 +61,8 @@ export const board = {
     pencil: 'Pencil in when dragging',
     empty: 'Nothing is waiting',
     emptyHint: 'Planned work with no technician appears here.',
+    noMatch: 'Nothing matches the filters',
+    noMatchHint: 'Other work may still be waiting.',
     drop: 'Drop here to unassign',
   },
   assign: {

@@ -52,7 +52,6 @@ export const rollouts = {
     update: 'Import a new version of the sheet',
     search: 'Search by site, reference or number',
     noWork: 'No such interventions',
-    numbered: '#{{number}} {{siteLabel}}',
     noTechnician: 'No technician',
   },
   bulk: {

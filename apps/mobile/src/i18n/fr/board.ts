@@ -63,6 +63,8 @@ export const board: typeof en = {
     pencil: 'Pré-affecter en glissant',
     empty: 'Rien en attente',
     emptyHint: 'Les interventions planifiées sans technicien apparaissent ici.',
+    noMatch: 'Rien ne correspond aux filtres',
+    noMatchHint: 'D’autres interventions attendent peut-être.',
     drop: 'Déposez ici pour désaffecter',
   },
   assign: {

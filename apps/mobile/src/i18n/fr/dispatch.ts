@@ -103,7 +103,7 @@ export const dispatch: typeof en = {
     unassignHint: 'Retour dans la liste à affecter',
     unassignTitle: 'La retirer à {{name}}\u00a0?',
     unassigned: 'Intervention n°\u00a0{{number}} désaffectée',
-    leavesPhone: 'Elle disparaîtra du téléphone de {{name}}.',
+    leavesPhone: '{{name}} ne la verra plus sur son téléphone.',
     endsVisit: '{{name}} a déjà pris la route. Sa visite prend fin maintenant, et son temps reste compté.',
     cancel: 'Annuler l’intervention',
     cancelHint: 'Sans retour possible',
@@ -132,7 +132,7 @@ export const dispatch: typeof en = {
     noPosition: 'Ce site n’a pas de position\u00a0: son trajet ne peut pas être estimé.',
     openSite: 'Ouvrir le site',
     visits: 'Temps et facturation',
-    visitOf: 'Visite de {{name}}',
+    visitOf: 'Visite par {{name}}',
   },
   timeline: {
     title: 'Historique',
@@ -160,8 +160,8 @@ export const dispatch: typeof en = {
   deploy: {
     title: 'Déployer',
     hint: 'Transmettre le travail planifié aux techniciens en une seule action',
-    allDates: 'Toutes les dates',
-    allContracts: 'Tous les contrats',
+    allDates: 'Toutes dates',
+    allContracts: 'Tous contrats',
     oneRollout: 'Une seule campagne est affichée.',
     select: 'Sélectionner le n°\u00a0{{number}}',
     intervention: 'Intervention',

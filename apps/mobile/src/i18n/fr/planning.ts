@@ -81,7 +81,7 @@ export const planning: typeof en = {
     wasAt: 'Avant\u00a0: {{time}}',
     missesSla: 'Dépasse son SLA',
     due: 'Échéance {{time}}',
-    takenOff: 'Quitte la tournée de {{name}} pour la liste à affecter',
+    takenOff: 'Retirée à {{name}} et remise dans la liste à affecter',
     discard: 'Abandonner',
     apply: 'Appliquer',
   },

@@ -54,7 +54,6 @@ export const rollouts: typeof en = {
     update: 'Importer une nouvelle version',
     search: 'Site, référence ou numéro',
     noWork: 'Aucune intervention ne correspond',
-    numbered: 'N°\u00a0{{number}} {{siteLabel}}',
     noTechnician: 'Sans technicien',
   },
   bulk: {

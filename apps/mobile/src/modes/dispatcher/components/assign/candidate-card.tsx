@@ -8,7 +8,7 @@ import { LateRiskTags } from '../work/late-risk-tags';
 import { Workload } from '../work/workload';
 import { Avatar, Icon, Tag, Text, Touchable } from '@/components/kit';
 import { arrowKeyRadio } from '@/device/keyboard';
-import { useFormat, useIsNarrow } from '@/hooks';
+import { useFormat } from '@/hooks';
 import { colors } from '@/theme';
 
 /** Offline, only the person is known. */
@@ -70,8 +70,6 @@ export function CandidateCard({
   const { displayName, employment, firm } = choice.technician;
   const isAway = choice.warnings.some(({ kind }) => kind === 'absenceApproved');
   const ranked = 'expectedStart' in choice && !isAway ? choice : undefined;
-  const isNarrow = useIsNarrow();
-  const badgeTag = badge ? <Tag tone="info" label={badge} /> : null;
   const details = [
     employment === 'subcontractor' && (firm || t('common:employments.subcontractor')),
     ranked && t('assign.otherStops', { count: ranked.otherStops }),
@@ -90,17 +88,20 @@ export function CandidateCard({
       <View className="flex-row items-center gap-2.5">
         <Avatar name={displayName} />
         <View className="flex-1">
-          <Text variant="strong">{displayName}</Text>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <Text variant="strong" className="shrink">
+              {displayName}
+            </Text>
+            {badge ? <Tag tone="info" label={badge} /> : null}
+          </View>
           {details.some(Boolean) && <Text variant="caption">{details.filter(Boolean).join(' · ')}</Text>}
         </View>
-        {!isNarrow && badgeTag}
         <Icon
           name={selected ? 'radio-button-checked' : 'radio-button-unchecked'}
           size={22}
           color={selected ? colors.primary.DEFAULT : undefined}
         />
       </View>
-      {isNarrow && badgeTag}
       {ranked && <Reasons candidate={ranked} needsSkills={needsSkills} />}
       <WarningList warnings={choice.warnings} />
     </Touchable>

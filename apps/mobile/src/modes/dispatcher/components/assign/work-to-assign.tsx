@@ -22,11 +22,11 @@ export function WorkToAssign({ work, onLeave }: { work: Intervention; onLeave?()
     <View className="gap-2 rounded-card border border-line bg-page p-3">
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
-          <Text variant="strong">
+          <Text variant="strong" numberOfLines={2}>
             {work.siteLabel} · {work.clientName}
           </Text>
-          <Text variant="secondary">
-            {[work.serviceName, format.duration(work.estimatedDurationMin), work.address]
+          <Text variant="secondary" numberOfLines={2}>
+            {[format.duration(work.estimatedDurationMin), work.serviceName, work.address]
               .filter(Boolean)
               .join(' · ')}
           </Text>

@@ -1,4 +1,5 @@
 import { hasSetOut } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,17 +16,28 @@ const LOOKS: Record<Unavailability, { icon: IconName; tone: Tone }> = {
   off: { icon: 'weekend', tone: 'neutral' },
 };
 
+interface AwayTagProps extends Slot {
+  reason: Unavailability;
+  /** Truncates the reason instead of wrapping, for a row of fixed height. */
+  singleLine?: boolean;
+}
+
 /** Says why someone is away, and offers to find cover for the work that they still hold. */
-export function AwayTag({ reason, technician, day }: Slot & { reason: Unavailability }): ReactNode {
+export function AwayTag({ reason, technician, day, singleLine }: AwayTagProps): ReactNode {
   const { t } = useTranslation('board');
   const actions = use(ActionsContext);
   const { icon, tone } = LOOKS[reason];
   const needsCover = reason !== 'off' && day.stops.some(({ status }) => !hasSetOut(status));
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-1">
-      <View className="max-w-full flex-row items-center gap-1">
+    <View className={clsx('flex-row items-center justify-between gap-1', !singleLine && 'flex-wrap')}>
+      <View className="shrink flex-row items-center gap-1">
         <Icon name={icon} size={14} color={colors[tone].DEFAULT} />
-        <Text variant="caption" tone={tone} numberOfLines={2} className="shrink font-semibold">
+        <Text
+          variant="caption"
+          tone={tone}
+          numberOfLines={singleLine ? 1 : 2}
+          className="shrink font-semibold"
+        >
           {t(`day.${reason}`)}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { useDragState } from './board-context';
 import { useDropZone } from './drag/use-drop-zone';
 import { UnassignedCard } from './unassigned-card';
 import { Checkbox, EmptyState, Icon, PagedList, Text, Touchable } from '@/components/kit';
-import { useFormat, useIsDesk } from '@/hooks';
+import { useCanFitTable, useFormat, useIsDesk } from '@/hooks';
 
 export const UNASSIGNED_ID = 'unassigned';
 
@@ -57,10 +57,12 @@ export function UnassignedPanel({ filters, pencilsIn, onPencilsInChange }: Unass
   const format = useFormat();
   const isDesk = useIsDesk();
   const query = useUnassigned(filters);
-  const [isOpen = isDesk, setIsOpen] = useState<boolean>();
+  const canFitTable = useCanFitTable();
+  const [isOpen = canFitTable, setIsOpen] = useState<boolean>();
   const zone = useDropZone((_, { from }) => from && 'unassigned');
   const { frame, icon } = FOLDS[isDesk ? 'desk' : 'phone'][isOpen ? 'open' : 'closed'];
   const isSliver = isDesk && !isOpen;
+  const isFiltered = Object.values(filters).some(Boolean);
   const total = query.firstPage && format.number(query.firstPage.total);
 
   return (
@@ -107,7 +109,15 @@ export function UnassignedPanel({ filters, pencilsIn, onPencilsInChange }: Unass
             keyOf={({ id }) => id}
             renderItem={(work) => <UnassignedCard work={work} />}
             empty={
-              <EmptyState icon="task-alt" title={t('unassigned.empty')} hint={t('unassigned.emptyHint')} />
+              isFiltered ? (
+                <EmptyState
+                  icon="filter-list"
+                  title={t('unassigned.noMatch')}
+                  hint={t('unassigned.noMatchHint')}
+                />
+              ) : (
+                <EmptyState icon="task-alt" title={t('unassigned.empty')} hint={t('unassigned.emptyHint')} />
+              )
             }
           />
           {isDesk && Boolean(query.data?.length) && (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { ReadinessTag } from './readiness-tag';
 import { WorkName } from './work-name';
 import { Avatar, Tag, Text, type Column } from '@/components/kit';
-import { useFormat, useIsDesk } from '@/hooks';
+import { useCanFitTable, useFormat } from '@/hooks';
 
 export function useDeployColumns(pendingIds: ReadonlySet<string>): Column<Deployable>[] {
   const { t } = useTranslation('dispatch');
@@ -46,5 +46,5 @@ export function useDeployColumns(pendingIds: ReadonlySet<string>): Column<Deploy
       render: (work) => <ReadinessTag work={work} pending={pendingIds.has(work.id)} />,
     },
   ];
-  return useIsDesk() ? sideBySide : [stacked];
+  return useCanFitTable() ? sideBySide : [stacked];
 }

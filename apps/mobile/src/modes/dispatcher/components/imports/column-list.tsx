@@ -46,7 +46,7 @@ export function ColumnList({ session: { kind, choices, choose }, preview }: Prev
                   </Text>
                 </View>
               </View>
-              <View className="tablet:w-64">
+              <View className="tablet:w-1/2">
                 <Select
                   label={name}
                   options={options}

@@ -1,16 +1,18 @@
 import type { ImportRow } from '@roundbook/contract';
 import type { ImportDifference } from '@roundbook/domain';
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/kit';
-import { useFormat } from '@/hooks';
+import { useCanFitTable, useFormat } from '@/hooks';
 import { colors } from '@/theme';
 
 /** A row's reasons, and its differences from what is stored. */
 export function RowRemarks({ row: { outcome, notes, differences } }: { row: ImportRow }): ReactNode {
   const { t } = useTranslation('rollouts');
   const format = useFormat();
+  const canFitTable = useCanFitTable();
   if (notes.length + differences.length === 0) return null;
   const tone = outcome === 'refused' ? 'danger' : 'warning';
 
@@ -21,7 +23,7 @@ export function RowRemarks({ row: { outcome, notes, differences } }: { row: Impo
   }
 
   return (
-    <View className="gap-1 border-t border-muted pt-2 desk:ml-28">
+    <View className={clsx('gap-1 border-t border-muted pt-2', canFitTable && 'ml-28')}>
       {notes.map(({ message }) => (
         <View key={message} className="flex-row gap-1.5">
           <Icon
@@ -35,8 +37,8 @@ export function RowRemarks({ row: { outcome, notes, differences } }: { row: Impo
         </View>
       ))}
       {differences.map(({ field, before, after }) => (
-        <View key={field} className="desk:flex-row desk:gap-3">
-          <Text variant="secondary" className="desk:w-40">
+        <View key={field} className={clsx(canFitTable && 'flex-row gap-3')}>
+          <Text variant="secondary" className={clsx(canFitTable && 'w-40')}>
             {t(`differences.${field}`)}
           </Text>
           {outcome === 'unchanged' ? (

@@ -2,7 +2,7 @@ import type { InterventionDetail } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Fact, Facts, SectionCard, Tag } from '@/components/kit';
+import { Banner, Button, Fact, Facts, SectionCard, Tag, Text } from '@/components/kit';
 import { useAppNavigation } from '@/navigation';
 
 interface Props {
@@ -54,7 +54,7 @@ export function SiteCard({ work }: Props): ReactNode {
     <SectionCard
       icon="place"
       tone="cyan"
-      title={work.siteLabel}
+      title={t('fields.siteId')}
       action={
         <Button
           compact
@@ -65,6 +65,7 @@ export function SiteCard({ work }: Props): ReactNode {
         />
       }
     >
+      <Text variant="strong">{work.siteLabel}</Text>
       <Facts>
         <Fact wide label={t('detail.address')} value={work.address} />
         {work.contactName ? <Fact label={t('detail.contact')} value={work.contactName} /> : null}

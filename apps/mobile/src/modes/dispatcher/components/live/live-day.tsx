@@ -62,6 +62,11 @@ export function LiveDay({
     setFollowedId(undefined);
   }
 
+  function clearFilters(): void {
+    setSearch('');
+    showGroup('all');
+  }
+
   const map = (
     <LiveMap
       rows={followedId ? rows.filter(({ technician }) => technician?.id === followedId) : shown}
@@ -107,7 +112,13 @@ export function LiveDay({
                   onOpen={setOpened}
                 />
               )}
-              empty={<EmptyState icon="filter-list" title={t('live.noMatch')} />}
+              empty={
+                <EmptyState
+                  icon="filter-list"
+                  title={t('live.noMatch')}
+                  action={{ label: t('filters.clear'), onPress: clearFilters }}
+                />
+              }
             />
           )}
         </View>

@@ -7,7 +7,7 @@ import { FigureTiles } from './figure-tiles';
 import { ProposalBoard } from './proposal-board';
 import { ProposalList } from './proposal-list';
 import { Button, Card, Chip, EmptyState, Screen, Segmented, Text } from '@/components/kit';
-import { useFormat, useIsDesk } from '@/hooks';
+import { useCanFitTable, useFormat } from '@/hooks';
 
 const VIEW_ICONS = { summary: 'bar-chart', board: 'view-week', moves: 'swap-horiz' } as const;
 
@@ -111,7 +111,7 @@ function PhoneLayout({ run, proposal }: ProposalProps): ReactNode {
 
 export function ProposalView({ run, proposal, onDiscard }: ProposalProps & { onDiscard(): void }): ReactNode {
   const { t } = useTranslation('planning');
-  const Layout = useIsDesk() ? DeskLayout : PhoneLayout;
+  const Layout = useCanFitTable() ? DeskLayout : PhoneLayout;
   const apply = usePlanAction('applyPlan', run.id);
   const { moves, leftOver } = proposal;
   if (moves.length + leftOver.length === 0) {

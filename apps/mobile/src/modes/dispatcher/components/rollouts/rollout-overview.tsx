@@ -11,8 +11,8 @@ export function RolloutOverview({ rollout }: { rollout: Rollout }): ReactNode {
   const { name, clientName, contractName, from, to, progress } = rollout;
   return (
     <Card className="gap-4">
-      <View className="gap-4 tablet:flex-row tablet:items-center">
-        <View className="flex-row items-center gap-3 tablet:flex-1">
+      <View className="gap-4 tablet:flex-row tablet:flex-wrap tablet:items-center">
+        <View className="flex-row items-center gap-3 tablet:min-w-64 tablet:flex-1">
           <View className="hidden tablet:flex">
             <IconDisc name="rocket-launch" size={44} />
           </View>

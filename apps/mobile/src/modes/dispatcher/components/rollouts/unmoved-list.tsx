@@ -2,6 +2,7 @@ import type { UnmovedWork } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/kit';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 const MOST_SHOWN = 100;
@@ -18,12 +19,12 @@ export function UnmovedList({ unmoved, onOpen }: { unmoved: UnmovedWork[]; onOpe
 
   return (
     <ListGroup title={t('bulk.unmoved', { count: unmoved.length })}>
-      {unmoved.slice(0, MOST_SHOWN).map(({ id, reason, ...work }) => (
+      {unmoved.slice(0, MOST_SHOWN).map(({ id, number, siteLabel, reason }) => (
         <ListRow
           key={id}
           icon="block"
           tone="warning"
-          title={t('rollout.numbered', work)}
+          title={`${formatInterventionNumber(number)} ${siteLabel}`}
           subtitle={reason}
           onPress={() => open(id)}
         />

@@ -42,11 +42,15 @@ function WorkFacts({
         )}
       </View>
       <Facts>
-        <Fact label={t('fields.technicianId')} value={work.technicianName ?? t('noTechnician')} />
+        <Fact wide label={t('fields.technicianId')} value={work.technicianName ?? t('noTechnician')} />
+        <Fact
+          wide
+          label={t('detail.window')}
+          value={format.dateTimeRange(work.plannedStart, work.plannedEnd)}
+        />
         {work.expectedStart && (
           <Fact label={t('detail.scheduledStart')} value={format.dateTime(work.expectedStart)} />
         )}
-        <Fact label={t('detail.window')} value={format.dateTimeRange(work.plannedStart, work.plannedEnd)} />
         <Fact label={t('fields.estimatedDurationMin')} value={format.duration(work.estimatedDurationMin)} />
         <Fact wide label={t('detail.address')} value={work.address} />
       </Facts>

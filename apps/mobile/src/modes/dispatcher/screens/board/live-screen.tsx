@@ -51,7 +51,7 @@ export function LiveScreen(): ReactNode {
       <QueryView
         query={query}
         loading={
-          <View className="p-4">
+          <View className="p-4 desk:w-[26rem]">
             <SkeletonCards />
           </View>
         }

@@ -25,7 +25,7 @@ export function ColumnHeader({ technician, day, height }: Slot & { height: numbe
           className="h-12 flex-row items-center gap-2 px-2 -outline-offset-2 hover:bg-page active:bg-muted"
         >
           <Avatar name={technician.displayName} size={30} />
-          <TechnicianName technician={technician} lines={2} />
+          <TechnicianName compact technician={technician} />
         </Touchable>
         <View className="px-2">
           {away && !hasWork ? away : <Workload loadMin={day.loadMin} capacityMin={technician.capacityMin} />}

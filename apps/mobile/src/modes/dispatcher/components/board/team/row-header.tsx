@@ -35,7 +35,7 @@ export function RowHeader({ technician, day, ...size }: Slot & { width: number; 
       </Touchable>
       {reason ? (
         <View className="pl-3 pr-1">
-          <AwayTag reason={reason} technician={technician} day={day} />
+          <AwayTag singleLine reason={reason} technician={technician} day={day} />
         </View>
       ) : (
         <View className="w-[41%] justify-center pr-2">

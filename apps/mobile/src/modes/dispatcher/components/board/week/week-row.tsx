@@ -22,11 +22,11 @@ export const WeekRow = memo(function WeekRow({
     <View className="flex-1 flex-row">
       <Sticky edge="left">
         <View
-          className="gap-1.5 border-b border-r border-line bg-card p-2.5"
+          className="gap-1.5 border-b border-r border-line bg-card py-2.5 pl-2.5 pr-1"
           style={{ width: nameWidth, height }}
         >
           <Avatar name={technician.displayName} size={30} />
-          <TechnicianName technician={technician} lines={4} />
+          <TechnicianName technician={technician} />
         </View>
       </Sticky>
       {technician.days.map((day) => (

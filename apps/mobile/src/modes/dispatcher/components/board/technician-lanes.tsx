@@ -1,5 +1,13 @@
 import type { BoardTechnician } from '@roundbook/contract';
-import { startTransition, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import {
+  startTransition,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDragState } from './board-context';
@@ -56,6 +64,8 @@ export function TechnicianLanes({
   const offset = useRef({ x: 0, y: 0 });
   const framesAtEdge = useRef(0);
   const [scrolledPast, setScrolledPast] = useState(0);
+  // The first paint does not wait for the lanes outside the viewport.
+  const spareLanes = useDeferredValue(SPARE_LANES, 0);
   const isDragging = useDragState(({ point }) => point !== undefined);
   // On a phone, a gesture ends with the view that it began on.
   const draggedFromId = useDragState(({ carried }) => carried?.from?.technician.id);
@@ -102,7 +112,7 @@ export function TechnicianLanes({
       >
         {children}
         {technicians.flatMap((technician, index) => {
-          const isNear = index >= first - SPARE_LANES && index < first + inView + SPARE_LANES;
+          const isNear = index >= first - spareLanes && index < first + inView + spareLanes;
           if (!isNear && technician.id !== draggedFromId) return [];
           const along = start + index * size;
           return (

@@ -1,10 +1,14 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { G, Line, Rect, Text } from 'react-native-svg';
-import { AXIS_TEXT, useChartScale, type Bar, type ChartProps } from './use-chart-scale';
+import { getAxisTextProps, useChartScale, type Bar, type ChartProps } from './use-chart-scale';
+import { useTextScale } from '@/device/use-text-scale';
 import { colors, fonts } from '@/theme';
 
-const CHART = { height: 232, floor: 196, plot: 176, axis: 50, narrowestSlot: 30, widestBar: 56 };
+const PLOT_HEIGHT = 176;
+const MAX_BAR_WIDTH = 56;
+/** The space that labels take at the default text size. */
+const LABEL_SPACE = { top: 20, bottom: 36, left: 50, column: 30 };
 
 /** A column's name under the axis, on two short lines. */
 export type Column = Bar & { tick: [string, string] };
@@ -15,10 +19,15 @@ export function ColumnChart(props: ChartProps<Column>): ReactNode {
   const { marks, shareOf, brief } = useChartScale(props);
   const scroller = useRef<ScrollView>(null);
   const [room, setRoom] = useState(0);
-  const slot = Math.max(CHART.narrowestSlot, Math.floor(room) / bars.length);
+  const textScale = useTextScale();
+  const axisText = getAxisTextProps(textScale);
+  const axisWidth = LABEL_SPACE.left * textScale;
+  const baselineY = LABEL_SPACE.top * textScale + PLOT_HEIGHT;
+  const height = baselineY + LABEL_SPACE.bottom * textScale;
+  const slot = Math.max(LABEL_SPACE.column * textScale, Math.floor(room) / bars.length);
   const width = slot * bars.length;
-  const barWidth = Math.min(slot * 0.66, CHART.widestBar);
-  const yOf = (share: number): number => CHART.floor - share * CHART.plot;
+  const barWidth = Math.min(slot * 0.66, MAX_BAR_WIDTH);
+  const yOf = (share: number): number => baselineY - share * PLOT_HEIGHT;
   const showLatest = (): void =>
     scroller.current?.scrollTo({
       x: Math.max(0, (bars.findLastIndex(({ value }) => value) + 1) * slot - room),
@@ -27,9 +36,9 @@ export function ColumnChart(props: ChartProps<Column>): ReactNode {
 
   return (
     <View className="flex-row">
-      <Svg aria-hidden width={CHART.axis} height={CHART.height}>
+      <Svg aria-hidden width={axisWidth} height={height}>
         {marks.map(({ share, text }) => (
-          <Text key={share} {...AXIS_TEXT} x={CHART.axis - 6} y={yOf(share) + 4} textAnchor="end">
+          <Text key={share} {...axisText} x={axisWidth - 6} y={yOf(share) + 4 * textScale} textAnchor="end">
             {text}
           </Text>
         ))}
@@ -48,7 +57,7 @@ export function ColumnChart(props: ChartProps<Column>): ReactNode {
             accessible
             aria-label={[title, ...bars.map(({ label, text }) => `${label}, ${text}`)].join('. ')}
           >
-            <Svg width={width} height={CHART.height}>
+            <Svg width={width} height={height}>
               {marks.map(({ share }) => (
                 <Line
                   key={share}
@@ -63,12 +72,12 @@ export function ColumnChart(props: ChartProps<Column>): ReactNode {
                 const middle = (index + 0.5) * slot;
                 const top = yOf(shareOf(value ?? 0));
                 return (
-                  <G key={key} {...AXIS_TEXT} textAnchor="middle">
+                  <G key={key} {...axisText} textAnchor="middle">
                     <Rect
                       x={middle - barWidth / 2}
                       y={top}
                       width={barWidth}
-                      height={CHART.floor - top}
+                      height={baselineY - top}
                       rx={3}
                       fill={color}
                     />
@@ -76,17 +85,17 @@ export function ColumnChart(props: ChartProps<Column>): ReactNode {
                       <Text
                         x={middle}
                         y={top - 5}
-                        fontSize={10}
+                        fontSize={10 * textScale}
                         fontFamily={fonts.semibold}
                         fill={colors.ink.body}
                       >
                         {brief(value)}
                       </Text>
                     )}
-                    <Text x={middle} y={CHART.floor + 16} fill={colors.ink.body}>
+                    <Text x={middle} y={baselineY + 16 * textScale} fill={colors.ink.body}>
                       {tick[0]}
                     </Text>
-                    <Text x={middle} y={CHART.floor + 30} fontSize={10}>
+                    <Text x={middle} y={baselineY + 30 * textScale} fontSize={10 * textScale}>
                       {tick[1]}
                     </Text>
                   </G>

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Line, Rect, Text as SvgText } from 'react-native-svg';
-import { AXIS_TEXT, useChartScale, type ChartProps } from './use-chart-scale';
+import { getAxisTextProps, useChartScale, type ChartProps } from './use-chart-scale';
 import { Text, Touchable } from '@/components/kit';
+import { useTextScale } from '@/device/use-text-scale';
+import { useIsNarrow } from '@/hooks';
 import { colors } from '@/theme';
 
 const BAR = { height: 10, rx: 5 };
@@ -20,6 +22,8 @@ function anchorAt(share: number): 'start' | 'middle' | 'end' {
 export function RankingChart(props: ChartProps & { onPress(key: string): void }): ReactNode {
   const { title, bars, color, onPress } = props;
   const { marks, shareOf } = useChartScale(props);
+  const textScale = useTextScale();
+  const visibleMarks = useIsNarrow() ? [marks[0], marks[marks.length - 1]] : marks;
   return (
     <View role="group" aria-label={title}>
       {bars.map(({ key, label, value, text }) => (
@@ -28,8 +32,8 @@ export function RankingChart(props: ChartProps & { onPress(key: string): void })
           onPress={() => onPress(key)}
           className="-mx-2 gap-1.5 rounded-input p-2 hover:bg-page active:bg-muted"
         >
-          <View className="flex-row gap-3">
-            <Text variant="label" className="flex-1 font-medium">
+          <View className="flex-row flex-wrap justify-end gap-x-3">
+            <Text variant="label" className="shrink grow font-medium">
               {label}
             </Text>
             <Text variant="label" tabular className="text-ink">
@@ -42,12 +46,17 @@ export function RankingChart(props: ChartProps & { onPress(key: string): void })
           </Svg>
         </Touchable>
       ))}
-      <Svg aria-hidden width="100%" height={28}>
+      <Svg aria-hidden width="100%" height={12 + 16 * textScale}>
         <Line x1={0} x2="100%" y1={4} y2={4} stroke={colors.line.strong} />
-        {marks.map(({ share, text }) => (
+        {visibleMarks.map(({ share, text }) => (
           <G key={share}>
             <Line x1={along(share)} x2={along(share)} y1={4} y2={9} stroke={colors.line.strong} />
-            <SvgText {...AXIS_TEXT} x={along(share)} y={23} textAnchor={anchorAt(share)}>
+            <SvgText
+              {...getAxisTextProps(textScale)}
+              x={along(share)}
+              y={12 + 11 * textScale}
+              textAnchor={anchorAt(share)}
+            >
               {text}
             </SvgText>
           </G>

@@ -6,7 +6,10 @@ import { colors, fonts } from '@/theme';
 
 const MOST_MINUTES_ON_AXIS = 180;
 
-export const AXIS_TEXT = { fontFamily: fonts.medium, fontSize: 11, fill: colors.ink.subtle };
+/** SVG text ignores the user's text size, so charts apply `textScale` themselves. */
+export function getAxisTextProps(textScale: number): { fontFamily: string; fontSize: number; fill: string } {
+  return { fontFamily: fonts.medium, fontSize: 11 * textScale, fill: colors.ink.subtle };
+}
 
 export interface Bar {
   key: string;

@@ -160,3 +160,10 @@ test('the company form says beside the currency why it cannot change', async ({ 
   await expect(sheet.getByText('the currency must stay EUR')).toBeVisible();
   await expect(sheet.getByLabel('Currency', { exact: true })).toHaveAttribute('aria-invalid', 'true');
 });
+
+test('the rail marks Accounts when an account is opened by its URL', async ({ server, openAs }) => {
+  const admin = await server.newCompany();
+  const page = await openAs(admin, { path: `/accounts/${admin.id}` });
+
+  await expect(page.getByRole('link', { name: 'Accounts' })).toHaveAttribute('aria-current', 'page');
+});

@@ -83,7 +83,13 @@ export const setupRoutes: Routes<SetupParams> = {
     menu: { icon: 'place', hint: 'setup:site.menuHint' },
     load: load('SitesScreen'),
   },
-  Site: { path: 'sites/:id', roles: OFFICE, title: 'setup:collections.sites.one', load: load('SiteScreen') },
+  Site: {
+    path: 'sites/:id',
+    roles: OFFICE,
+    title: 'setup:collections.sites.one',
+    under: 'Sites',
+    load: load('SiteScreen'),
+  },
   Technicians: {
     path: 'technicians',
     ...IN_CONFIGURATION,
@@ -107,6 +113,7 @@ export const setupRoutes: Routes<SetupParams> = {
     path: 'accounts/:id',
     roles: ADMINS,
     title: 'setup:collections.users.one',
+    under: 'Users',
     load: load('AccountScreen'),
   },
   Templates: {

@@ -1,7 +1,7 @@
 import { cantComplete, SIGNATURE, submitReport, tap, uploadPhoto } from '../support/field';
 import { openBooks, paris, readCsv } from '../support/month-end';
 import { addSubcontractor, addTemplate, field } from '../support/setup';
-import { expect, expectAccessible, test } from './fixtures';
+import { expect, expectAccessible, PHONE, test } from './fixtures';
 import { getButton } from './steps/controls';
 import { download, kpiTile, openReports } from './steps/month-end';
 
@@ -140,4 +140,22 @@ test('an open month links to its visits in review', async ({ server, openAs }) =
   await page.getByRole('group', { name: 'March 2027' }).getByRole('button', { name: 'Review' }).click();
 
   await expect(page.getByRole('heading', { name: '#1 Acme Retail' })).toBeVisible();
+});
+
+test('a KPI’s list scrolls its selected filter into view on a phone', async ({ server, openAs }) => {
+  const path = '/reports/interventions?select=billable';
+  const page = await openAs(await server.newCompany(), { ...PHONE, path });
+
+  await expect(page.getByRole('checkbox', { name: 'Billable' })).toBeInViewport();
+});
+
+test('a statement can be exported when the KPI request fails', async ({ server, openAs }) => {
+  const { admin, work } = await openBooks(server);
+  await work('03-15 08:00');
+  const page = await openAs(admin, { now: paris('03-15 12:00') });
+  await page.route(/\/kpis\?/, (route) => route.fulfill({ status: 500 }));
+
+  await page.goto('/reports?section=billing');
+
+  expect((await download(page, 'Export CSV')).bytes.toString()).toContain('Acme Retail');
 });

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 import { Icon, type IconName } from '../content/icon';
 import { Text } from '../content/text';
 import { Touchable } from './touchable';
@@ -14,9 +14,18 @@ interface FilterChipProps {
   icon?: IconName;
   count?: number;
   disabled?: boolean;
+  onLayout?: ViewProps['onLayout'];
 }
 
-export function FilterChip({ label, selected, onPress, icon, count, disabled }: FilterChipProps): ReactNode {
+export function FilterChip({
+  label,
+  selected,
+  onPress,
+  icon,
+  count,
+  disabled,
+  onLayout,
+}: FilterChipProps): ReactNode {
   const color = selected ? colors.white : colors.ink.body;
   return (
     <Touchable
@@ -24,6 +33,7 @@ export function FilterChip({ label, selected, onPress, icon, count, disabled }: 
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
+      onLayout={onLayout}
       className="min-h-[44px] max-w-full justify-center rounded-full py-1 active:opacity-70"
     >
       <View
@@ -60,11 +70,15 @@ export function ChipRow({ label, children }: ChipRowProps): ReactNode {
 }
 
 /** Below desk width, keeps the chips on one line that scrolls across the page's horizontal padding. */
-export function ScrollingChipRow(props: ChipRowProps): ReactNode {
+export function ScrollingChipRow({
+  scrollRef,
+  ...props
+}: ChipRowProps & { scrollRef?: Ref<ScrollView> }): ReactNode {
   if (useIsDesk()) return <ChipRow {...props} />;
   return (
     <View className="-mx-4">
       <ScrollView
+        ref={scrollRef}
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}

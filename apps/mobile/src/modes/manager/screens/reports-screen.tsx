@@ -37,7 +37,7 @@ export function ReportsScreen(): ReactNode {
     <Button
       icon="download"
       label={t(statement ? 'exports.csv' : 'common:actions.export')}
-      disabled={!kpis.data?.hasData}
+      disabled={kpis.isPending || kpis.data?.hasData === false}
       onPress={() => (statement ? send.statement(statement) : setExporting(true))}
     />
   );

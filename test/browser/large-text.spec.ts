@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { submitReport } from '../support/field';
 import { openBooks, paris } from '../support/month-end';
 import { expect, test } from './fixtures';
+import { clickButton, getButton, openDestination } from './steps/controls';
 
 const SMALL_PHONE_VIEWPORT = { width: 360, height: 740 };
 
@@ -38,6 +39,7 @@ function findUnreadableWords(): string[] {
 
 for (const [path, loadedText] of [
   ['/review', 'Acme Retail'],
+  ['/reports', 'Interventions terminées par client'],
   ['/reports?section=billing', 'Main-d’œuvre'],
   ['/reports/interventions', 'Acme Retail'],
   ['/configuration', 'Modèles de rapport'],
@@ -56,3 +58,56 @@ for (const [path, loadedText] of [
     await expect.poll(() => page.evaluate(findUnreadableWords)).toEqual([]);
   });
 }
+
+test('the selected tab’s label doubles with text at 200%', async ({ server, openAs }) => {
+  const page = await openAs(await server.newCompany(), { viewport: SMALL_PHONE_VIEWPORT });
+  await doubleTextSize(page);
+
+  await page.goto('/configuration');
+
+  const label = page.getByRole('tab').getByText('Configuration');
+  await expect(label).toHaveCSS('font-size', '21px');
+  await expect(label).toHaveCSS('height', '28px');
+});
+
+test('only the selected tab shows its label with text at 200%', async ({ server, openAs }) => {
+  const page = await openAs(await server.newCompany(), { viewport: SMALL_PHONE_VIEWPORT });
+  await doubleTextSize(page);
+  await page.goto('/configuration');
+
+  await openDestination(page, 'Reports');
+
+  await expect(page.getByRole('tab').getByText('Reports')).toBeVisible();
+  await expect(page.getByRole('tab').getByText('Configuration')).toBeHidden();
+});
+
+test('chart labels double with text at 200%', async ({ server, openAs }) => {
+  const { admin, work } = await openBooks(server);
+  await work('03-15 08:00');
+  const page = await openAs(admin, { viewport: SMALL_PHONE_VIEWPORT, now: paris('03-15 12:00') });
+  await doubleTextSize(page);
+
+  await page.goto('/reports');
+
+  const columnChart = page.getByRole('img', { name: 'Interventions done by day' });
+  const rankingChart = page.getByRole('group', { name: 'Interventions done by client' });
+  await expect(columnChart.getByText('15', { exact: true })).toHaveCSS('font-size', '22px');
+  await expect(rankingChart.getByText('0', { exact: true })).toHaveCSS('font-size', '22px');
+});
+
+test('a confirmation with a long name keeps its buttons visible with text at 200%', async ({
+  server,
+  openAs,
+}) => {
+  const admin = await server.newCompany();
+  const client = await admin.api.createClient({
+    body: { name: 'Intercommunal Waterworks '.repeat(4).trim() },
+  });
+  const page = await openAs(admin, { viewport: SMALL_PHONE_VIEWPORT });
+  await doubleTextSize(page);
+
+  await page.goto(`/clients/${client.id}`);
+  await clickButton(page, 'Delete');
+
+  await expect(getButton(page.getByRole('dialog'), 'Delete')).toBeInViewport({ ratio: 1 });
+});

@@ -5,8 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { OtherLanguages } from './language-choice';
 import { RoundPicture } from './round-picture';
 import { Brand, Icon, Text } from '@/components/kit';
+import { useTextScale } from '@/device/use-text-scale';
 import { useIsDesk } from '@/hooks';
 import { colors } from '@/theme';
+
+const MAX_TEXT_SCALE_WITH_PICTURE = 1.5;
 
 interface EntranceProps {
   title: string;
@@ -18,6 +21,7 @@ interface EntranceProps {
 export function Entrance({ title, hint, children }: EntranceProps): ReactNode {
   const { t } = useTranslation('shell');
   const { top, bottom } = useSafeAreaInsets();
+  const canFitPicture = useTextScale() <= MAX_TEXT_SCALE_WITH_PICTURE;
   return (
     <View role="main" className="flex-1 flex-row bg-night">
       <KeyboardAvoidingView behavior="padding" className="flex-[5]" style={{ paddingTop: top }}>
@@ -43,7 +47,7 @@ export function Entrance({ title, hint, children }: EntranceProps): ReactNode {
       {useIsDesk() && (
         <View className="m-4 flex-[6] items-center justify-center overflow-hidden rounded-panel bg-night-raised p-12">
           <View className="w-full max-w-xl gap-3">
-            <RoundPicture />
+            {canFitPicture && <RoundPicture />}
             <Text variant="display" className="mt-6 text-4xl text-white">
               {t('signIn.headline')}
             </Text>

@@ -24,7 +24,7 @@ export function ReportView({ report }: { report: VisitReport }): ReactNode {
           <Fact
             key={field.key}
             label={field.label}
-            wide={field.type === 'text' || field.type === 'photo'}
+            wide={['text', 'photo', 'signature'].includes(field.type)}
             value={<ReportAnswer report={report} field={field} />}
           />
         ))}

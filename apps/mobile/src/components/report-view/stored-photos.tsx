@@ -6,8 +6,6 @@ import { Icon, Text, Touchable } from '@/components/kit';
 import { PhotoViewer } from '@/components/photo-viewer';
 import { colors } from '@/theme';
 
-const TILE = 'h-[72px] w-[72px] overflow-hidden rounded-input';
-
 interface StoredPhotosProps {
   label: string;
   photos: { id: string; pending?: boolean }[];
@@ -25,7 +23,10 @@ export function StoredPhotos({ label, photos }: StoredPhotosProps): ReactNode {
     <View className="flex-row flex-wrap gap-2 pt-1">
       {photos.map(({ id, pending }) =>
         pending ? (
-          <View key={id} className={`${TILE} items-center justify-center gap-1 bg-amber-tint`}>
+          <View
+            key={id}
+            className="min-h-[72px] min-w-[72px] items-center justify-center gap-1 rounded-input bg-amber-tint p-1.5"
+          >
             <Icon name="cloud-upload" color={colors.amber.DEFAULT} />
             <Text variant="caption" tone="amber">
               {t('report.pending')}
@@ -36,7 +37,7 @@ export function StoredPhotos({ label, photos }: StoredPhotosProps): ReactNode {
             key={id}
             aria-label={`${label}, ${caption(id)}`}
             onPress={() => setOpenId(id)}
-            className={`${TILE} bg-muted active:opacity-70`}
+            className="h-[72px] w-[72px] overflow-hidden rounded-input bg-muted active:opacity-70"
           >
             <StoredImage id={id} label={caption(id)} fit="cover" />
           </Touchable>

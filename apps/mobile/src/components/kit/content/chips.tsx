@@ -43,7 +43,7 @@ export function Tag({
         style={{ backgroundColor: colors[tone].tint }}
       >
         {icon && <Icon name={icon} size={14} color={colors[tone].DEFAULT} />}
-        <Text variant="caption" tone={tone} className="shrink font-semibold">
+        <Text variant="caption" tone={tone} className="min-w-0 shrink font-semibold">
           {label}
         </Text>
       </View>

@@ -44,7 +44,7 @@ export function PickerButton({
       >
         <Text
           numberOfLines={2}
-          className={clsx('shrink grow text-input', text ? 'text-ink' : 'text-ink-subtle')}
+          className={clsx('min-w-0 shrink grow text-input', text ? 'text-ink' : 'text-ink-subtle')}
         >
           {text || (placeholder ?? t('form.choose'))}
         </Text>

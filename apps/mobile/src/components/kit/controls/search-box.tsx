@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../content/icon';
 import { IconButton } from './button';
 import { Input, type InputProps } from './input';
+import { useIsNarrow } from '@/hooks';
 
 interface SearchBoxProps extends Pick<InputProps, 'label' | 'autoFocus' | 'className' | 'onSubmitEditing'> {
   value: string;
@@ -13,11 +14,12 @@ interface SearchBoxProps extends Pick<InputProps, 'label' | 'autoFocus' | 'class
 
 export function SearchBox({ value, onChange, ...props }: SearchBoxProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <Input
       {...props}
       role="searchbox"
-      placeholder={props.label}
+      placeholder={isNarrow ? t('actions.search') : props.label}
       value={value}
       onChangeText={onChange}
       maxLength={LIMITS.searchLength}

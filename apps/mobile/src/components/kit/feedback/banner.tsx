@@ -28,7 +28,7 @@ export function Banner({ tone = 'info', icon, title, message, action, children }
       className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-card px-3.5 py-1"
       style={{ backgroundColor: colors[tone].tint }}
     >
-      <View className="shrink grow basis-48 flex-row gap-2.5 py-2">
+      <View className="shrink grow basis-44 flex-row gap-2.5 py-2">
         <Icon name={icon ?? ICONS[tone] ?? 'info-outline'} color={colors[tone].DEFAULT} />
         <View className="flex-1 gap-0.5">
           {title ? (

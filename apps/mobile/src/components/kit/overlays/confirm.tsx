@@ -52,11 +52,7 @@ export function ConfirmHost(): ReactNode {
       title={title}
       size="narrow"
       onClose={() => answer(false)}
-      header={
-        <Text variant="heading" role="heading" className="px-5 pt-5 text-xl">
-          {title}
-        </Text>
-      }
+      header={null}
       footer={
         <View className="p-5">
           <Actions>
@@ -70,6 +66,10 @@ export function ConfirmHost(): ReactNode {
         </View>
       }
     >
+      {/* The title scrolls too: it can hold a long name, which would push the buttons off screen. */}
+      <Text variant="heading" role="heading" className="px-5 pt-5 text-xl">
+        {title}
+      </Text>
       {message ? <Text className="px-5 pt-2">{message}</Text> : null}
     </Dialog>
   );

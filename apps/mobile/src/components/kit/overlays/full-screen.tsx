@@ -17,7 +17,7 @@ export function FullScreen({ label, onClose, children }: ModalLayerProps): React
         style={{ paddingTop: top, paddingRight: right, paddingBottom: bottom, paddingLeft: left }}
       >
         <View className="min-h-14 flex-row items-center gap-2 pl-4 pr-1.5">
-          <Text variant="heading" role="heading" numberOfLines={2} className="flex-1 text-white">
+          <Text variant="heading" role="heading" numberOfLines={2} className="min-w-0 flex-1 text-white">
             {label}
           </Text>
           <IconButton variant="onDark" icon="close" label={t('actions.close')} onPress={onClose} />

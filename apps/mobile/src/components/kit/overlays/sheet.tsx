@@ -47,7 +47,7 @@ export function Sheet({
         <View className="gap-2 bg-card px-5 pb-2 pt-3">
           <View className="flex-row items-start gap-2">
             <View className="flex-1 pt-2">
-              <Text variant="heading" role="heading" className="text-xl">
+              <Text variant="heading" role="heading" numberOfLines={3} className="text-xl">
                 {title}
               </Text>
               {!isNarrow && subtitleText}

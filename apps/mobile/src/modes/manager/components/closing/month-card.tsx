@@ -24,8 +24,8 @@ export function MonthCard({ month }: { month: AccountingMonth }): ReactNode {
   return (
     <Card>
       <View role="group" aria-label={name} className="gap-3">
-        <View className="gap-3 tablet:flex-row tablet:items-center">
-          <View className="flex-row items-center gap-3 tablet:flex-1">
+        <View className="gap-3 tablet:flex-row tablet:flex-wrap tablet:items-center">
+          <View className="flex-row items-center gap-3 tablet:shrink tablet:grow tablet:basis-60">
             <IconDisc name={closedAt ? 'lock' : 'lock-open'} tone={TONES[state]} />
             <View className="flex-1 gap-0.5">
               <View className="flex-row flex-wrap items-center gap-x-2">

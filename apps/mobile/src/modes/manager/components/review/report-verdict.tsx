@@ -60,7 +60,7 @@ export function ReportVerdict(props: ReportVerdictProps): ReactNode {
   return (
     <>
       {revision === revisionRead ? (
-        <View className="flex-row flex-wrap gap-2">
+        <View className="max-w-full flex-row flex-wrap gap-2">
           <Button
             variant="neutral"
             icon="undo"
@@ -70,7 +70,7 @@ export function ReportVerdict(props: ReportVerdictProps): ReactNode {
           />
           <Button
             icon="check"
-            className="grow-[99] tablet:min-w-40"
+            className="grow-[99] tablet:min-w-[160px]"
             label={t('review.validate')}
             disabled={pendingPhotos > 0}
             onPress={async () => {

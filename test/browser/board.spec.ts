@@ -255,3 +255,13 @@ test('live operations offer to clear filters that match nothing', async ({ monda
 
   await expectLiveStatus(page, 'Bakery', 'Planned');
 });
+
+test('the Team view shows only the start time of a one-hour stop', async ({
+  monday: { admin, tom, plan, open },
+}) => {
+  await assign(admin, await plan('Bakery'), tom);
+
+  const page = await open({ path: '/board?view=team' });
+
+  await expect(blockOf(page, 'Tom Leroy', 'Bakery').getByText('08:04', { exact: true })).toBeVisible();
+});

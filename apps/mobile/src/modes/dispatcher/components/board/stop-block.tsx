@@ -12,15 +12,19 @@ import { useFormat } from '@/hooks';
 import { formatInterventionNumber } from '@/i18n';
 import { colors, STATUS_TONES } from '@/theme';
 
+export type TimeDetail = 'range' | 'start' | 'none';
+
 interface StopBlockProps {
   stop: BoardStop;
   slot: Slot;
   height: number;
   /** How many lines of text fit. */
   lines: number;
+  /** How much of the time fits. */
+  timeDetail?: TimeDetail;
 }
 
-export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactNode {
+export function StopBlock({ stop, slot, height, lines, timeDetail = 'range' }: StopBlockProps): ReactNode {
   const { t } = useTranslation(['board', 'common']);
   const format = useFormat();
   const actions = use(ActionsContext);
@@ -28,7 +32,9 @@ export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactN
   const isGreyed = use(HighlightContext)?.has(stop.id) === false;
   const tone = isGreyed || isPending ? 'neutral' : STATUS_TONES[stop.status];
   const isLate = stop.lateRisks.length > 0;
-  const times = `${format.time(stop.scheduledStart)} – ${format.time(stop.scheduledEnd)}`;
+  const startTime = format.time(stop.scheduledStart);
+  const times = `${startTime} – ${format.time(stop.scheduledEnd)}`;
+  const timeLabel = { range: times, start: startTime, none: '' }[timeDetail];
   const number = formatInterventionNumber(stop.number);
   const status = isPending ? t('work.pending') : t(`common:statuses.${stop.status}`);
 
@@ -65,7 +71,7 @@ export function StopBlock({ stop, slot, height, lines }: StopBlockProps): ReactN
           />
           {lines > 1 ? (
             <Text variant="caption" tabular tone={tone} numberOfLines={1} className="shrink font-semibold">
-              {isPending ? status : times}
+              {isPending ? status : timeLabel}
             </Text>
           ) : (
             site

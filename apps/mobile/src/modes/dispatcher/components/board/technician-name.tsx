@@ -20,7 +20,7 @@ export function TechnicianName({ technician, compact }: TechnicianNameProps): Re
   const parts = isSingleLine ? [displayName] : [firstName, otherNames.join(' ')];
   return (
     <View className="max-w-full shrink">
-      <View className="flex-row flex-wrap gap-x-1">
+      <View className="flex-row flex-wrap gap-x-[0.25rem]">
         {parts.map((part, index) => (
           <Text
             key={index}

@@ -16,7 +16,7 @@ function Headline({ result }: { result: DeployResult }): ReactNode {
   return (
     <Card className="items-center gap-2 py-7">
       <IconDisc name={count > 0 ? 'check' : 'block'} tone={count > 0 ? 'success' : 'neutral'} size={56} />
-      <Text variant="overline" role="heading" className="pt-1">
+      <Text variant="overline" role="heading" className="pt-1 text-center">
         {t('deploy.result')}
       </Text>
       <Text variant="title" role="status" className="text-center">

@@ -5,13 +5,20 @@ import { layOutBlocks } from '../day/day-layout';
 import type { PlaceMinutes, Timeline } from '../day/day-sizes';
 import { TimeOff } from '../day/time-off';
 import { DropPreview } from '../drag/drop-preview';
-import { StopBlock } from '../stop-block';
+import { StopBlock, type TimeDetail } from '../stop-block';
 import { RowHeader } from './row-header';
 import { teamSizes } from './team-sizes';
 import { Sticky } from '@/device/scroll-plane';
 import { useIdentity } from '@/stores/session';
 
 const MARGIN = 4;
+const MIN_MINUTES_FOR_RANGE = 85;
+const MIN_MINUTES_FOR_START = 55;
+
+function getTimeDetail(blockMinutes: number): TimeDetail {
+  if (blockMinutes >= MIN_MINUTES_FOR_RANGE) return 'range';
+  return blockMinutes >= MIN_MINUTES_FOR_START ? 'start' : 'none';
+}
 
 export const TeamRow = memo(function TeamRow({
   technician,
@@ -55,6 +62,7 @@ export const TeamRow = memo(function TeamRow({
                   slot={{ technician, day, minute: start }}
                   height={height - 1}
                   lines={tracks > 1 ? 1 : 2}
+                  timeDetail={getTimeDetail(end - start)}
                 />
               </View>
             );

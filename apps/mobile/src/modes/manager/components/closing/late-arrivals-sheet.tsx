@@ -6,17 +6,18 @@ import { View } from 'react-native';
 import { useLateArrivals } from '../../hooks/use-month-closing';
 import { Button, ListGroup, ListRow, QueryView, Sheet, Tag, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 function LateArrivalRow({ arrival, onPress }: { arrival: LateArrival; onPress(): void }): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'dispatch']);
+  const { t } = useTranslation('monthEnd');
   const format = useFormat();
   const { frozen, reopened } = arrival;
   const amounts =
     reopened && [frozen, reopened].flatMap((figures) => (figures ? format.money(figures.billable) : []));
   return (
     <ListRow
-      title={`${t('dispatch:number', { number: arrival.number })} ${arrival.clientName}`}
+      title={`${formatInterventionNumber(arrival.number)} ${arrival.clientName}`}
       subtitle={`${arrival.technicianName} · ${format.dateTime(arrival.endedAt)}`}
       onPress={onPress}
     >

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, StatusChip, Text, type Column } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 
 const SHOWN = {
   done: ['status', 'doneAt', 'billable'],
@@ -30,11 +31,10 @@ function RowStatus({ row: { status, slaMet } }: { row: PeriodRow }): ReactNode {
 }
 
 function RowName({ row }: { row: PeriodRow }): ReactNode {
-  const { t } = useTranslation('dispatch');
   return (
     <View>
       <Text variant="strong">
-        {t('number', { number: row.number })} {row.clientName}
+        {formatInterventionNumber(row.number)} {row.clientName}
       </Text>
       <Text variant="secondary">
         {row.serviceName} · {row.siteLabel}

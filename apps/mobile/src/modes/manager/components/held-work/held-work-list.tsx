@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup, ListRow, StatusChip, Text } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 interface HeldWorkListProps {
@@ -15,7 +16,7 @@ interface HeldWorkListProps {
 
 /** Each row opens the intervention's assignment. */
 export function HeldWorkList({ title, work: { total, items }, onLeave }: HeldWorkListProps): ReactNode {
-  const { t } = useTranslation(['setup', 'dispatch']);
+  const { t } = useTranslation('setup');
   const format = useFormat();
   const navigation = useAppNavigation();
 
@@ -30,7 +31,7 @@ export function HeldWorkList({ title, work: { total, items }, onLeave }: HeldWor
         <ListRow
           key={id}
           title={`${clientName} · ${siteLabel}`}
-          subtitle={`${t('dispatch:number', { number })} · ${serviceName}`}
+          subtitle={`${formatInterventionNumber(number)} · ${serviceName}`}
           onPress={() => reassign(id)}
         >
           <View className="mt-1 flex-row flex-wrap items-center gap-2">

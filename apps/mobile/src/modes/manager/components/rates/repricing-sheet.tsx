@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, Fact, Facts, ListGroup, ListRow, Sheet } from '@/components/kit';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 
 const FIGURES = ['billable', 'subcontractCost', 'overtimeMin'] as const;
 
@@ -15,7 +16,7 @@ interface RepricingSheetProps {
 }
 
 export function RepricingSheet({ repricing, from, onConfirm, onClose }: RepricingSheetProps): ReactNode {
-  const { t } = useTranslation(['setup', 'common', 'dispatch']);
+  const { t } = useTranslation(['setup', 'common']);
   const format = useFormat();
   const { visits, closedVisits, items } = repricing;
   const show = (figure: string | number): string =>
@@ -55,7 +56,7 @@ export function RepricingSheet({ repricing, from, onConfirm, onClose }: Repricin
             {items.map((visit) => (
               <ListRow
                 key={visit.visitId}
-                title={`${t('dispatch:number', { number: visit.number })} · ${format.date(visit.date)}`}
+                title={`${formatInterventionNumber(visit.number)} · ${format.date(visit.date)}`}
                 subtitle={changesOf(visit)
                   .map((change) => t('records.labelled', change))
                   .join('\n')}

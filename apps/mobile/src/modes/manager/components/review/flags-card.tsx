@@ -8,15 +8,16 @@ import { AcceptFlagsButton } from './accept-flags-button';
 import { Button, Card, Icon, Text } from '@/components/kit';
 import { StoredPhotos } from '@/components/report-view/stored-photos';
 import { useFormat } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { colors } from '@/theme';
 
 function FlagEvidence({ flag, visit }: { flag: ReviewFlag; visit: VisitReview }): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'common', 'dispatch']);
+  const { t } = useTranslation(['monthEnd', 'common']);
   const format = useFormat();
   if (flag === 'overlap') {
     return visit.overlaps.map(({ visitId, number, travellingAt, endedAt }) => (
       <Text key={visitId} variant="label" tabular>
-        {t('dispatch:number', { number })} · {format.dateTimeRange(travellingAt, endedAt)}
+        {formatInterventionNumber(number)} · {format.dateTimeRange(travellingAt, endedAt)}
       </Text>
     ));
   }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Checkbox, Icon, Tag, Text, Touchable } from '@/components/kit';
 import { useFormat, useIsNarrow } from '@/hooks';
+import { formatInterventionNumber } from '@/i18n';
 import { colors } from '@/theme';
 
 export function canValidate({ report }: ReviewItem): boolean {
@@ -36,7 +37,7 @@ interface ReviewCardProps {
 }
 
 export function ReviewCard({ item, current, ticked, onOpen, onTick }: ReviewCardProps): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'dispatch']);
+  const { t } = useTranslation('monthEnd');
   const format = useFormat();
   const isNarrow = useIsNarrow();
   return (
@@ -61,7 +62,7 @@ export function ReviewCard({ item, current, ticked, onOpen, onTick }: ReviewCard
         >
           <View className={clsx(!isNarrow && 'flex-row gap-3')}>
             <Text variant="strong" numberOfLines={isNarrow ? 3 : 2} className="min-w-0 shrink grow">
-              {t('dispatch:number', { number: item.number })} {item.clientName}
+              {formatInterventionNumber(item.number)} {item.clientName}
             </Text>
             {item.billable !== null && (
               <Text variant="strong" tabular>

@@ -11,16 +11,17 @@ import { ReportVerdict } from './report-verdict';
 import { TimesCard } from './times-card';
 import { Banner, Columns, IconButton, QueryView, Screen, Text } from '@/components/kit';
 import { ReportCard } from '@/components/report-view/report-card';
+import { formatInterventionNumber } from '@/i18n';
 import { useAppNavigation } from '@/navigation';
 
 function VisitHeading({ visit }: { visit: VisitReview }): ReactNode {
-  const { t } = useTranslation(['monthEnd', 'dispatch']);
+  const { t } = useTranslation('monthEnd');
   const navigation = useAppNavigation();
   return (
     <View className="flex-row items-start gap-2">
       <View className="flex-1 gap-0.5">
         <Text variant="title" role="heading">
-          {t('dispatch:number', { number: visit.number })} {visit.clientName}
+          {formatInterventionNumber(visit.number)} {visit.clientName}
         </Text>
         <Text>{[visit.serviceName, visit.contractName, visit.technicianName].join(' · ')}</Text>
         <Text variant="secondary">{[visit.siteLabel, visit.siteAddress].filter(Boolean).join(', ')}</Text>

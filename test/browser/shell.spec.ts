@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addManager } from '../support/setup';
 import { expect, expectAccessible, PHONE, test } from './fixtures';
 import { submitSignIn } from './steps/session';
@@ -50,4 +51,11 @@ test('the language comes from the device, and a choice outlasts a reload', async
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByLabel('Company code')).toHaveValue(manager.login.companyCode);
   await expect(page).toHaveURL(manager.serverUrl);
+});
+
+test('a link to a deleted record explains it and offers no retry', async ({ server, openAs }) => {
+  const page = await openAs(await server.newCompany(), { path: `/clients/${randomUUID()}` });
+
+  await expect(page.getByText('It may have been deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeHidden();
 });

@@ -133,6 +133,7 @@ export const common = {
     unexpectedReply: 'The server did not answer. If this Wi-Fi has a sign-in page, open it first.',
     unknown: 'Something went wrong. Try again.',
     loadFailed: 'This could not be loaded',
+    notFoundHint: 'It may have been deleted. Go back and choose another.',
     crashTitle: 'This screen could not be shown',
     crashHint: 'Your saved work is safe. Check your connection and try again.',
   },

@@ -140,6 +140,7 @@ export const common: typeof en = {
     unexpectedReply: 'Le serveur n’a pas répondu. Si ce Wi-Fi a une page de connexion, ouvrez-la d’abord.',
     unknown: 'Un problème est survenu. Réessayez.',
     loadFailed: 'Le chargement a échoué',
+    notFoundHint: 'Il a peut-être été supprimé. Revenez en arrière pour en choisir un autre.',
     crashTitle: 'Cet écran n’a pas pu s’afficher',
     crashHint: 'Votre travail enregistré est intact. Vérifiez votre connexion et réessayez.',
   },

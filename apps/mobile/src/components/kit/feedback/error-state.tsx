@@ -1,3 +1,4 @@
+import { ApiError } from '@roundbook/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from './empty-state';
@@ -5,6 +6,8 @@ import { describeError, isUnreachable } from '@/api';
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry(): unknown }): ReactNode {
   const { t } = useTranslation();
+  if (error instanceof ApiError && error.code === 'notFound')
+    return <EmptyState icon="error-outline" title={describeError(error)} hint={t('errors.notFoundHint')} />;
   return (
     <EmptyState
       icon={isUnreachable(error) ? 'cloud-off' : 'error-outline'}

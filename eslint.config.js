@@ -77,6 +77,10 @@ module.exports = defineConfig([
           selector: "CallExpression[callee.property.name='pluck'] > Literal[value=/[A-Z]/]",
           message: 'Knex plucks before it renames columns: write this one in snake_case.',
         },
+        {
+          selector: "Property[key.name='fr'] > Literal[value=/ [:;?!»]|« /]",
+          message: 'French punctuation takes a no-break space (\\u00a0), or it wraps onto its own line.',
+        },
       ],
       'max-lines': ['error', 300],
     },

@@ -22,7 +22,7 @@ export const NOT_A_NUMBER: Wording = { en: 'Enter a number', fr: 'Saisissez un n
 const INVALID: Wording = { en: 'Not a valid value', fr: 'Valeur non valide' };
 const WRONG_TYPE: Wording = { en: 'Must be of type {{expected}}', fr: 'Doit être de type {{expected}}' };
 const NOT_WHOLE: Wording = { en: 'Enter a whole number', fr: 'Saisissez un nombre entier' };
-const NOT_LISTED: Wording = { en: 'Must be one of: {{options}}', fr: 'Valeurs possibles : {{options}}' };
+const NOT_LISTED: Wording = { en: 'Must be one of: {{options}}', fr: 'Valeurs possibles\u00a0: {{options}}' };
 
 const FORMATS: Record<string, Wording> = {
   date: { en: 'Must be a real date, as YYYY-MM-DD', fr: 'Doit être une date réelle, au format AAAA-MM-JJ' },

@@ -4,7 +4,7 @@ export const rolloutsErrors = {
   sheetNotUtf8: {
     status: 422,
     en: 'This file is neither CSV in UTF-8 nor an .xlsx workbook. In Excel, choose File, Save As, then “CSV UTF-8” or “Excel Workbook”',
-    fr: 'Ce fichier n’est ni un CSV en UTF-8 ni un classeur .xlsx. Dans Excel, choisissez Fichier, Enregistrer sous, puis « CSV UTF-8 » ou « Classeur Excel »',
+    fr: 'Ce fichier n’est ni un CSV en UTF-8 ni un classeur .xlsx. Dans Excel, choisissez Fichier, Enregistrer sous, puis «\u00a0CSV UTF-8\u00a0» ou «\u00a0Classeur Excel\u00a0»',
   },
   sheetQuoteBroken: {
     status: 422,
@@ -39,7 +39,7 @@ export const rolloutsErrors = {
   dateOrderNeeded: {
     status: 422,
     en: 'In row {{row}}, “{{text}}” can be read two ways. Set dateOrder to dayFirst or monthFirst',
-    fr: 'À la ligne {{row}}, « {{text}} » se lit de deux façons. Indiquez dateOrder : dayFirst ou monthFirst',
+    fr: 'À la ligne {{row}}, «\u00a0{{text}}\u00a0» se lit de deux façons. Indiquez dateOrder\u00a0: dayFirst ou monthFirst',
   },
   previewOutdated: {
     status: 409,

@@ -24,7 +24,7 @@ export const setupErrors = {
   restoreClashes: {
     status: 409,
     en: '“{{name}}” has taken its place. Change or archive that one first',
-    fr: '« {{name}} » a pris sa place. Modifiez ou archivez d’abord cet élément',
+    fr: '«\u00a0{{name}}\u00a0» a pris sa place. Modifiez ou archivez d’abord cet élément',
   },
   restoreClientFirst: {
     status: 409,
@@ -34,6 +34,6 @@ export const setupErrors = {
   templateScopeTaken: {
     status: 409,
     en: '“{{name}}” already applies to the same work. Choose another client, contract or service, or edit that template',
-    fr: '« {{name}} » s’applique déjà aux mêmes interventions. Changez de client, de contrat ou de prestation, ou modifiez ce modèle',
+    fr: '«\u00a0{{name}}\u00a0» s’applique déjà aux mêmes interventions. Changez de client, de contrat ou de prestation, ou modifiez ce modèle',
   },
 } satisfies ErrorEntries;

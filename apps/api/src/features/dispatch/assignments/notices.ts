@@ -8,19 +8,19 @@ import type { Work } from '../interventions/queries';
 const NOTICES = {
   assigned: {
     en: 'New intervention #{{number}} on {{day}}: {{clientName}}, {{siteLabel}}',
-    fr: 'Nouvelle intervention n° {{number}} le {{day}} : {{clientName}}, {{siteLabel}}',
+    fr: 'Nouvelle intervention n° {{number}} le {{day}}\u00a0: {{clientName}}, {{siteLabel}}',
   },
   moved: {
     en: 'Intervention #{{number}} has been rescheduled, on {{day}}: {{clientName}}, {{siteLabel}}',
-    fr: 'L’intervention n° {{number}} a été replanifiée le {{day}} : {{clientName}}, {{siteLabel}}',
+    fr: 'L’intervention n° {{number}} a été replanifiée le {{day}}\u00a0: {{clientName}}, {{siteLabel}}',
   },
   reassigned: {
     en: 'Intervention #{{number}} is no longer assigned to you: {{clientName}}, {{siteLabel}}',
-    fr: 'L’intervention n° {{number}} ne vous est plus affectée : {{clientName}}, {{siteLabel}}',
+    fr: 'L’intervention n° {{number}} ne vous est plus affectée\u00a0: {{clientName}}, {{siteLabel}}',
   },
   cancelled: {
     en: 'Intervention #{{number}} was cancelled by dispatch: {{clientName}}, {{siteLabel}}',
-    fr: 'L’intervention n° {{number}} a été annulée par la planification : {{clientName}}, {{siteLabel}}',
+    fr: 'L’intervention n° {{number}} a été annulée par la planification\u00a0: {{clientName}}, {{siteLabel}}',
   },
 } satisfies Record<string, Wording>;
 

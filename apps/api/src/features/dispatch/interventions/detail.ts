@@ -8,7 +8,7 @@ import { readTimeline } from './timeline';
 
 const WITHDRAWN: Wording = {
   en: 'No longer part of the recurring plan “{{name}}”',
-  fr: 'Ne fait plus partie du plan récurrent « {{name}} »',
+  fr: 'Ne fait plus partie du plan récurrent «\u00a0{{name}}\u00a0»',
 };
 
 async function readTiming(context: CompanyContext, work: Work): Promise<StopTiming | undefined> {

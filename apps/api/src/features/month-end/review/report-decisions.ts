@@ -14,7 +14,7 @@ interface RevisionRead {
 
 const SENT_BACK: Wording = {
   en: 'A report was sent back to you: {{comment}}',
-  fr: 'Un rapport vous a été renvoyé : {{comment}}',
+  fr: 'Un rapport vous a été renvoyé\u00a0: {{comment}}',
 };
 
 /** Holds the technicians, so that no new revision arrives between reading and deciding. */

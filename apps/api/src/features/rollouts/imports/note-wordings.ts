@@ -8,35 +8,35 @@ export const NOTE_WORDINGS: Record<ImportNoteCode, Wording> = {
   },
   tooLong: {
     en: '{{column}}: longer than {{limit}} characters',
-    fr: '{{column}} : plus de {{limit}} caractères',
+    fr: '{{column}}\u00a0: plus de {{limit}} caractères',
   },
   roundedReference: {
     en: '{{column}}: the spreadsheet has cut this number down to “{{value}}”. Format the column as text and enter it again',
-    fr: '{{column}} : le tableur a tronqué ce numéro en « {{value}} ». Mettez la colonne au format texte et ressaisissez-le',
+    fr: '{{column}}\u00a0: le tableur a tronqué ce numéro en «\u00a0{{value}}\u00a0». Mettez la colonne au format texte et ressaisissez-le',
   },
   unreadablePosition: {
     en: '{{column}}: “{{value}}” is not a position in degrees',
-    fr: '{{column}} : « {{value}} » n’est pas une position en degrés',
+    fr: '{{column}}\u00a0: «\u00a0{{value}}\u00a0» n’est pas une position en degrés',
   },
   unreadableDate: {
     en: '{{column}}: “{{value}}” is not a date. Write it as 2027-03-29',
-    fr: '{{column}} : « {{value}} » n’est pas une date. Écrivez-la comme 2027-03-29',
+    fr: '{{column}}\u00a0: «\u00a0{{value}}\u00a0» n’est pas une date. Écrivez-la comme 2027-03-29',
   },
   ambiguousDate: {
     en: '{{column}}: say whether the day or the month comes first in “{{value}}”',
-    fr: '{{column}} : précisez si le jour ou le mois vient en premier dans « {{value}} »',
+    fr: '{{column}}\u00a0: précisez si le jour ou le mois vient en premier dans «\u00a0{{value}}\u00a0»',
   },
   unreadableTime: {
     en: '{{column}}: “{{value}}” is not a time. Write it as 14:30',
-    fr: '{{column}} : « {{value}} » n’est pas une heure. Écrivez-la comme 14:30',
+    fr: '{{column}}\u00a0: «\u00a0{{value}}\u00a0» n’est pas une heure. Écrivez-la comme 14:30',
   },
   unreadableDuration: {
     en: '{{column}}: “{{value}}” is not a duration of a day or less. Write it as 90 min or 1h30',
-    fr: '{{column}} : « {{value}} » n’est pas une durée d’un jour au plus. Écrivez-la comme 90 min ou 1h30',
+    fr: '{{column}}\u00a0: «\u00a0{{value}}\u00a0» n’est pas une durée d’un jour au plus. Écrivez-la comme 90 min ou 1h30',
   },
   repeatedReference: {
     en: 'The reference {{value}} is repeated: row {{otherRow}} already has it',
-    fr: 'La référence {{value}} est en double : elle figure déjà à la ligne {{otherRow}}',
+    fr: 'La référence {{value}} est en double\u00a0: elle figure déjà à la ligne {{otherRow}}',
   },
   repeatedRow: {
     en: 'This repeats row {{otherRow}}. If both are wanted, give each its own reference',
@@ -52,13 +52,13 @@ export const NOTE_WORDINGS: Record<ImportNoteCode, Wording> = {
   },
   archivedSite: {
     en: 'The site “{{value}}” is archived. Restore it first',
-    fr: 'Le site « {{value}} » est archivé. Restaurez-le d’abord',
+    fr: 'Le site «\u00a0{{value}}\u00a0» est archivé. Restaurez-le d’abord',
   },
   missingSite: { en: 'A new site needs a name', fr: 'Un nouveau site doit avoir un nom' },
   missingService: { en: 'No service is given', fr: 'Aucune prestation n’est indiquée' },
   unknownService: {
     en: 'There is no service called “{{value}}”',
-    fr: 'Aucune prestation ne s’appelle « {{value}} »',
+    fr: 'Aucune prestation ne s’appelle «\u00a0{{value}}\u00a0»',
   },
   missingDate: { en: 'No date is given', fr: 'Aucune date n’est indiquée' },
   endsBeforeStart: { en: 'The window ends before it starts', fr: 'Le créneau se termine avant de commencer' },
@@ -80,7 +80,7 @@ export const NOTE_WORDINGS: Record<ImportNoteCode, Wording> = {
   },
   halfPosition: {
     en: '{{column}} is filled in without the other coordinate, so it is left out',
-    fr: '{{column}} : l’autre coordonnée manque, celle-ci est donc ignorée',
+    fr: '{{column}}\u00a0: l’autre coordonnée manque, celle-ci est donc ignorée',
   },
   siteDetailIgnored: {
     en: 'The site keeps the contact and access notes of row {{otherRow}}',
@@ -89,7 +89,7 @@ export const NOTE_WORDINGS: Record<ImportNoteCode, Wording> = {
   inThePast: { en: 'This window is already over', fr: 'Ce créneau est déjà passé' },
   started: {
     en: 'Work has started, so it stays as it is',
-    fr: 'L’intervention a commencé : elle reste telle quelle',
+    fr: 'L’intervention a commencé\u00a0: elle reste telle quelle',
   },
   cancelled: {
     en: 'This intervention was cancelled, and stays cancelled',

@@ -1,6 +1,6 @@
 import { reportPartOf, type FieldType, type ReportContent, type TemplateField } from '@roundbook/domain';
 import { clsx } from 'clsx';
-import { memo, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
+import { memo, useDeferredValue, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
 import { get, useController, useFormState, type FieldError, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,6 +18,9 @@ const ANSWERS: Record<FieldType, (props: AnswerProps<never>) => ReactNode> = {
   photo: PhotoAnswer,
   signature: SignatureInput,
 };
+
+/** Enough to fill a phone's screen. The others render after the first frame. */
+const FIRST_FRAME_FIELD_COUNT = 7;
 
 interface ReportFieldProps {
   host: ReportHost;
@@ -71,10 +74,11 @@ interface ReportFieldsProps extends Pick<ReportFieldProps, 'host' | 'disabled'> 
 export const ReportFields = memo(function ReportFields({ fields, ...shared }: ReportFieldsProps): ReactNode {
   const { t } = useTranslation('technician');
   const notes = { key: 'notes', label: t('form.notes'), required: fields.length === 0, options: [] };
+  const renderedCount = useDeferredValue(Infinity, FIRST_FRAME_FIELD_COUNT);
   return (
     // A browser measures every child of a flex column again on each key.
     <View className="web:block">
-      {fields.map((field) => {
+      {fields.slice(0, renderedCount).map((field) => {
         const name = `${reportPartOf(field)}.${field.key}` as const;
         return <ReportField key={name} name={name} field={field} {...shared} />;
       })}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { PickedDocument } from './pick-spreadsheet';
 
@@ -18,7 +18,8 @@ export function useFileDrop(target: RefObject<View | null>, onDrop: (file: Picke
       });
   });
 
-  useEffect(() => {
+  // A layout effect, so that the view is never on screen without its listeners.
+  useLayoutEffect(() => {
     const element = target.current as unknown as HTMLElement;
     const listening = new AbortController();
     for (const type of ['dragover', 'dragleave', 'drop'] as const)

@@ -1,4 +1,11 @@
-import type { FieldJob, MyWork, PinnedTemplate, SiteFinding, TemplatePin } from '@roundbook/contract';
+import {
+  isSameTemplateVersion,
+  type FieldJob,
+  type MyWork,
+  type PinnedTemplate,
+  type SiteFinding,
+  type TemplatePin,
+} from '@roundbook/contract';
 import {
   acceptsStep,
   afterFailure,
@@ -79,7 +86,7 @@ function wholeTemplate(
   { templates }: MyWork,
 ): PinnedTemplate | null {
   if (!pin || 'fields' in pin) return pin;
-  return templates.find(({ id, version }) => id === pin.id && version === pin.version) ?? null;
+  return templates.find((template) => isSameTemplateVersion(template, pin)) ?? null;
 }
 
 function absencesOf({ absences }: MyWork, ops: readonly PendingOp[]): OwnAbsence[] {

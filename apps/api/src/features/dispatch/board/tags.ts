@@ -2,7 +2,7 @@ import { splitTags } from '@roundbook/contract';
 import type { LocalDate } from '@roundbook/domain';
 import type { CompanyContext } from '../../../platform/context';
 import type { Bindings } from '../../../platform/database/statement';
-import { buildTagSql } from '../../../platform/database/tag-sql';
+import { buildTagSql, ROW_WRITES_HASH } from '../../../platform/database/tag-sql';
 import { allOf } from '../interventions/queries';
 import { readTechnicians, type Technician } from '../rounds/technicians';
 
@@ -45,7 +45,7 @@ function listTags(
        where i.company_id = :companyId and ${workCondition} group by 1
      ) work on work.technician_id = u.id
      left join (
-       select user_id, sum(hashtextextended(concat(id, xmin), 0)) as writes
+       select user_id, ${ROW_WRITES_HASH} as writes
        from absences where company_id = :companyId and end_date >= :firstDate group by 1
      ) absence on absence.user_id = u.id
      where u.company_id = :companyId

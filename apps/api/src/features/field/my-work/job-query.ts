@@ -10,7 +10,7 @@ import {
   type TemplateScope,
 } from '@roundbook/domain';
 import type { Context } from '../../../platform/context';
-import { buildTagSql } from '../../../platform/database/tag-sql';
+import { buildTagSql, ROW_WRITES_HASH } from '../../../platform/database/tag-sql';
 import { ATTACHMENTS_JSON, type StoredAttachment } from '../files/attachments';
 import { TEMPLATE_PIN_JSON } from '../reports/queries';
 import { asVisited } from '../visits/as-visited';
@@ -75,7 +75,7 @@ const JOBS = `
     and (v.outcome is not null or v.status <> 'assigned' or i.scheduled_date <= :lastDay)`;
 
 // A job's template is resolved outside SQL, so any template edit must change its tag.
-const TEMPLATE_WRITES = `(select sum(hashtextextended(concat(id, xmin), 0)) from report_templates where company_id = :companyId)`;
+const TEMPLATE_WRITES = `(select ${ROW_WRITES_HASH} from report_templates where company_id = :companyId)`;
 
 const TAGGED_JOBS = `
   with job as materialized (${JOBS})
